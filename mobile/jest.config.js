@@ -1,0 +1,21 @@
+const ES_MODULE_PACKAGES = ["@reduxjs", "immer", "react-redux", "d3-", "geolib"];
+
+function projectFor(platform) {
+  const [packages, ...rest] = require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/test/**/*.test.js"],
+    setupFiles: ["./jest.setup.js"],
+    transformIgnorePatterns: [
+      packages.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
+      ...rest,
+    ],
+  };
+}
+
+module.exports = {
+  projects: ["ios", "android"].map(projectFor),
+  // The first test of a file also pays for compiling the app.
+  testTimeout: 180_000,
+};

@@ -1,0 +1,21 @@
+// Exports the web app to mobile/dist, unless it is already built from these sources.
+import path from "node:path";
+import { expo } from "./lib/expo.js";
+import { filesUnder, MOBILE, ROOT, whenChanged } from "./lib/project.js";
+
+const SOURCES = [
+  "package-lock.json",
+  "core/src",
+  ...["app", "assets", "generated", "public", "src"].map((folder) => `mobile/${folder}`),
+  ...["app.json", "app.config.js", "babel.config.js", "index.js", "metro.config.js"].map(
+    (file) => `mobile/${file}`,
+  ),
+];
+
+await whenChanged(
+  {
+    stamp: path.join(MOBILE, "dist/.sources"),
+    files: SOURCES.flatMap((source) => filesUnder(path.join(ROOT, source))),
+  },
+  () => expo(["export", "--platform", "web"]),
+);

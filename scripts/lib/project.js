@@ -1,0 +1,42 @@
+// Only Node's own modules here: this file runs before anything is installed.
+import { spawnSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import fs from "node:fs";
+import path from "node:path";
+
+export const ROOT = path.resolve(import.meta.dirname, "../..");
+export const MOBILE = path.join(ROOT, "mobile");
+
+/** Runs a command to its end. A failure ends this process with the command's status. */
+export function run(command, args, { cwd = ROOT, env } = {}) {
+  const { status, error } = spawnSync(command, args, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: "inherit",
+    // npm and npx are batch files on Windows.
+    shell: process.platform === "win32",
+  });
+  if (status === 0) return;
+  console.error(`\nFailed: ${command} ${args.join(" ")}${error ? ` (${error.message})` : ""}`);
+  process.exit(status || 1);
+}
+
+/** Every file under a folder, or the file itself, or nothing if there is no such path. */
+export function filesUnder(target) {
+  if (!fs.existsSync(target)) return [];
+  if (fs.statSync(target).isFile()) return [target];
+  return fs
+    .readdirSync(target)
+    .sort()
+    .flatMap((name) => filesUnder(path.join(target, name)));
+}
+
+/** Does `work` unless the stamp file says it was last done with these files and settings. */
+export async function whenChanged({ stamp, files, settings = [] }, work) {
+  const hash = createHash("sha256").update(JSON.stringify(settings));
+  for (const file of files) hash.update(path.relative(ROOT, file)).update(fs.readFileSync(file));
+  const digest = hash.digest("hex");
+  if (fs.existsSync(stamp) && fs.readFileSync(stamp, "utf8") === digest) return;
+  await work();
+  fs.writeFileSync(stamp, digest);
+}

@@ -1,0 +1,36 @@
+import { signUp } from "../lib/client.js";
+
+export const SAMPLE_PASSWORD = "sample-family";
+
+const account = (name, displayName) => ({
+  email: `${name}@example.com`,
+  password: SAMPLE_PASSWORD,
+  displayName,
+});
+
+export const ACCOUNTS = {
+  mom: account("mom", "엄마"),
+  dad: account("dad", "아빠"),
+  grandma: account("grandma", "할머니"),
+};
+
+async function join(url, credentials, inviteCode) {
+  const person = await signUp(url, credentials);
+  const { member } = await person.api.post("/families/join", { inviteCode });
+  return { ...person, member };
+}
+
+/** Two parents in a family with no records. Each is `{ email, password, member, api }`. */
+export async function createFamily(url, { plus = false } = {}) {
+  const mom = await signUp(url, ACCOUNTS.mom);
+  const { family, member } = await mom.api.post("/families", { name: "민준이네" });
+  const dad = await join(url, ACCOUNTS.dad, family.inviteCode);
+  if (plus) await mom.api.post("/plan/purchase");
+  return { id: family.id, inviteCode: family.inviteCode, mom: { ...mom, member }, dad };
+}
+
+/** Adds a guardian to a family that is on the plan. */
+export async function addGuardian(url, { mom }) {
+  const { family } = await mom.api.get("/family");
+  return join(url, ACCOUNTS.grandma, family.guardianInviteCode);
+}
