@@ -4,5 +4,5 @@ import { MOBILE, run } from "./project.js";
 const EXPO_ENV = { EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" };
 
 export function expo(args, env) {
-  run("npx", ["expo", ...args], { cwd: MOBILE, env: { ...EXPO_ENV, ...env } });
+  return run("npx", ["expo", ...args], { cwd: MOBILE, env: { ...EXPO_ENV, ...env } });
 }

@@ -1,24 +1,24 @@
 // Only Node's own modules here: this file runs before anything is installed.
-import { spawnSync } from "node:child_process";
+import { spawn } from "node:child_process";
 import { createHash } from "node:crypto";
+import { once } from "node:events";
 import fs from "node:fs";
 import path from "node:path";
 
 export const ROOT = path.resolve(import.meta.dirname, "../..");
 export const MOBILE = path.join(ROOT, "mobile");
 
-/** Runs a command to its end. A failure ends this process with the command's status. */
-export function run(command, args, { cwd = ROOT, env } = {}) {
-  const { status, error } = spawnSync(command, args, {
+/** Runs a command to its end. Throws if it fails. */
+export async function run(command, args, { cwd = ROOT, env } = {}) {
+  const child = spawn(command, args, {
     cwd,
     env: { ...process.env, ...env },
     stdio: "inherit",
     // npm and npx are batch files on Windows.
     shell: process.platform === "win32",
   });
-  if (status === 0) return;
-  console.error(`\nFailed: ${command} ${args.join(" ")}${error ? ` (${error.message})` : ""}`);
-  process.exit(status || 1);
+  const [status] = await once(child, "close");
+  if (status !== 0) throw new Error(`Failed: ${command} ${args.join(" ")}`);
 }
 
 /** Every file under a folder, or the file itself, or nothing if there is no such path. */

@@ -1,0 +1,14 @@
+import { MongoMemoryReplSet } from "mongodb-memory-server-core";
+import { findMongod } from "./programs.js";
+
+export const NO_MONGOD = "no mongod on PATH or in MONGOD";
+
+/** A throwaway one-node replica set on loopback, run by the installed mongod. */
+export async function startMongod() {
+  process.env.MONGOMS_RUNTIME_DOWNLOAD = "false";
+  process.env.MONGOMS_SYSTEM_BINARY_VERSION_CHECK = "false";
+  return MongoMemoryReplSet.create({
+    binary: { systemBinary: findMongod() },
+    replSet: { count: 1, storageEngine: "wiredTiger" },
+  });
+}
