@@ -1,0 +1,91 @@
+// Changes to a repeating event: from a date on, or all of it.
+import { bySegmentOrder, seriesIdOf } from "../planner/recordIndex.js";
+import { recordSchemas } from "../records/schemas.js";
+import { addDays } from "../time/dates.js";
+import { putDerived, removeRecord } from "./dayEdits.js";
+
+const EVENT_FIELDS = Object.keys(recordSchemas.events.shape);
+
+const patch = (event, fields) => ({ collection: "events", id: event.id, fields });
+
+/** The first event and its later segments, earliest first. */
+export const segmentsOf = (data, eventId) =>
+  data.events.filter((event) => seriesIdOf(event) === eventId).sort(bySegmentOrder);
+
+/** The segment that stands for the series on a date, or the first one before any has begun. */
+export function segmentOn(data, eventId, date) {
+  const segments = segmentsOf(data, eventId);
+  return segments.filter(({ startsOn }) => !startsOn || startsOn <= date).pop() ?? segments[0];
+}
+
+// Every field is sent, null or not: the id may be that of a segment that was once deleted.
+function newSegment(segment, startsOn, fields) {
+  const copy = Object.fromEntries(EVENT_FIELDS.map((name) => [name, segment[name] ?? null]));
+  return putDerived("events", { ...copy, ...fields, seriesId: seriesIdOf(segment), startsOn });
+}
+
+function changeStanding(segment, date, fields) {
+  const hasPast = !segment.date && !(segment.startsOn >= date);
+  return hasPast ? newSegment(segment, date, fields) : patch(segment, fields);
+}
+
+// A segment that begins after a new last day has no days left.
+function patchOrDrop(segment, fields) {
+  const outlived = segment.seriesId && fields.endsOn && fields.endsOn < segment.startsOn;
+  return outlived ? removeRecord("events", segment.id) : patch(segment, fields);
+}
+
+/** `fieldsFor(segment)` gives the fields to set on each segment from `date` on. */
+export function changeFrom(data, eventId, date, fieldsFor) {
+  const segments = segmentsOf(data, eventId);
+  const standing = segmentOn(data, eventId, date);
+  const later = segments.slice(segments.indexOf(standing) + 1);
+  const fields = fieldsFor(standing);
+  const endsSooner = (fields.endsOn ?? standing.endsOn ?? date) < date;
+  return [
+    endsSooner ? patchOrDrop(standing, fields) : changeStanding(standing, date, fields),
+    ...later.map((segment) => patchOrDrop(segment, fieldsFor(segment))),
+  ];
+}
+
+export function changeAll(data, eventId, fields) {
+  // A later segment's first day is part of its id.
+  const { startsOn, ...shared } = fields;
+  return segmentsOf(data, eventId)
+    .map((segment) => {
+      if (!segment.seriesId) return patch(segment, fields);
+      return patchOrDrop(segment, shared);
+    })
+    .filter((change) => Object.keys(change.fields).length > 0);
+}
+
+/** For fields that an exception cannot hold: a one-day segment, then one that resumes the usual. */
+export function changeOnly(data, eventId, date, fields) {
+  const standing = segmentOn(data, eventId, date);
+  const nextDay = addDays(date, 1);
+  const resumes = segmentOn(data, eventId, nextDay) === standing && !(standing.endsOn < nextDay);
+  const change = changeStanding(standing, date, fields);
+  return resumes ? [change, newSegment(standing, nextDay, {})] : [change];
+}
+
+/** Series ids of the rides that belong to a class or to school. */
+export const rideIdsFor = (data, eventId) => [
+  ...new Set(data.events.filter((event) => event.forEventId === eventId).map(seriesIdOf)),
+];
+
+const withRides = (data, eventId) =>
+  [eventId, ...rideIdsFor(data, eventId)].flatMap((id) => segmentsOf(data, id));
+
+/** Deletes a series and the rides that belong to it. */
+export const deleteSeries = (data, eventId) =>
+  withRides(data, eventId).map(({ id }) => removeRecord("events", id));
+
+/** Ends a series and its rides, so that `date` is the first day without them. */
+export function endSeries(data, eventId, date) {
+  const lastDay = addDays(date, -1);
+  return withRides(data, eventId).flatMap((segment) => {
+    if ((segment.date ?? segment.startsOn) >= date) return [removeRecord("events", segment.id)];
+    if (segment.date || segment.endsOn <= lastDay) return [];
+    return [patch(segment, { endsOn: lastDay })];
+  });
+}

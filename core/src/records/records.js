@@ -1,0 +1,84 @@
+import { errorText } from "./errorText.js";
+import { recordSchemas } from "./schemas.js";
+
+const SCHOOL_PREFIX = "school:";
+
+/** Fields that only make sense together, and so win or lose a merge as one. */
+export const FIELD_GROUPS = {
+  children: [
+    ["regionCode", "schoolCode", "schoolName", "schoolKind", "grade", "classNo", "schoolYear"],
+  ],
+  academies: [["lat", "lng"]],
+  events: [
+    ["start", "end", "forEventId", "anchor", "offsetMinutes"],
+    ["date", "weekdays", "startsOn", "endsOn"],
+  ],
+  exceptions: [["start", "end"]],
+  breaks: [["from", "to"]],
+  payments: [["amount", "paidAt", "skipped"]],
+};
+
+/**
+ * The collection that each id field points into. An event id may also be `school:<childId>`, a
+ * member id may be NONE, and `driversByWeekday` and `mutedAcademyIds` hold several ids.
+ */
+export const REFERENCES = {
+  childId: "children",
+  academyId: "academies",
+  mutedAcademyIds: "academies",
+  eventId: "events",
+  seriesId: "events",
+  forEventId: "events",
+  makeupOfAbsenceId: "absences",
+  driverMemberId: "members",
+  driversByWeekday: "members",
+};
+
+export const schoolEventId = (childId) => SCHOOL_PREFIX + childId;
+/** The child whose school this event id names, or null for any other event. */
+export const schoolChildId = (eventId) =>
+  eventId.startsWith(SCHOOL_PREFIX) ? eventId.slice(SCHOOL_PREFIX.length) : null;
+
+/** The id that both parents' phones reach for the same record, or null where ids are random. */
+export function derivedId(collection, fields) {
+  if (collection === "exceptions" || collection === "absences") {
+    return `${fields.eventId}:${fields.date}`;
+  }
+  if (collection === "payments") return `${fields.academyId}:${fields.periodMonth}`;
+  if (collection === "events" && fields.seriesId) return `${fields.seriesId}@${fields.startsOn}`;
+  return null;
+}
+
+/** `{ ok, fields }` with typed input cleaned and unknown fields dropped, or `{ ok, error }`. */
+export function checkInput(schema, input) {
+  const result = schema.safeParse(input);
+  if (result.success) return { ok: true, fields: result.data };
+  const [{ path, message: reason }] = result.error.issues;
+  const field = path.join(".");
+  const message = `${field || "body"}: ${errorText(reason, "en")}`;
+  return { ok: false, error: { code: "invalid", field, reason, message } };
+}
+
+/** Checks a whole record: merge a patch into the stored one first. */
+export const checkRecord = (collection, fields) => checkInput(recordSchemas[collection], fields);
+
+export const findRecord = (records, id) => records.find((record) => record.id === id);
+
+/** The family's data as it would be after these changes; untouched lists keep their identity. */
+export function applyChanges(data, changes) {
+  const next = { ...data };
+  for (const { collection, id, fields } of changes) {
+    const { deleted, ...content } = fields;
+    const others = next[collection].filter((record) => record.id !== id);
+    const changed = { ...findRecord(next[collection], id), ...content, id };
+    next[collection] = deleted ? others : [...others, changed];
+  }
+  return next;
+}
+
+export const isPlusActive = (family, nowMs) =>
+  family?.plan === "plus" && Date.parse(family.planExpiresAt) > nowMs;
+
+/** Guardians count only while the plan runs. */
+export const activeMembers = (members, plus) =>
+  members.filter((member) => !member.deleted && (plus || member.role !== "guardian"));

@@ -1,0 +1,36 @@
+// Turns what people type into the stored form. Anything not understood is returned as it came, so
+// that the schema refuses it by name.
+import { toClock } from "../time/dates.js";
+
+const TIME = /^(오전|오후)?(\d{1,2}?)(?:[:.시]?(\d\d)분?|시(\d)분|시(반)?)?(am|pm)?$/;
+const DATE = /^(\d{4})(?:[-./년](\d{1,2})[-./월](\d{1,2})[.일]?|(\d\d)(\d\d))$/;
+const NUMBER = /^₩?(\d{1,3}(?:,\d{3})+|\d+(?:\.\d+)?)(만)?(?:원|won|분|min|일|학년)?$/;
+
+const squeeze = (text) => text.normalize("NFKC").replace(/\s/g, "").toLowerCase();
+const forText = (parse) => (value) =>
+  typeof value === "string" ? (parse(squeeze(value)) ?? value) : value;
+
+/** "930", "9:30", "오후 3시 반" and "3:30 pm" all become "HH:mm". */
+export const parseTime = forText((text) => {
+  const [, koreanHalf, hourText, twoDigitMinute, oneDigitMinute, halfPast, englishHalf] =
+    TIME.exec(text) ?? [];
+  let hour = Number(hourText);
+  const minute = halfPast ? 30 : Number(twoDigitMinute ?? oneDigitMinute ?? 0);
+  const half = koreanHalf ?? englishHalf;
+  if ((half === "오후" || half === "pm") && hour < 12) hour += 12;
+  if ((half === "오전" || half === "am") && hour === 12) hour = 0;
+  return hour < 24 && minute < 60 ? toClock(hour * 60 + minute) : null;
+});
+
+export const parseDate = forText((text) => {
+  const [year, month, day] = DATE.exec(text)?.slice(1).filter(Boolean) ?? [];
+  return year && `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
+});
+
+/** "150,000원", "15만원" and "20분" become numbers. */
+export const parseNumber = forText((text) => {
+  const [, digits, tenThousands] = NUMBER.exec(text) ?? [];
+  return digits && Number(`${digits.replaceAll(",", "")}e${tenThousands ? 4 : 0}`);
+});
+
+export const parseInviteCode = forText((text) => text.replaceAll("-", "").toUpperCase());
