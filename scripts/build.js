@@ -1,5 +1,6 @@
 // Exports the web app to mobile/dist, unless it is already built from these sources.
 import path from "node:path";
+import { buildMap, mapArchivePath } from "../mobile/map/build.js";
 import { expo } from "./lib/expo.js";
 import { filesUnder, MOBILE, ROOT, whenChanged } from "./lib/project.js";
 
@@ -11,6 +12,19 @@ const SOURCES = [
     (file) => `mobile/${file}`,
   ),
 ];
+
+const archive = mapArchivePath();
+
+await whenChanged(
+  {
+    stamp: path.join(MOBILE, "generated/.sources"),
+    files: ["package-lock.json", "mobile/map", archive]
+      .filter(Boolean)
+      .flatMap((source) => filesUnder(path.resolve(ROOT, source))),
+    settings: [archive],
+  },
+  () => buildMap({ archive }),
+);
 
 await whenChanged(
   {
