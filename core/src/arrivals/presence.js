@@ -76,7 +76,8 @@ export function readSignal(presence, signal, dueAt) {
   const unchanged = { presence, arrival: null };
   if (!place) return unchanged;
   const withPlace = (next) => presence.map((other) => (other === place ? next : other));
-  if (signal.type === "exit") return { presence: withPlace(afterExit(place, signal)), arrival: null };
+  if (signal.type === "exit")
+    return { presence: withPlace(afterExit(place, signal)), arrival: null };
 
   const inside = withPlace({ ...place, side: "inside", since: null });
   if (!isNewVisit(place, signal.at)) return { presence: inside, arrival: null };
