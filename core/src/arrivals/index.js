@@ -1,1 +1,5 @@
-export {};
+export { FENCE_RADIUS, hasPin, parsePin, roundPin } from "./geo.js";
+export { planFences } from "./fences.js";
+export { GOOD_FIX, readSignal, sideOf, watchPlaces } from "./presence.js";
+export { nearestDue } from "./due.js";
+export { arrivalSchema, planRelay } from "./relay.js";

@@ -8,17 +8,17 @@
 //   side    "inside", "outside" or "unknown"
 //   since   when the last visit ended (outside; null if none did), or the watch began (unknown)
 // A fix is `{ lat, lng, accuracy, at }` or null. Times are epoch milliseconds.
+import { MINUTE_MS } from "../time/dates.js";
 import { FENCE_RADIUS, isSamePlace, metresBetween } from "./geo.js";
 
-const MINUTE = 60_000;
 /** How long after a registration an Enter may still be its replay. */
-const REPLAY_MS = 10 * MINUTE;
+const REPLAY_MS = 10 * MINUTE_MS;
 /** A shorter time outside is jitter at the edge, or a turn around the block. */
-const MIN_AWAY_MS = 10 * MINUTE;
+const MIN_AWAY_MS = 10 * MINUTE_MS;
 const CLEARLY_AWAY_METRES = 300;
 
 /** What a fix must meet to count as evidence. */
-export const GOOD_FIX = { maxAge: MINUTE, requiredAccuracy: 100 };
+export const GOOD_FIX = { maxAge: MINUTE_MS, requiredAccuracy: 100 };
 
 const isGood = (fix, at) =>
   Number.isFinite(fix?.accuracy) &&
