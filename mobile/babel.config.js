@@ -2,6 +2,6 @@ module.exports = function configureBabel(api) {
   api.cache(true);
   return {
     presets: ["babel-preset-expo"],
-    plugins: [["module-resolver", { cwd: "babelrc", alias: { "@": "./src" } }]],
+    plugins: [["module-resolver", { cwd: __dirname, alias: { "@": "./src" } }]],
   };
 };
