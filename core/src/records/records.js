@@ -6,7 +6,17 @@ const SCHOOL_PREFIX = "school:";
 /** Fields that only make sense together, and so win or lose a merge as one. */
 export const FIELD_GROUPS = {
   children: [
-    ["regionCode", "schoolCode", "schoolName", "schoolKind", "grade", "classNo", "schoolYear"],
+    [
+      "regionCode",
+      "schoolCode",
+      "schoolName",
+      "schoolKind",
+      "schoolAddress",
+      "department",
+      "grade",
+      "classNo",
+      "schoolYear",
+    ],
   ],
   academies: [["lat", "lng"]],
   events: [

@@ -70,6 +70,9 @@ const children = z
     schoolCode: optional(field.text),
     schoolName: optional(field.text),
     schoolKind: optional(field.text),
+    schoolAddress: optional(field.text),
+    // Vocational and special schools restart class numbers in each department or course.
+    department: optional(field.text),
     schoolYear: optional(field.whole(2000, 2099)),
     // Null until a parent confirms the hours: the preset for the school kind is then an estimate.
     bell: optional(bell),

@@ -1,0 +1,3 @@
+export { default as ChildChips } from "./ChildChips";
+export { default as ItemRow } from "./ItemRow";
+export * from "./itemText";

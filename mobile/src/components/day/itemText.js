@@ -1,0 +1,60 @@
+// How a planner item is named and flagged, the same in every list and on the clock.
+import { findRecord, koreanTime, tripOf } from "@family-planner/core";
+
+const KIND_ICONS = { school: "school", academy: "book", makeup: "refresh", other: "star" };
+const MODE_ICONS = { car: "car", walk: "walk", shuttle: "bus", other: "navigate" };
+const OFF_TEXTS = { closed: "closed", break: "onBreak" };
+
+export const itemIcon = (item) => MODE_ICONS[item.mode] ?? KIND_ICONS[item.kind];
+
+/** The school day itself has no event, and is just called "School". */
+export const itemTitle = (item, t) => (item.event ? item.title : t("common.kind.school"));
+
+export const itemLink = (item, date) => ({
+  pathname: "/event/[id]",
+  params: { id: item.eventId, date },
+});
+
+/** "Mom drives", "Shuttle", or nothing. */
+export function rideText(item, members, t) {
+  if (item.kind !== "ride") return null;
+  const name = findRecord(members, item.driverMemberId)?.displayName;
+  if (item.mode === "car") return name ? t("common.item.drives", { name }) : null;
+  const mode = t(`common.mode.${item.mode}`);
+  return name ? `${mode} · ${t("common.item.goesWith", { name })}` : mode;
+}
+
+/** "danger" for a real overlap, "warning" for one that rests on estimated hours, else null. */
+export function overlapTone(day, item) {
+  const own = day.overlaps.filter(({ eventIds }) => eventIds.includes(item.eventId));
+  if (own.length === 0) return null;
+  return own.every(({ estimated }) => estimated) ? "warning" : "danger";
+}
+
+export function itemBadges({ item, day, date, data, t }) {
+  const badge = (key, tone, values) => ({ title: t(`common.item.${key}`, values), tone });
+  if (item.status === "absent") return [badge("absent", "warning")];
+  if (item.status === "cancelled") return [badge(OFF_TEXTS[item.offBecause] ?? "cancelled")];
+
+  const tone = overlapTone(day, item);
+  const driver = findRecord(data.members, item.driverMemberId);
+  const arrivals = data.arrivals.filter(
+    (arrival) => arrival.date === date && arrival.eventIds?.includes(item.eventId),
+  );
+  return [
+    tone && badge(tone === "danger" ? "overlaps" : "checkDismissal", tone),
+    item.status === "unknown" && badge("unknown", "warning"),
+    item.needsDriver && badge("needsDriver", "warning"),
+    driver?.unseenRideIds?.includes(item.eventId) && badge("notSeen", "warning"),
+    item.tripId && tripOf(day, item).length > 1 && badge("sharedCar", "info"),
+    item.doneAt && badge("done", "success"),
+    ...arrivals.map(({ memberId, arrivedAt }) =>
+      badge("arrived", "success", {
+        name: findRecord(data.members, memberId)?.displayName ?? "",
+        time: koreanTime(Date.parse(arrivedAt)),
+      }),
+    ),
+    item.estimated && !item.event && badge("estimated"),
+    item.schoolDay?.sample && badge("sample"),
+  ].filter(Boolean);
+}

@@ -1,0 +1,92 @@
+import { RECORD_COLORS, weekdayName } from "@family-planner/core";
+import { useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { Chip, Chips, Icon, Touchable } from "@/components/ui";
+import { useText } from "@/i18n";
+import { colors, TOUCH_SIZE } from "@/theme";
+import Field from "./Field";
+
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
+const toggled = (values, value) =>
+  values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+
+/**
+ * Chips for `options: [{ value, title, color }]`. With `multiple` the value is a list. `children`
+ * are further chips, such as "Add"; `onChosen` hears each new value.
+ */
+export function ChoiceField({ control, name, label, hint, options, multiple, onChosen, children }) {
+  const { field, fieldState } = useController({ control, name });
+  const chosen = multiple ? (field.value ?? []) : [field.value ?? null];
+  const handlePress = (value) => {
+    const next = multiple ? toggled(chosen, value) : value;
+    field.onChange(next);
+    onChosen?.(next);
+  };
+  return (
+    <Field label={label} hint={hint} error={fieldState.error}>
+      <View role="group" aria-label={label}>
+        <Chips>
+          {options.map(({ value, ...chip }) => (
+            <Chip
+              key={String(value)}
+              selected={chosen.includes(value)}
+              onPress={() => handlePress(value)}
+              {...chip}
+            />
+          ))}
+          {children}
+        </Chips>
+      </View>
+    </Field>
+  );
+}
+
+export function WeekdaysField(props) {
+  const { language } = useText();
+  const options = MONDAY_FIRST.map((value) => ({
+    value,
+    title: weekdayName(value, language),
+    label: weekdayName(value, language, "long"),
+    style: styles.weekday,
+  }));
+  return <ChoiceField multiple options={options} {...props} />;
+}
+
+export function ColorField({ control, name, label }) {
+  const { t } = useText();
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field label={label} error={fieldState.error}>
+      <View role="radiogroup" aria-label={label}>
+        <Chips>
+          {RECORD_COLORS.map((color, index) => (
+            <Touchable
+              key={color}
+              role="radio"
+              aria-checked={field.value === color}
+              label={t("common.color", { number: index + 1 })}
+              style={[styles.swatch, { backgroundColor: color }]}
+              onPress={() => field.onChange(color)}
+            >
+              {field.value === color ? (
+                <Icon name="checkmark" size={24} color={colors.onSolid} />
+              ) : null}
+            </Touchable>
+          ))}
+        </Chips>
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekday: { paddingHorizontal: 4 },
+  swatch: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    borderRadius: TOUCH_SIZE / 2,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

@@ -1,0 +1,69 @@
+import { useController } from "react-hook-form";
+import { StyleSheet, TextInput, View } from "react-native";
+import { colors, radius, space } from "@/theme";
+import Field from "./Field";
+
+/** A text box outside any form, such as a search box. */
+export function Input({ label, invalid, accessory, ...props }) {
+  return (
+    <View style={[styles.box, invalid && styles.invalid]}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={invalid}
+        placeholderTextColor={colors.textMuted}
+        maxFontSizeMultiplier={1.6}
+        style={styles.input}
+        {...props}
+      />
+      {accessory}
+    </View>
+  );
+}
+
+/**
+ * `tidy` rewrites the text when the field is left, and `renderAccessory(field)` adds a button
+ * inside the box. Other props go to TextInput.
+ */
+export default function TextField({ control, name, label, hint, tidy, renderAccessory, ...props }) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  const handleBlur = () => {
+    if (tidy && value && tidy(value) !== value) onChange(tidy(value));
+    onBlur();
+  };
+  return (
+    <Field label={label} hint={hint} error={fieldState.error}>
+      <Input
+        ref={ref}
+        label={label}
+        invalid={fieldState.invalid}
+        value={String(value ?? "")}
+        onChangeText={onChange}
+        onBlur={handleBlur}
+        accessory={renderAccessory?.({ value, onChange })}
+        {...props}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  invalid: { borderColor: colors.alert },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    fontSize: 16,
+    color: colors.text,
+  },
+});

@@ -1,0 +1,7 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+
+/** A form checked by one of core's schemas, the same that the server uses. */
+export default function useCheckedForm(schema, defaultValues) {
+  return useForm({ resolver: zodResolver(schema), defaultValues });
+}

@@ -1,0 +1,3 @@
+export default async function confirm({ title, message }) {
+  return window.confirm(message ? `${title}\n\n${message}` : title);
+}

@@ -1,0 +1,18 @@
+export { default as Badge } from "./Badge";
+export { default as Banner } from "./Banner";
+export { default as Button } from "./Button";
+export { default as Card } from "./Card";
+export { default as confirm } from "./confirm";
+export { default as EmptyState } from "./EmptyState";
+export { default as goBack } from "./goBack";
+export { default as GoneScreen } from "./GoneScreen";
+export { default as Icon } from "./Icon";
+export { default as Row } from "./Row";
+export { default as Screen } from "./Screen";
+export { default as Section } from "./Section";
+export { default as Sheet } from "./Sheet";
+export { default as Text } from "./Text";
+export { default as Touchable } from "./Touchable";
+export { default as Chip, Chips } from "./Chip";
+export { default as IconButton, IconTile } from "./IconButton";
+export { showToast, ToastHost } from "./Toast";
