@@ -1,1 +1,9 @@
-export {};
+export * from "./calendar.js";
+export * from "./exams.js";
+export * from "./leaveAcademy.js";
+export * from "./makeups.js";
+export * from "./makeupSlots.js";
+export * from "./masking.js";
+export * from "./noticeTimetable.js";
+export * from "./sharedSchedule.js";
+export * from "./tuition.js";

@@ -1,1 +1,81 @@
-export default {};
+import { countdownLabel } from "../daily/exams.js";
+import { formatDate, formatWon } from "../time/format.js";
+import { overlapHeadline } from "./overlap.js";
+
+const TEXTS = {
+  en: {
+    briefing: "Morning briefing",
+    radar: "Evening radar",
+    tuition: "Tuition due soon",
+    exam: "Exam",
+    nothingOn: "nothing planned",
+    rides: "Rides",
+    noRides: "No rides",
+    noOverlaps: "No overlaps",
+    notes: { sample: "sample data", unconfirmed: "not confirmed" },
+    driverless: { car: "Needs a driver", walk: "Walk", shuttle: "Shuttle" },
+    due: ({ academy, amount, date }) => `${academy}: ${amount} is due on ${date}.`,
+  },
+  ko: {
+    briefing: "아침 브리핑",
+    radar: "저녁 레이더",
+    tuition: "학원비 납부 알림",
+    exam: "시험",
+    nothingOn: "일정 없음",
+    rides: "라이드",
+    noRides: "라이드가 없어요",
+    noOverlaps: "겹치는 일정이 없어요",
+    notes: { sample: "샘플 데이터", unconfirmed: "확인 필요" },
+    driverless: { car: "운전자 필요", walk: "도보", shuttle: "셔틀" },
+    due: ({ academy, amount, date }) => `${academy} ${amount}, ${date}까지 내야 해요.`,
+  },
+};
+
+const withNote = (line, note) => (note ? `${line} (${note})` : line);
+
+const childLine = ({ name, start, title, note }, texts) =>
+  withNote(`${name}: ${start ? `${start} ${title}` : texts.nothingOn}`, texts.notes[note]);
+
+const rideLine = ({ start, names, title, driver, mode }, texts) =>
+  withNote(`${start} ${names.join("·")} ${title}`, driver ?? texts.driverless[mode]);
+
+const rideLines = (rides, texts) =>
+  rides.length > 0 ? [texts.rides, ...rides.map((ride) => rideLine(ride, texts))] : [texts.noRides];
+
+const overlapLines = (overlaps, language) =>
+  overlaps.map((overlap) => `⚠ ${overlapHeadline(overlap, language)}`);
+
+const digest = (type, date, lines, language) => ({
+  title: `${TEXTS[language][type]} · ${formatDate(date, language)}`,
+  body: lines.join("\n"),
+});
+
+// Overlaps come before the rides because a lock screen shows only the first few lines.
+export default {
+  briefing({ date, children, rides, overlaps }, language) {
+    const texts = TEXTS[language];
+    const lines = [
+      ...children.map((child) => childLine(child, texts)),
+      ...overlapLines(overlaps, language),
+      ...rideLines(rides, texts),
+    ];
+    return digest("briefing", date, lines, language);
+  },
+  radar({ date, rides, overlaps }, language) {
+    const texts = TEXTS[language];
+    const warnings = overlaps.length > 0 ? overlapLines(overlaps, language) : [texts.noOverlaps];
+    return digest("radar", date, [...warnings, ...rideLines(rides, texts)], language);
+  },
+  tuition: ({ academy, amount, dueDate }, language) => ({
+    title: TEXTS[language].tuition,
+    body: TEXTS[language].due({
+      academy,
+      amount: formatWon(amount, language),
+      date: formatDate(dueDate, language),
+    }),
+  }),
+  exam: ({ name, title, date, daysLeft }, language) => ({
+    title: `${TEXTS[language].exam} ${countdownLabel(daysLeft)}`,
+    body: `${name} ${title} · ${formatDate(date, language)}`,
+  }),
+};

@@ -1,0 +1,29 @@
+import { endSeries, segmentOn } from "../edits/seriesEdits.js";
+import { seriesIdOf } from "../planner/recordIndex.js";
+import { addMonths, monthOf } from "./calendar.js";
+import { billFor, paymentsOf, skipBill } from "./tuition.js";
+
+const setLeftOn = ({ id }, leftOn) => ({ collection: "academies", id, fields: { leftOn } });
+
+/** From `date` on, the academy has no classes, rides, dues or fence. What came before stays. */
+export function leaveAcademy(data, academy, date) {
+  // A series that has since moved to another academy is no longer this one's.
+  const isStillHeld = (event) =>
+    event.startsOn >= date || event === segmentOn(data, seriesIdOf(event), date);
+  const held = data.events.filter((event) => event.academyId === academy.id && isStillHeld(event));
+  const endings = held.flatMap((event) => endSeries(data, seriesIdOf(event), date));
+  // A ride is reached both through its class and through its own academy.
+  const byId = new Map(endings.map((change) => [change.id, change]));
+  return [setLeftOn(academy, date), ...byId.values()];
+}
+
+/** Brings back the dues and the fence. The months away are skipped, not owed. */
+export function rejoinAcademy(data, academy, today) {
+  const payments = paymentsOf(data, academy);
+  const changes = [setLeftOn(academy, null)];
+  for (let month = monthOf(academy.leftOn); month <= monthOf(today); month = addMonths(month, 1)) {
+    const bill = billFor({ ...academy, leftOn: null }, payments, month, today);
+    if (bill?.state === "overdue" && bill.dueDate >= academy.leftOn) changes.push(skipBill(bill));
+  }
+  return changes;
+}

@@ -1,0 +1,57 @@
+// Where a make-up fits in a child's coming free time.
+import { breakCovers } from "../planner/dayItems.js";
+import {
+  addDays,
+  datesBetween,
+  koreanDate,
+  koreanMinutes,
+  toClock,
+  toMinutes,
+} from "../time/dates.js";
+
+const DAYS_OFFERED = 14;
+const DAYS_BEFORE_ABSENCE = 7;
+const AFTER_SCHOOL = toMinutes("14:00");
+const ACADEMIES_OPEN = "09:00";
+const STEP_MINUTES = 10;
+
+const without = (spans, { startMinute, endMinute }) =>
+  spans.flatMap(([from, to]) => [
+    [from, Math.min(to, startMinute)],
+    [Math.max(from, endMinute), to],
+  ]);
+
+// The planner frees the hours of a missed class, but the child cannot come then.
+function freeSpans({ gaps, items }, childId) {
+  const spans = (gaps[childId] ?? []).map(({ start, end }) => [toMinutes(start), toMinutes(end)]);
+  const missed = items.filter((item) => item.childId === childId && item.status === "absent");
+  return missed.reduce(without, spans);
+}
+
+function slotIn(date, [from, to], minutes) {
+  const start = Math.max(from, Math.min(AFTER_SCHOOL, to - minutes));
+  const gap = { start: toClock(from), end: toClock(to) };
+  return { date, start: toClock(start), end: toClock(start + minutes), gap };
+}
+
+/**
+ * One `{ date, start, end, gap }` of the lesson's length for each coming gap that can hold it,
+ * soonest first, with those before academies open at the end.
+ */
+export function makeupSlots(data, planner, lesson, nowMs) {
+  const today = koreanDate(nowMs);
+  const notBefore = Math.ceil((koreanMinutes(nowMs) + 1) / STEP_MINUTES) * STEP_MINUTES;
+  const first = [today, addDays(lesson.date, -DAYS_BEFORE_ABSENCE)].sort().pop();
+  // A holiday or a trip looks free, but the class is paused then.
+  const pauses = data.breaks.filter((pause) => breakCovers(pause, lesson));
+  const slots = datesBetween(first, addDays(first, DAYS_OFFERED - 1))
+    .filter((date) => !pauses.some(({ from, to }) => from <= date && date <= to))
+    .flatMap((date) =>
+      freeSpans(planner.day(date), lesson.childId)
+        .map(([from, to]) => [date === today ? Math.max(from, notBefore) : from, to])
+        .filter(([from, to]) => to - from >= lesson.minutes)
+        .map((span) => slotIn(date, span, lesson.minutes)),
+    );
+  const isEarly = ({ start }) => start < ACADEMIES_OPEN;
+  return [...slots.filter((slot) => !isEarly(slot)), ...slots.filter(isEarly)];
+}
