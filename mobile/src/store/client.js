@@ -1,0 +1,179 @@
+import { configureStore } from "@reduxjs/toolkit";
+
+import { prepareChanges } from "./edits.js";
+import { exchange } from "./exchange.js";
+import { createIdMaker } from "./ids.js";
+import { selectStage } from "./selectors.js";
+import copy, { exchanged } from "./slices/copy.js";
+import outbox, { changesAdded } from "./slices/outbox.js";
+import session, { familyForgotten, sessionUpdated, signedIn } from "./slices/session.js";
+import status, { statusChanged } from "./slices/status.js";
+import { createPersistence } from "./storage/persistence.js";
+import { createSyncLoop } from "./syncLoop.js";
+
+const bearer = (token) => `Bearer ${token}`;
+
+/**
+ * One phone's data layer, with nothing of the platform in it.
+ *
+ * @param storage AsyncStorage, or anything with its methods
+ * @param transport an axios instance whose base is the server's /api
+ * @param clock `{ now, setTimeout, clearTimeout }`
+ */
+export function createClient({ storage, transport, clock, randomUUID }) {
+  const store = configureStore({
+    reducer: { session, copy, outbox, status },
+    // These development checks walk every record on every action.
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+  });
+  const { dispatch, getState } = store;
+  const { now } = clock;
+  const newId = createIdMaker({ now, randomUUID });
+  const persistence = createPersistence({ store, storage, newId });
+  const loop = createSyncLoop({ attempt, clock });
+  const signOutListeners = new Set();
+  let opening = null;
+
+  const open = () => (opening ??= persistence.open());
+
+  /** False once the person or membership that `earlier` held has left this phone. */
+  function isStill(earlier) {
+    const { token, account } = getState().session;
+    return token === earlier.token && account?.memberId === earlier.account?.memberId;
+  }
+
+  /** Clears the family from this phone. Its outbox stays in storage unless `dropOutbox`. */
+  async function forget(sessionFields, { dropOutbox = false } = {}) {
+    const earlier = getState().session;
+    await persistence.flush();
+    if (!isStill(earlier)) return;
+    dispatch(familyForgotten(sessionFields));
+    if (dropOutbox && earlier.account) {
+      persistence.dropOtherMemberships({ ...earlier.account, memberId: null });
+    }
+    const told = [...signOutListeners].map(async (listener) => listener());
+    await Promise.allSettled([...told, persistence.flush()]);
+  }
+
+  function forgetMembership(ended) {
+    const account = { ...getState().session.account, memberId: null };
+    return forget({ account, ended }, { dropOutbox: true });
+  }
+
+  async function identify() {
+    const earlier = getState().session;
+    const { user, member } = (await transport.get("/auth/me")).data.data;
+    if (!isStill(earlier)) return;
+    const { id: userId, email, displayName } = user;
+    const account = { userId, email, displayName, memberId: member?.id ?? null };
+    dispatch(sessionUpdated(member ? { account, ended: null } : { account }));
+    await persistence.dropOtherMemberships(account);
+  }
+
+  async function exchangeAll(earlier) {
+    do {
+      await persistence.adoptChanges();
+      if (!isStill(earlier)) return;
+      const result = await exchange({
+        transport,
+        now,
+        deviceId: persistence.deviceId(),
+        memberId: earlier.account.memberId,
+        cursor: getState().copy.cursor,
+        pending: getState().outbox.pending,
+      });
+      if (!isStill(earlier)) return;
+      // A notice that has since been cleared away needs no marking as read.
+      const refused = result.refused.filter(({ collection }) => collection !== "notifications");
+      dispatch(exchanged({ ...result, refused }));
+      if (getState().session.ended) {
+        dispatch(sessionUpdated({ ended: null }));
+        await persistence.adoptChanges();
+      }
+    } while (getState().outbox.pending.length > 0);
+  }
+
+  async function syncMembership() {
+    if (!getState().session.account?.memberId) await identify();
+    const earlier = getState().session;
+    if (!earlier.token || !earlier.account?.memberId) return;
+    try {
+      await exchangeAll(earlier);
+    } catch (error) {
+      const code = error.response?.data?.error?.code;
+      if (!isStill(earlier)) return;
+      if (code === "guardianExpired") {
+        if (!earlier.ended) await forget({ ended: "planEnded" });
+      } else if (code === "noFamily") {
+        await forgetMembership("removed");
+        // They may have joined another family on another device.
+        await identify();
+      } else throw error;
+      if (getState().session.ended === null) loop.request();
+    }
+  }
+
+  async function attempt() {
+    await open();
+    if (!getState().session.token) return true;
+    const reached = await syncMembership().then(
+      () => true,
+      () => false,
+    );
+    dispatch(statusChanged({ offline: !reached && Boolean(getState().session.token) }));
+    return reached;
+  }
+
+  transport.interceptors.request.use((config) => {
+    const { token } = getState().session;
+    if (token) config.headers.set("Authorization", bearer(token), false);
+    return config;
+  });
+
+  transport.interceptors.response.use(undefined, async (error) => {
+    const { status: httpStatus, data, config } = error.response ?? {};
+    // A late refusal of an earlier token says nothing about this one.
+    if (config?.headers.Authorization === bearer(getState().session.token)) {
+      if (httpStatus === 401) await forget({ token: null, ended: "expired" });
+      if (httpStatus === 402 && selectStage(getState()) === "ready") {
+        dispatch(statusChanged({ planRefusal: data?.error ?? {} }));
+      }
+    }
+    throw error;
+  });
+
+  return {
+    store,
+    newId,
+    open,
+    flush: persistence.flush,
+    /** Never rejects. Resolves to whether the server was reached. */
+    sync: loop.request,
+    setActive: loop.setActive,
+
+    /** Shows the edits at once and sends them when it can. Returns the edits that undo them. */
+    edit(edits) {
+      if (selectStage(getState()) !== "ready") return [];
+      const { changes, undo } = prepareChanges(getState(), edits, { newId, now });
+      if (changes.length > 0) {
+        dispatch(changesAdded(changes));
+        loop.request();
+      }
+      return undo;
+    },
+
+    async signIn(token) {
+      await open();
+      dispatch(signedIn(token));
+      await loop.request();
+    },
+
+    signOut: () => forget({ token: null, account: null, ended: null }, { dropOutbox: true }),
+    leaveFamily: () => forgetMembership(null),
+
+    onSignOut(listener) {
+      signOutListeners.add(listener);
+      return () => signOutListeners.delete(listener);
+    },
+  };
+}

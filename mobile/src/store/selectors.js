@@ -1,0 +1,117 @@
+import {
+  checkRecord,
+  DEFAULT_SETTINGS,
+  FAMILY_COLLECTIONS,
+  findRecord,
+  isPlusActive,
+  plannerFor,
+} from "@family-planner/core";
+import { lruMemoize } from "@reduxjs/toolkit";
+
+const COLLECTIONS = [
+  "family",
+  "members",
+  "settings",
+  ...FAMILY_COLLECTIONS,
+  "schoolDays",
+  "arrivals",
+  "notifications",
+];
+const PLANNER_INPUTS = [
+  "members",
+  "children",
+  "events",
+  "exceptions",
+  "breaks",
+  "absences",
+  "schoolDays",
+];
+
+const byId = (a, b) => (a.id < b.id ? -1 : 1);
+const sameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
+
+/** One collection of the server's copy with the outbox replayed over it, deleted records too. */
+export function replay(collection, entriesById = {}, changes) {
+  const records = new Map(Object.values(entriesById).map(({ record }) => [record.id, record]));
+  for (const { id, fields } of changes) {
+    const before = records.get(id);
+    const after = { ...before, ...fields, id };
+    // An edit to a record that the server has since lost must not show as half a record.
+    const appears = !after.deleted && (!before || before.deleted);
+    if (!appears || checkRecord(collection, after).ok) records.set(id, after);
+  }
+  return records;
+}
+
+function createListSelector(collection) {
+  const sameInputs = (a, b) => (Array.isArray(a) ? sameItems(a, b) : a === b);
+  const list = lruMemoize(
+    (entriesById, changes) =>
+      [...replay(collection, entriesById, changes).values()]
+        .filter((record) => !record.deleted)
+        .sort(byId),
+    { equalityCheck: sameInputs, resultEqualityCheck: sameItems },
+  );
+  return (collections, pending) =>
+    list(
+      collections[collection],
+      pending.filter((change) => change.collection === collection),
+    );
+}
+
+const listSelectors = COLLECTIONS.map(createListSelector);
+
+const assemble = lruMemoize((...lists) => {
+  const data = Object.fromEntries(COLLECTIONS.map((name, index) => [name, lists[index]]));
+  return { ...data, family: data.family[0] ?? null };
+});
+
+const familyDataOf = lruMemoize((collections, pending) =>
+  assemble(...listSelectors.map((select) => select(collections, pending))),
+);
+
+/** What screens show. A list keeps its identity until its own collection changes. */
+export const selectFamilyData = (state) =>
+  familyDataOf(state.copy.collections, state.outbox.pending);
+
+const settingsOf = lruMemoize((stored) => ({ ...DEFAULT_SETTINGS, ...stored }));
+
+const meOf = lruMemoize((member, family, settings, plus) => ({
+  member,
+  family,
+  settings,
+  isParent: member?.role === "parent",
+  plus,
+}));
+
+/** `member` and `family` are null until a family's data is on this phone. */
+export function selectMe(state, nowMs = Date.now()) {
+  const { family, members, settings } = selectFamilyData(state);
+  const memberId = state.session.account?.memberId;
+  return meOf(
+    findRecord(members, memberId) ?? null,
+    family,
+    settingsOf(findRecord(settings, memberId)),
+    isPlusActive(family, nowMs),
+  );
+}
+
+const plannerOf = lruMemoize(({ data, nowMs }) => plannerFor(data, nowMs), {
+  equalityCheck: (a, b) =>
+    a.plus === b.plus && PLANNER_INPUTS.every((name) => a.data[name] === b.data[name]),
+});
+
+export function selectPlanner(state, nowMs = Date.now()) {
+  const data = selectFamilyData(state);
+  return plannerOf({ data, nowMs, plus: isPlusActive(data.family, nowMs) });
+}
+
+/** How far this phone is from showing a family. */
+export function selectStage(state) {
+  const { opened, token, account, ended } = state.session;
+  if (!opened) return "opening";
+  if (!token) return "signedOut";
+  if (ended === "planEnded") return "planEnded";
+  if (account && !account.memberId) return "noFamily";
+  return selectMe(state).member ? "ready" : "connecting";
+}

@@ -1,0 +1,37 @@
+import { FAMILY_COLLECTIONS } from "@family-planner/core";
+import { createSlice, original } from "@reduxjs/toolkit";
+
+import { familyForgotten } from "./session.js";
+
+/** The server's copy: `collections[collection][id] = { rev, record }`, deleted records too. */
+const initialState = { cursor: null, collections: {} };
+
+function withRecords(collections, records) {
+  const changed = {};
+  for (const { collection, id, rev, fields } of records) {
+    changed[collection] ??= { ...collections[collection] };
+    // Only what a member can bring back is worth a tombstone here.
+    if (fields.deleted && !FAMILY_COLLECTIONS.includes(collection)) delete changed[collection][id];
+    else changed[collection][id] = { rev, record: { ...fields, id } };
+  }
+  return { ...collections, ...changed };
+}
+
+const slice = createSlice({
+  name: "copy",
+  initialState,
+  reducers: {
+    copyLoaded: (state, { payload }) => payload,
+    /** One whole exchange with the server: `{ records, cursor, reset, settled, refused }`. */
+    exchanged(state, { payload: { records, cursor, reset } }) {
+      state.cursor = cursor;
+      if (reset || records.length > 0) {
+        state.collections = withRecords(reset ? {} : original(state.collections), records);
+      }
+    },
+  },
+  extraReducers: (builder) => builder.addCase(familyForgotten, () => initialState),
+});
+
+export const { copyLoaded, exchanged } = slice.actions;
+export default slice.reducer;
