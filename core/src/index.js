@@ -1,10 +1,13 @@
 export * from "./arrivals/index.js";
 export * from "./daily/index.js";
 export * from "./edits/dayEdits.js";
+export * from "./edits/eventEdits.js";
+export * from "./edits/overlapFixes.js";
 export * from "./edits/seriesEdits.js";
 export * from "./notices/noticeText.js";
 export { overlapHeadline, overlapParams } from "./notices/overlap.js";
 export { breakCovers, takesTime } from "./planner/dayItems.js";
+export * from "./planner/moment.js";
 export * from "./planner/planner.js";
 export { seriesIdOf } from "./planner/recordIndex.js";
 export * from "./planner/schoolHours.js";

@@ -48,16 +48,8 @@ export function changeFrom(data, eventId, date, fieldsFor) {
   ];
 }
 
-export function changeAll(data, eventId, fields) {
-  // A later segment's first day is part of its id.
-  const { startsOn, ...shared } = fields;
-  return segmentsOf(data, eventId)
-    .map((segment) => {
-      if (!segment.seriesId) return patch(segment, fields);
-      return patchOrDrop(segment, shared);
-    })
-    .filter((change) => Object.keys(change.fields).length > 0);
-}
+export const changeAll = (data, eventId, fields) =>
+  segmentsOf(data, eventId).map((segment) => patchOrDrop(segment, fields));
 
 /** For fields that an exception cannot hold: a one-day segment, then one that resumes the usual. */
 export function changeOnly(data, eventId, date, fields) {

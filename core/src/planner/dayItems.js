@@ -105,7 +105,6 @@ function eventItem({ event, from, to }) {
 
 function followClass(ride, lesson) {
   const { anchor, offsetMinutes } = ride.event;
-  ride.academyId ??= lesson.academyId;
   if (!anchor) return;
   const from = (anchor === "end" ? lesson.endMinute : lesson.startMinute) + (offsetMinutes ?? 0);
   setTimes(ride, from, from + ride.endMinute - ride.startMinute);
@@ -128,6 +127,7 @@ function completeRide(ride, lessons, day, driverIds) {
   ride.driverMemberId = driverIds.has(driverId) ? driverId : null;
   ride.tripId = tripId === NONE ? null : tripId;
   ride.forEventId = event.forEventId ?? null;
+  ride.academyId ??= lesson?.academyId ?? null;
   ride.mode = event.mode ?? "car";
   ride.travelMinutes = event.travelMinutes ?? 0;
   ride.needsDriver = ride.status === "on" && ride.mode === "car" && !ride.driverMemberId;

@@ -23,7 +23,9 @@ export function datesToCheck(data, from) {
 /** Everyone in the same car as this ride on its day, the ride included. */
 export const tripOf = (day, ride) =>
   day.items.filter(
-    (item) => item === ride || (ride.tripId && item.tripId === ride.tripId && item.status === "on"),
+    (item) =>
+      item.eventId === ride.eventId ||
+      (ride.tripId && item.tripId === ride.tripId && item.status === "on"),
   );
 
 /**

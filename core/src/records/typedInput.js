@@ -4,7 +4,7 @@ import { toClock } from "../time/dates.js";
 
 const TIME = /^(오전|오후)?(\d{1,2}?)(?:[:.시]?(\d\d)분?|시(\d)분|시(반)?)?(am|pm)?$/;
 const DATE = /^(\d{4})(?:[-./년](\d{1,2})[-./월](\d{1,2})[.일]?|(\d\d)(\d\d))$/;
-const NUMBER = /^₩?(\d{1,3}(?:,\d{3})+|\d+(?:\.\d+)?)(만)?(?:원|won|분|min|일|학년)?$/;
+const NUMBER = /^₩?(\d{1,3}(?:,\d{3})+|\d+|\d+\.\d+(?=만))(만)?(?:원|won|분|min|일|학년)?$/;
 
 const squeeze = (text) => text.normalize("NFKC").replace(/\s/g, "").toLowerCase();
 const forText = (parse) => (value) =>
