@@ -1,1 +1,3 @@
-export {};
+export * from "./access.js";
+export * from "./merge.js";
+export * from "./refusals.js";

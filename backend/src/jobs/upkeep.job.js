@@ -1,0 +1,63 @@
+// Once a day: overlaps that have come within six weeks, and what is too old to keep.
+import { crc32 } from "node:zlib";
+import { addDays, DAY_MS, instantOf, koreanDate, MINUTE_MS } from "#core";
+import { INTERNAL } from "../services/family/state.js";
+import { inboxOf } from "../services/notices/inbox.service.js";
+import { notifyOverlaps } from "../services/notices/overlapNotices.js";
+import { rideScheduleOf } from "../services/notices/rideSchedule.js";
+import { FLOOR_ID } from "../services/sync/pull.js";
+
+const UPKEEP_ID = "upkeep";
+// Families are spread over the two hours after this, so they do not all wake at once.
+const FIRST_RUN = "03:00";
+const SPREAD_MINUTES = 120;
+const DELETED_CONTENT_MS = 30 * DAY_MS;
+const NOTICE_MS = 60 * DAY_MS;
+const NOTICES_PER_MEMBER = 300;
+// No phone can edit these back to life, so in time even their tombstones can go.
+const SHORT_LIVED = ["notifications", "arrivals", "schoolDays"];
+
+function pruneNotices(draft, nowMs) {
+  const { data } = draft;
+  for (const member of data.members) {
+    inboxOf(data, member.id).forEach((notice, place) => {
+      const isOld = Date.parse(notice.createdAt) < nowMs - NOTICE_MS;
+      if (isOld || place >= NOTICES_PER_MEMBER) draft.remove("notifications", notice.id);
+    });
+  }
+}
+
+function purgeDeleted(draft, nowMs) {
+  const expired = Object.values(draft.tables)
+    .flatMap((table) => [...table.values()])
+    .filter((row) => row.deletedAt <= nowMs - DELETED_CONTENT_MS);
+  let floor = draft.get(INTERNAL, FLOOR_ID)?.rev ?? 0;
+  for (const { collection, id, rev, writes } of expired) {
+    if (SHORT_LIVED.includes(collection)) {
+      draft.drop(collection, id);
+      floor = Math.max(floor, rev);
+    } else if (writes) {
+      draft.remove(collection, id);
+    }
+  }
+  if (floor > 0) draft.put(INTERNAL, FLOOR_ID, { rev: floor });
+}
+
+export default {
+  nextAt({ family }, nowMs) {
+    const delay = (crc32(family.id) % SPREAD_MINUTES) * MINUTE_MS;
+    const runOn = (date) => instantOf(date, FIRST_RUN) + delay;
+    const today = koreanDate(nowMs);
+    return runOn(today) > nowMs ? runOn(today) : runOn(addDays(today, 1));
+  },
+
+  run(draft, nowMs) {
+    const date = koreanDate(nowMs);
+    if (draft.get(INTERNAL, UPKEEP_ID)?.date === date) return;
+    draft.put(INTERNAL, UPKEEP_ID, { date });
+    purgeDeleted(draft, nowMs);
+    pruneNotices(draft, nowMs);
+    // It is night, and these are weeks away.
+    notifyOverlaps(draft, rideScheduleOf(draft.data, nowMs), { quiet: true });
+  },
+};

@@ -1,0 +1,50 @@
+import { once } from "node:events";
+import { mkdirSync } from "node:fs";
+import { createServer } from "node:http";
+import { createApp } from "./app.js";
+import { readConfig } from "./config/env.js";
+import { loadTokenKey } from "./config/tokenKey.js";
+import { openStore } from "./db/index.js";
+import { createScheduler } from "./scheduler.js";
+import { createFamilies } from "./services/family/families.service.js";
+import { createSockets } from "./socket.js";
+import { loadModules } from "./utils/loadModules.js";
+
+const CLOSE_GRACE_MS = 2000;
+const ERRORS_ONLY = { info() {}, error: console.error };
+
+function urlOf({ address, family, port }) {
+  if (address === "0.0.0.0" || address === "::") return `http://localhost:${port}`;
+  return `http://${family === "IPv6" ? `[${address}]` : address}:${port}`;
+}
+
+/** Starts the API, the socket, the scheduler and the web app. `log` has `info` and `error`. */
+export async function startServer({ env = process.env, now = Date.now, log = ERRORS_ONLY } = {}) {
+  const config = readConfig(env);
+  if (config.dataDir) mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
+  const tokenKey = loadTokenKey(config);
+  const jobs = await loadModules(new URL("./jobs/", import.meta.url), ".job.js");
+  const store = await openStore(config);
+  const families = createFamilies({ store, now, jobs });
+  const context = { config, now, store, families, log, tokenKey };
+
+  const httpServer = createServer(await createApp(context));
+  context.sockets = createSockets(httpServer, context);
+  context.scheduler = createScheduler(context, jobs);
+
+  async function close() {
+    const cutOff = setTimeout(() => httpServer.closeAllConnections(), CLOSE_GRACE_MS);
+    await Promise.all([context.scheduler.stop(), context.sockets.close()]);
+    clearTimeout(cutOff);
+    await store.close();
+  }
+
+  try {
+    await once(httpServer.listen(config.port, config.host), "listening");
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  context.scheduler.start();
+  return { url: urlOf(httpServer.address()), context, close };
+}

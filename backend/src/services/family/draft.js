@@ -1,0 +1,140 @@
+import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
+import { koreanDate, noticeText } from "#core";
+import { isLive, refreshData } from "./state.js";
+
+/** One transaction's working copy of a family. The state that it starts from stays untouched. */
+export class Draft {
+  #base;
+  #data;
+  #stale = new Set();
+  #changed = new Map();
+  #liveCounts = new Map();
+
+  dropped = [];
+  receipts = [];
+  erased = false;
+  /** The member whose edits these are, if they are not the server's own. */
+  author = null;
+
+  constructor(state, now) {
+    this.#base = state;
+    this.#data = state.data;
+    this.tables = { ...state.tables };
+    this.rev = state.rev;
+    this.now = now;
+  }
+
+  /** The FamilyData as it stands now. */
+  get data() {
+    if (this.#stale.size > 0) this.#data = refreshData(this.#data, this.tables, this.#stale);
+    this.#stale.clear();
+    return this.#data;
+  }
+
+  /** The FamilyData as the transaction found it. */
+  get before() {
+    return this.#base.data;
+  }
+
+  get changedRows() {
+    return [...this.#changed.values()];
+  }
+
+  touches(collections) {
+    return collections.some((name) => this.tables[name] !== this.#base.tables[name]);
+  }
+
+  /** The stored row, deleted or not. */
+  row(collection, id) {
+    return this.tables[collection].get(id);
+  }
+
+  rowBefore(collection, id) {
+    return this.#base.tables[collection].get(id);
+  }
+
+  /** The live record, or undefined. */
+  get(collection, id) {
+    const row = this.row(collection, id);
+    return isLive(row) ? row.record : undefined;
+  }
+
+  countLive(collection) {
+    if (!this.#liveCounts.has(collection)) {
+      this.#liveCounts.set(collection, this.data[collection].length);
+    }
+    return this.#liveCounts.get(collection);
+  }
+
+  /** Stores a row under the family's next revision. */
+  setRow(row) {
+    const { collection, id } = row;
+    if (this.#liveCounts.has(collection)) {
+      const difference = isLive(row) - isLive(this.row(collection, id));
+      this.#liveCounts.set(collection, this.#liveCounts.get(collection) + difference);
+    }
+    this.rev += 1;
+    const stored = { ...row, rev: this.rev };
+    this.#ownTable(collection).set(id, stored);
+    this.#changed.set(`${collection}/${id}`, stored);
+    this.#stale.add(collection);
+  }
+
+  /** The server's own write: merges `fields` into the live record, or makes it. */
+  put(collection, id, fields) {
+    const current = this.get(collection, id);
+    const record = { ...current, ...fields, id };
+    if (isDeepStrictEqual(record, current)) return current;
+    const writes = current && this.row(collection, id).writes;
+    this.setRow({ collection, id, record, writes });
+    return record;
+  }
+
+  /** Leaves only a tombstone. It keeps its owner, who alone is told of a private record's end. */
+  remove(collection, id) {
+    const row = this.row(collection, id);
+    if (!row) return;
+    const record = { id, memberId: row.record.memberId, deleted: true };
+    this.setRow({ collection, id, record, deletedAt: row.deletedAt ?? this.now });
+  }
+
+  /** Forgets a tombstone. */
+  drop(collection, id) {
+    this.#ownTable(collection).delete(id);
+    this.dropped.push({ collection, id });
+  }
+
+  /** Puts a notice in a member's inbox. An id that was used before writes nothing. */
+  notify({ id = randomUUID(), memberId, type, params, date, quiet = false }) {
+    if (this.row("notifications", id)) return undefined;
+    const { body } = noticeText({ type, params }, this.get("settings", memberId)?.language ?? "ko");
+    return this.put("notifications", id, {
+      memberId,
+      type,
+      params,
+      body,
+      date: date ?? koreanDate(this.now),
+      quiet,
+      createdAt: new Date(this.now).toISOString(),
+      read: false,
+    });
+  }
+
+  /** Keeps a change's result, for when the change is sent again. */
+  keepReceipt(id, result) {
+    this.receipts.push({ id, at: this.now, result });
+    // A receipt needs a revision of its own, or two copies of one refused change could both commit.
+    this.rev += 1;
+  }
+
+  /** Deletes the whole family instead of saving it. */
+  erase() {
+    this.erased = true;
+  }
+
+  #ownTable(collection) {
+    if (!this.touches([collection])) this.tables[collection] = new Map(this.tables[collection]);
+    return this.tables[collection];
+  }
+}

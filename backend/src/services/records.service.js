@@ -1,0 +1,40 @@
+// The REST routes' edits. Each is made now, by someone who has seen everything.
+import { randomUUID } from "node:crypto";
+import { z } from "zod";
+import { derivedId, field, valuesOf } from "#core";
+import { parseInput, refusal } from "../utils/ApiError.js";
+import { editAs } from "./sync/editor.js";
+import { cleanFields } from "./sync/validation.js";
+
+const idSchema = z.object({ id: field.recordId });
+
+function write({ families }, { familyId, memberId, collection }, changeFor) {
+  return families.write(familyId, (draft) =>
+    editAs(draft, memberId, (apply) => {
+      const { id, fields } = changeFor(draft);
+      apply({ collection, id, fields, baseRev: draft.rev, at: draft.now, deviceId: null });
+      return { record: draft.row(collection, id)?.record ?? { id }, data: draft.data };
+    }),
+  );
+}
+
+/** Posting a record that is there already, by its own or its derived id, updates it. */
+export function createRecord(context, target, { id: givenId, ...fields }) {
+  const { collection } = target;
+  const chosenId = givenId ?? derivedId(collection, cleanFields(collection, fields));
+  const { id } = parseInput(idSchema, { id: chosenId ?? randomUUID() });
+
+  return write(context, target, (draft) => {
+    const { id: sameId, deleted, ...old } = draft.row(collection, id)?.record ?? {};
+    // What a deleted record held must not come back with a new one.
+    const cleared = deleted && collection !== "exceptions" ? valuesOf({}, Object.keys(old)) : {};
+    return { id, fields: { ...cleared, ...fields, deleted: false } };
+  });
+}
+
+export function updateRecord(context, target, id, fields) {
+  return write(context, target, (draft) => {
+    if (!draft.get(target.collection, id)) throw refusal("notFound");
+    return { id, fields };
+  });
+}

@@ -1,0 +1,75 @@
+// The one path for members' edits, from the sync call and the REST routes alike: authorise,
+// validate, merge, store.
+import { mergeChange, recordSchemas, valuesOf } from "#core";
+import { refusal } from "../../utils/ApiError.js";
+import { actingMember } from "../family/members.service.js";
+import { isLive } from "../family/state.js";
+import { notifyLostEdits } from "../notices/lostEdits.js";
+import { checkPermission } from "./permissions.js";
+import { checkMerged, checkReferences, checkRoomFor, cleanFields } from "./validation.js";
+
+const EXCEPTION_ID = /^(.+):(\d{4}-\d\d-\d\d)$/;
+const OVERRIDES = Object.keys(recordSchemas.exceptions.shape).filter(
+  (name) => name !== "eventId" && name !== "date",
+);
+
+// A client may send back the whole record that it was given.
+function withoutEcho(draft, { id, fields }) {
+  const { id: givenId = id, familyId = draft.data.family.id, ...rest } = fields;
+  if (givenId !== id) throw refusal("readOnly", "id");
+  if (familyId !== draft.data.family.id) throw refusal("readOnly", "familyId");
+  return rest;
+}
+
+// Any day of any event has an exception to write to. Deleting one only returns the day to the
+// usual, so a later edit to that day still shows.
+function asExceptionFields(id, fields) {
+  if (fields.deleted === true) return { ...valuesOf({}, OVERRIDES), deleted: true };
+  const [, eventId, date] = EXCEPTION_ID.exec(id) ?? [];
+  return { eventId, date, deleted: false, ...fields };
+}
+
+function applyChange(draft, member, change) {
+  const { collection, id } = change;
+  if (!Object.hasOwn(recordSchemas, collection)) throw refusal("unknownCollection", "collection");
+  let given = withoutEcho(draft, change);
+  if (collection === "exceptions") given = asExceptionFields(id, given);
+  checkPermission(draft, member, { collection, id, fields: given });
+  const fields = cleanFields(collection, given);
+
+  const row = draft.row(collection, id);
+  // A tombstone whose content was dropped has nothing left to edit, but can be made anew.
+  const isBare = row && !isLive(row) && !row.writes;
+  if (isBare && fields.deleted !== false) {
+    if (fields.deleted || collection === "notifications") return [];
+    throw refusal("notFound");
+  }
+  const stored = isBare ? undefined : row;
+  if (!stored && fields.deleted) return [];
+
+  const merged = mergeChange(collection, stored, { ...change, fields, rev: draft.rev + 1 });
+  const record = checkMerged(collection, id, merged.record);
+  checkReferences(draft, fields);
+  if (!record.deleted && !isLive(row)) checkRoomFor(draft, collection);
+  if (merged.applied) {
+    const deletedAt = record.deleted ? (row.deletedAt ?? draft.now) : undefined;
+    draft.setRow({ collection, id, record, writes: merged.writes, deletedAt });
+  }
+  return merged.losses.map((loss) => ({ ...loss, collection, id }));
+}
+
+/**
+ * Runs `work(apply, member)` as one member's edits to the draft. `apply` takes
+ * `{ collection, id, fields, baseRev, at, deviceId }`, and if it refuses, it has written nothing.
+ */
+export function editAs(draft, memberId, work) {
+  const member = actingMember(draft, memberId);
+  const losses = [];
+  draft.author = member;
+  const apply = (change) => {
+    losses.push(...applyChange(draft, member, { ...change, memberId }));
+  };
+  const result = work(apply, member);
+  notifyLostEdits(draft, losses);
+  return result;
+}

@@ -1,0 +1,51 @@
+import { z } from "zod";
+import { correctedTime, field } from "#core";
+import { ApiError, parseInput } from "../../utils/ApiError.js";
+import { editAs } from "./editor.js";
+
+const changeSchema = z.object({
+  collection: z.string("required"),
+  id: field.recordId,
+  baseRev: z.int("range:0:9007199254740991").min(0, "range:0:9007199254740991").nullish(),
+  editedAt: field.instant.nullish(),
+  fields: z.record(z.string(), z.unknown(), "required"),
+});
+
+/**
+ * Applies a phone's queued changes in one transaction, each at most once, and gives a result for
+ * each. `sharesHistory` is false when the phone's revisions are from before a restore.
+ */
+export function push({ families }, { familyId, memberId, call, receivedAt, sharesHistory }) {
+  const { deviceId, changes } = call;
+  const sentAt = call.sentAt ?? new Date(receivedAt).toISOString();
+  const receiptIdOf = ({ changeId }) => `${memberId}:${changeId}`;
+
+  function resultOf(apply, input) {
+    try {
+      const { baseRev, editedAt, ...change } = parseInput(changeSchema, input);
+      const at = correctedTime({ editedAt: editedAt ?? sentAt, sentAt }, receivedAt);
+      apply({ ...change, baseRev: (sharesHistory && baseRev) || 0, at, deviceId });
+      return { ok: true };
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      return { ok: false, error: error.body };
+    }
+  }
+
+  function applyAll(draft, receipts) {
+    const known = new Map(receipts.map(({ id, result }) => [id, result]));
+    return editAs(draft, memberId, (apply) =>
+      changes.map((change) => {
+        const receiptId = receiptIdOf(change);
+        if (!known.has(receiptId)) {
+          // A refusal is kept too: sent again, the change could overtake the ones behind it.
+          known.set(receiptId, resultOf(apply, change));
+          draft.keepReceipt(receiptId, known.get(receiptId));
+        }
+        return { changeId: change.changeId, ...known.get(receiptId) };
+      }),
+    );
+  }
+
+  return families.write(familyId, applyAll, { receiptIds: changes.map(receiptIdOf) });
+}

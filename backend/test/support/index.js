@@ -1,0 +1,3 @@
+export * from "./device.js";
+export * from "./people.js";
+export * from "./server.js";

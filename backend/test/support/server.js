@@ -1,0 +1,38 @@
+import { startServer } from "../../src/server.js";
+
+/** Wednesday afternoon in Korea, in term. */
+export const START_TIME = "2027-03-10T14:00:00+09:00";
+
+/**
+ * The real backend on a database of its own, with a clock that stands still until it is set. It
+ * closes when the test `t` ends; without `t`, call `close()`. `logs` collects every logged line, and
+ * `errors` every logged fault.
+ */
+export async function startTestServer(t, { env, time = START_TIME } = {}) {
+  let nowMs = new Date(time).getTime();
+  const logs = [];
+  const errors = [];
+  const log = {
+    info: (line) => logs.push(line),
+    error(error) {
+      errors.push(error);
+      logs.push(error.stack ?? String(error));
+      console.error(error);
+    },
+  };
+  const now = () => nowMs;
+  const server = await startServer({ env: { PORT: "0", DATA_DIR: ":memory:", ...env }, now, log });
+  t?.after(server.close);
+
+  return {
+    ...server,
+    logs,
+    errors,
+    now,
+    /** Moves the clock, and runs the jobs that fall due. */
+    async setTime(instant) {
+      nowMs = new Date(instant).getTime();
+      await server.context.scheduler.tick();
+    },
+  };
+}
