@@ -56,7 +56,7 @@ function settle(data, date, weekday, item, lesson) {
   const own = data.exceptions.find((e) => e.eventId === item.eventId && e.date === date) ?? {};
   if (lesson && item.anchor) {
     const from = (item.anchor === "start" ? lesson.from : lesson.to) + item.offsetMinutes;
-    Object.assign(item, { from, to: from + item.to - item.from });
+    Object.assign(item, { from, to: Math.min(from + item.to - item.from, 1439) });
   }
   if (own.start) Object.assign(item, { from: minuteOf(own.start), to: minuteOf(own.end) });
   const paused = data.breaks.some(
