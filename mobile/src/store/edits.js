@@ -5,7 +5,8 @@ import { replay } from "./selectors.js";
 const EXCEPTION_KEY_FIELDS = ["eventId", "date", "deleted"];
 
 const isSame = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
-const pick = (record, names) => Object.fromEntries(names.map((name) => [name, record[name] ?? null]));
+const pick = (record, names) =>
+  Object.fromEntries(names.map((name) => [name, record[name] ?? null]));
 
 /**
  * Only what differs is sent, so that saving a form does not overwrite the other parent's edit to
@@ -29,7 +30,8 @@ function undoOfCreation(collection, fields) {
 /** `{ fields, undo }` for one change, `{ fields, error }` if it is invalid, or null if it is idle. */
 function resolve(collection, before, input) {
   const wasLive = Boolean(before) && !before.deleted;
-  if (input.deleted) return wasLive ? { fields: { deleted: true }, undo: { deleted: false } } : null;
+  if (input.deleted)
+    return wasLive ? { fields: { deleted: true }, undo: { deleted: false } } : null;
 
   const checked = checkRecord(collection, { ...before, ...input });
   if (!checked.ok) return { fields: input, error: checked.error };

@@ -8,7 +8,8 @@ function nextBatch(pending) {
   let size = 0;
   for (const change of pending) {
     size += JSON.stringify(change).length;
-    if (batch.length === LIMITS.changesPerCall || (batch.length > 0 && size > MAX_CHARACTERS)) break;
+    if (batch.length === LIMITS.changesPerCall || (batch.length > 0 && size > MAX_CHARACTERS))
+      break;
     batch.push(change);
   }
   return batch;

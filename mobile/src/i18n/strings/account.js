@@ -1,1 +1,4 @@
-export default { en: {}, ko: {} };
+import en from "./account/en";
+import ko from "./account/ko";
+
+export default { en, ko };

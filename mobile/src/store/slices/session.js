@@ -10,6 +10,8 @@ const initialState = {
   account: null,
   /** Why access ended, for the screen that follows: "expired", "removed" or "planEnded". */
   ended: null,
+  /** The language chosen in Settings, or null to follow the phone. It outlasts signing out. */
+  language: null,
   /** The app's language when this phone last told the server of it. */
   reportedLanguage: null,
 };
@@ -18,7 +20,7 @@ const slice = createSlice({
   name: "session",
   initialState,
   reducers: {
-    signedIn: (state, { payload: token }) => ({ ...initialState, opened: true, token }),
+    signedIn: (state, { payload: token }) => ({ ...state, token, account: null, ended: null }),
     sessionUpdated: (state, { payload }) => ({ ...state, ...payload }),
   },
   extraReducers: (builder) =>

@@ -22,7 +22,9 @@ export function createCopyStorage(storage) {
     const collections = {};
     for (const [collection, keys] of Object.entries(head.parts)) {
       const entries = keys.flatMap((key) => JSON.parse(values.get(key)));
-      collections[collection] = Object.fromEntries(entries.map((entry) => [entry.record.id, entry]));
+      collections[collection] = Object.fromEntries(
+        entries.map((entry) => [entry.record.id, entry]),
+      );
       keysOfCollection.set(collections[collection], keys);
     }
     return { cursor: head.cursor, collections };

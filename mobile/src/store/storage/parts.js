@@ -17,7 +17,12 @@ function hashOf(text) {
 function measure(entry) {
   if (!measured.has(entry)) {
     const json = JSON.stringify(entry);
-    measured.set(entry, { entry, size: json.length, path: hashOf(entry.record.id), sum: hashOf(json) });
+    measured.set(entry, {
+      entry,
+      size: json.length,
+      path: hashOf(entry.record.id),
+      sum: hashOf(json),
+    });
   }
   return measured.get(entry);
 }
@@ -30,7 +35,9 @@ function split(items, depth) {
   }
   if (items.length === 0) return [];
   const sum = items.reduce((total, item) => total + item.sum, 0);
-  return [{ name: `${size.toString(36)}-${sum.toString(36)}`, entries: items.map((item) => item.entry) }];
+  return [
+    { name: `${size.toString(36)}-${sum.toString(36)}`, entries: items.map((item) => item.entry) },
+  ];
 }
 
 /**

@@ -1,0 +1,2 @@
+export { default } from "@/components/shell/Root";
+export { default as ErrorBoundary } from "@/components/shell/CrashScreen";

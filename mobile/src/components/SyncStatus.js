@@ -1,0 +1,62 @@
+import { useEffect, useState } from "react";
+import { useSelector } from "react-redux";
+
+import { Banner } from "@/components/ui";
+import { useText } from "@/i18n";
+import { flushStore } from "@/services/session.service";
+import { syncNow } from "@/services/sync.service";
+import RefusedEdits from "./RefusedEdits";
+
+// An edit usually leaves within a blink, and a sign that flashed would only distract.
+const SLOW_MS = 3000;
+
+function useIsSlow(waiting) {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    if (!waiting) return undefined;
+    const timer = setTimeout(() => setSlow(true), SLOW_MS);
+    return () => {
+      clearTimeout(timer);
+      setSlow(false);
+    };
+  }, [waiting]);
+  return slow;
+}
+
+/** Renders nothing while all is stored and sent. */
+export default function SyncStatus() {
+  const { t } = useText();
+  const { offline, storageFailed } = useSelector((state) => state.status);
+  const unsent = useSelector((state) => state.outbox.pending.length);
+  const slow = useIsSlow(unsent > 0);
+  const parts = [
+    offline && t("account.sync.offline"),
+    unsent && t("account.sync.unsent", { unsent }),
+  ];
+
+  return (
+    <>
+      {storageFailed ? (
+        <Banner
+          tone="danger"
+          testID="storage-failed"
+          title={t("account.sync.storageFailed")}
+          message={t("account.sync.storageAdvice")}
+          action={t("account.retry")}
+          onPress={flushStore}
+        />
+      ) : null}
+      <RefusedEdits />
+      {offline || slow ? (
+        <Banner
+          tone={offline ? "warning" : "neutral"}
+          icon={offline ? "cloud-offline" : "cloud-upload"}
+          testID="sync-status"
+          title={parts.filter(Boolean).join(" · ")}
+          action={t("account.retry")}
+          onPress={syncNow}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useEffect } from "react";
+
+import { useStage } from "@/hooks/useSession";
+import ConnectingScreen from "@/screens/account/ConnectingScreen";
+import PlanEndedScreen from "@/screens/account/PlanEndedScreen";
+import { selectFamilyData, selectMe, store } from "@/store";
+
+const TABS = { name: "(tabs)" };
+const ENTRY_ROUTES = { signedOut: "sign-in", noFamily: "family" };
+
+/** The link that the app was opened with while signed out, until it has been followed. */
+let openedWith;
+
+function routesOnEntering(entryRoute) {
+  const state = store.getState();
+  const needsChild = selectMe(state).isParent && selectFamilyData(state).children.length === 0;
+  if (entryRoute === "family") return needsChild ? [TABS, { name: "child/add" }] : [TABS];
+  if (!openedWith) return [TABS];
+  return openedWith.name === TABS.name ? [openedWith] : [TABS, openedWith];
+}
+
+/**
+ * Stands around every route, so that no screen renders without the session and family it needs.
+ * Waiting happens in place, which keeps a link's address.
+ */
+export default function Gate({ route, navigation, children }) {
+  const stage = useStage();
+  const isEntry = Object.values(ENTRY_ROUTES).includes(route.name);
+  const entryRoute = ENTRY_ROUTES[stage];
+  const misplaced = entryRoute ? route.name !== entryRoute : stage === "ready" && isEntry;
+
+  useEffect(() => {
+    if (stage === "ready" && !isEntry) openedWith = null;
+  }, [stage, isEntry]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!misplaced) return;
+      const { name, params, state } = route;
+      if (openedWith === undefined && !isEntry) openedWith = { name, params, state };
+      navigation.reset({ routes: entryRoute ? [{ name: entryRoute }] : routesOnEntering(name) });
+    }, [misplaced, entryRoute, isEntry, navigation, route]),
+  );
+
+  if (stage === "connecting") return <ConnectingScreen />;
+  if (stage === "planEnded") return <PlanEndedScreen />;
+  return misplaced ? null : children;
+}

@@ -1,0 +1,49 @@
+import { router, usePathname } from "expo-router";
+import { useEffect } from "react";
+import { useDispatch, useSelector } from "react-redux";
+
+import { useText } from "@/i18n";
+import { saveChanges } from "@/services/edits.service";
+import { followDevice, followFamily } from "@/services/live.service";
+import { selectStage } from "@/store";
+import { sessionUpdated } from "@/store/slices/session";
+import { statusChanged } from "@/store/slices/status";
+
+export const useStage = () => useSelector(selectStage);
+export const useSession = () => useSelector((state) => state.session);
+
+export function useLiveUpdates() {
+  const ready = useStage() === "ready";
+  const { token } = useSession();
+  useEffect(() => followDevice(), []);
+  useEffect(() => (ready ? followFamily(token) : undefined), [ready, token]);
+}
+
+/**
+ * Tells the server which language to write notices in. A phone speaks up only when its own
+ * language changes, so a member's two devices do not keep overwriting each other.
+ */
+export function useLanguageReport() {
+  const dispatch = useDispatch();
+  const ready = useStage() === "ready";
+  const { account, reportedLanguage } = useSession();
+  const { language } = useText();
+  useEffect(() => {
+    if (!ready || language === reportedLanguage) return;
+    saveChanges([{ collection: "settings", id: account.memberId, fields: { language } }]);
+    dispatch(sessionUpdated({ reportedLanguage: language }));
+  }, [ready, language, reportedLanguage, account, dispatch]);
+}
+
+/** Opens the plan offer when the server refuses something for want of the plan. */
+export function usePlanOffer() {
+  const dispatch = useDispatch();
+  const pathname = usePathname();
+  const refusal = useSelector((state) => state.status.planRefusal);
+  useEffect(() => {
+    if (!refusal) return;
+    dispatch(statusChanged({ planRefusal: null }));
+    if (pathname !== "/plan")
+      router.push({ pathname: "/plan", params: { reason: refusal.reason } });
+  }, [refusal, pathname, dispatch]);
+}

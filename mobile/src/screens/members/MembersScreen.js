@@ -1,0 +1,114 @@
+import { LIMITS } from "@family-planner/core";
+import { router } from "expo-router";
+import { useState } from "react";
+
+import RenameForm from "@/components/RenameForm";
+import RequestProblem from "@/components/RequestProblem";
+import { confirm, IconButton, Row, Screen, Section, showToast } from "@/components/ui";
+import { useMe, useRecords } from "@/hooks/useFamily";
+import useRequest from "@/hooks/useRequest";
+import { useText } from "@/i18n";
+import { removeMember } from "@/services/family.service";
+import { colors } from "@/theme";
+import InviteSheet from "./InviteSheet";
+import LeaveFamilyButton from "./LeaveFamilyButton";
+
+const byJoining = (a, b) => Date.parse(a.joinedAt) - Date.parse(b.joinedAt);
+
+function MemberRow({ member, onRemove }) {
+  const { t } = useText();
+  const { member: me, isParent, plus } = useMe();
+  const isMe = member.id === me.id;
+  const paused = member.role === "guardian" && !plus;
+  const notes = [
+    t(`account.members.role.${member.role}`),
+    isMe && t("account.members.me"),
+    paused && t("account.members.paused"),
+  ];
+  return (
+    <Row
+      icon={member.role === "parent" ? "person" : "heart"}
+      color={paused ? colors.textMuted : colors.primary}
+      title={member.displayName}
+      subtitle={notes.filter(Boolean).join(" · ")}
+      right={
+        isParent && !isMe ? (
+          <IconButton
+            icon="person-remove-outline"
+            color={colors.danger}
+            label={t("account.members.removeLabel", { name: member.displayName })}
+            onPress={() => onRemove(member)}
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+function Invites({ members }) {
+  const { t } = useText();
+  const { family, plus } = useMe();
+  const [invited, setInvited] = useState(null);
+  const parents = members.filter(({ role }) => role === "parent").length;
+  const codes = { parent: family.inviteCode, guardian: family.guardianInviteCode };
+  const refusals = {
+    parent: parents >= LIMITS.parents && "parentLimit",
+    guardian: !plus && "guardianNeedsPlan",
+  };
+
+  const handleInvite = (role) => {
+    if (refusals[role]) router.push({ pathname: "/plan", params: { reason: refusals[role] } });
+    else setInvited(role);
+  };
+  return (
+    <Section title={t("account.members.invites")}>
+      {Object.keys(codes).map((role) => (
+        <Row
+          key={role}
+          icon="person-add"
+          title={t(`account.members.invite.${role}`)}
+          subtitle={t(`account.members.can.${role}`)}
+          onPress={() => handleInvite(role)}
+        />
+      ))}
+      {codes[invited] ? (
+        <InviteSheet role={invited} code={codes[invited]} onClose={() => setInvited(null)} />
+      ) : null}
+    </Section>
+  );
+}
+
+export default function MembersScreen() {
+  const { t } = useText();
+  const { family, isParent } = useMe();
+  const members = [...useRecords("members")].sort(byJoining);
+  const request = useRequest();
+
+  const handleRemove = async ({ id, displayName: name }) => {
+    if (!(await confirm(t("account.members.remove", { name, returnObjects: true })))) return;
+    await request.run(async () => {
+      await removeMember(id);
+      showToast(t("account.members.removed", { name }));
+    });
+  };
+  return (
+    <Screen back title={t("account.links.members")} subtitle={family.name}>
+      <RequestProblem request={request} />
+      <Section title={t("account.members.title")}>
+        {members.map((member) => (
+          <MemberRow key={member.id} member={member} onRemove={handleRemove} />
+        ))}
+      </Section>
+      {isParent ? <Invites members={members} /> : null}
+      {isParent ? (
+        <RenameForm
+          collection="family"
+          record={family}
+          name="name"
+          label={t("account.family.create.label")}
+        />
+      ) : null}
+      <LeaveFamilyButton variant="danger" />
+    </Screen>
+  );
+}

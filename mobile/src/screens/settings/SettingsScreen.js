@@ -1,0 +1,110 @@
+import { LANGUAGES, recordSchemas } from "@family-planner/core";
+
+import { SwitchRow, TimeField, useCheckedForm, useLeaveGuard } from "@/components/form";
+import LinkRow from "@/components/LinkRow";
+import { Button, Card, Chip, Chips, Screen, Section, showToast } from "@/components/ui";
+import { useMe } from "@/hooks/useFamily";
+import { useSession } from "@/hooks/useSession";
+import { useText } from "@/i18n";
+import { saveChanges } from "@/services/edits.service";
+import { chooseLanguage } from "@/services/session.service";
+
+const TIMES_SCHEMA = recordSchemas.settings.pick({ briefingTime: true, radarTime: true });
+
+const saveSettings = (member, fields) =>
+  saveChanges([{ collection: "settings", id: member.id, fields }]);
+
+function NoticeTimes() {
+  const { t } = useText();
+  const { member, settings, plus } = useMe();
+  const { briefingTime, radarTime } = settings;
+  const form = useCheckedForm(TIMES_SCHEMA, { briefingTime, radarTime });
+  const { isDirty } = form.formState;
+  useLeaveGuard(isDirty);
+
+  const handleSave = form.handleSubmit((times) => {
+    saveSettings(member, times);
+    form.reset(times);
+    showToast(t("common.saved"));
+  });
+  return (
+    <Section title={t("account.settings.notices")}>
+      <TimeField
+        control={form.control}
+        name="briefingTime"
+        label={t("account.settings.briefing")}
+        hint={t("account.settings.briefingHint")}
+      />
+      {plus ? (
+        <TimeField
+          control={form.control}
+          name="radarTime"
+          label={t("account.settings.radar")}
+          hint={t("account.settings.radarHint")}
+        />
+      ) : null}
+      {isDirty ? <Button title={t("common.save")} onPress={handleSave} /> : null}
+      {plus ? null : (
+        <LinkRow
+          to="plan"
+          icon="moon"
+          title={t("account.settings.radar")}
+          subtitle={t("account.plan.needed")}
+        />
+      )}
+    </Section>
+  );
+}
+
+function LanguageChoice() {
+  const { t } = useText();
+  const { language: chosen } = useSession();
+  return (
+    <Section title={t("account.settings.language")}>
+      <Chips>
+        {[null, ...LANGUAGES].map((language) => (
+          <Chip
+            key={String(language)}
+            title={t(`account.languages.${language ?? "phone"}`)}
+            selected={language === chosen}
+            onPress={() => chooseLanguage(language)}
+          />
+        ))}
+      </Chips>
+    </Section>
+  );
+}
+
+export default function SettingsScreen() {
+  const { t } = useText();
+  const { member, settings, isParent, plus } = useMe();
+  return (
+    <Screen back title={t("account.links.settings")}>
+      {isParent ? (
+        <>
+          <NoticeTimes />
+          <Section title={t("account.links.arrivals")}>
+            <LinkRow to="arrivals" title={t("account.settings.arrivalStatus")} />
+          </Section>
+          <Section title={t("account.settings.sharing")}>
+            <Card>
+              <SwitchRow
+                label={t("account.settings.mask")}
+                hint={t("account.settings.maskHint")}
+                value={settings.maskNames}
+                onChange={(maskNames) => saveSettings(member, { maskNames })}
+              />
+            </Card>
+            <LinkRow to="export" subtitle={plus ? undefined : t("account.plan.needed")} />
+          </Section>
+        </>
+      ) : null}
+      <LanguageChoice />
+      <Section title={t("account.more.family")}>
+        <LinkRow to="members" />
+        {isParent ? <LinkRow to="plan" subtitle={t("account.settings.planHint")} /> : null}
+        <LinkRow to="account" />
+      </Section>
+    </Screen>
+  );
+}

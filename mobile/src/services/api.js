@@ -1,0 +1,27 @@
+import { errorText } from "@family-planner/core";
+import { create } from "axios";
+
+import { i18n } from "@/i18n";
+import { SERVER_ADDRESS } from "./serverAddress";
+
+const TIMEOUT_MS = 15_000;
+
+/** The store adds the bearer token and answers 401 and 402: see store/client.js. */
+const api = create({ baseURL: `${SERVER_ADDRESS}/api`, timeout: TIMEOUT_MS });
+
+/** The server's `{ code, message, field, reason }` for a failed call, if it answered. */
+export const refusalOf = (error) => error.response?.data?.error;
+
+export function refusalText({ reason, message }, language) {
+  const text = reason && errorText(reason, language);
+  return text && text !== reason ? text : message;
+}
+
+export function apiErrorText(error, language) {
+  const t = i18n.getFixedT(language);
+  const refusal = refusalOf(error);
+  if (refusal) return refusalText(refusal, language);
+  return t(SERVER_ADDRESS ? "account.errors.offline" : "account.errors.noAddress");
+}
+
+export default api;

@@ -1,0 +1,20 @@
+import { client } from "@/store";
+import api from "./api";
+import { syncNow } from "./sync.service";
+
+/** Membership is the server's to decide, so these calls need it, and a pull brings the result. */
+async function callThenSync(request) {
+  const { data } = (await request).data;
+  await syncNow();
+  return data;
+}
+
+export const createFamily = (fields) => callThenSync(api.post("/families", fields));
+export const joinFamily = (fields) => callThenSync(api.post("/families/join", fields));
+export const removeMember = (memberId) => callThenSync(api.delete(`/members/${memberId}`));
+
+export async function leaveFamily() {
+  await syncNow();
+  await api.post("/family/leave");
+  await client.leaveFamily();
+}
