@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { Banner, Button, Row, Sheet } from "@/components/ui";
 import { useText } from "@/i18n";
-import { refusalText } from "@/services/api";
+import { explainRefusal } from "@/services/api";
 import { refusalsDismissed } from "@/store/slices/outbox";
 import { colors } from "@/theme";
 
@@ -22,7 +22,7 @@ function RefusedRow({ change }) {
       icon="close-circle"
       color={colors.danger}
       title={useDescription(change)}
-      subtitle={refusalText(change.error, language)}
+      subtitle={explainRefusal(change.error, language)}
     />
   );
 }
@@ -46,7 +46,7 @@ export default function RefusedEdits() {
         tone="danger"
         testID="refused-edits"
         title={title}
-        message={refusalText(refused[0].error, language)}
+        message={explainRefusal(refused[0].error, language)}
         action={t("account.sync.view")}
         onPress={() => setOpen(true)}
       />

@@ -21,9 +21,9 @@ export default function useRequest(form) {
     try {
       await action();
     } catch (failure) {
-      const { field, reason, message } = refusalOf(failure) ?? {};
+      const { field } = refusalOf(failure) ?? {};
       if (form && field in form.getValues()) {
-        form.setError(field, { message: reason ?? message }, { shouldFocus: true });
+        form.setError(field, { message: apiErrorText(failure, language) }, { shouldFocus: true });
       } else setError(failure);
     } finally {
       running.current = false;

@@ -9,7 +9,7 @@ import { selectStage } from "@/store";
 import { sessionUpdated } from "@/store/slices/session";
 import { statusChanged } from "@/store/slices/status";
 
-export const useStage = () => useSelector(selectStage);
+export const useStage = () => useSelector((state) => selectStage(state));
 export const useSession = () => useSelector((state) => state.session);
 
 export function useLiveUpdates() {

@@ -1,4 +1,4 @@
-import { errorText } from "@family-planner/core";
+import { refusalText } from "@family-planner/core";
 import { create } from "axios";
 
 import { i18n } from "@/i18n";
@@ -12,15 +12,16 @@ const api = create({ baseURL: `${SERVER_ADDRESS}/api`, timeout: TIMEOUT_MS });
 /** The server's `{ code, message, field, reason }` for a failed call, if it answered. */
 export const refusalOf = (error) => error.response?.data?.error;
 
-export function refusalText({ reason, message }, language) {
-  const text = reason && errorText(reason, language);
-  return text && text !== reason ? text : message;
+/** A reason that this app has no words for falls back on the server's English message. */
+export function explainRefusal({ reason = "", message }, language) {
+  const text = refusalText(reason, language);
+  return text === reason ? message : text;
 }
 
 export function apiErrorText(error, language) {
   const t = i18n.getFixedT(language);
   const refusal = refusalOf(error);
-  if (refusal) return refusalText(refusal, language);
+  if (refusal) return explainRefusal(refusal, language);
   return t(SERVER_ADDRESS ? "account.errors.offline" : "account.errors.noAddress");
 }
 

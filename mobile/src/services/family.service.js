@@ -1,4 +1,4 @@
-import { client } from "@/store";
+import { client, store } from "@/store";
 import api from "./api";
 import { syncNow } from "./sync.service";
 
@@ -13,8 +13,10 @@ export const createFamily = (fields) => callThenSync(api.post("/families", field
 export const joinFamily = (fields) => callThenSync(api.post("/families/join", fields));
 export const removeMember = (memberId) => callThenSync(api.delete(`/members/${memberId}`));
 
-export async function leaveFamily() {
+/** The last parent's leaving deletes the family, which the server does only if `eraseFamily`. */
+export async function leaveFamily({ eraseFamily }) {
   await syncNow();
-  await api.post("/family/leave");
+  const { memberId } = store.getState().session.account;
+  await api.delete(`/members/${memberId}`, { params: { eraseFamily } });
   await client.leaveFamily();
 }

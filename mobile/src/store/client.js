@@ -3,7 +3,7 @@ import { configureStore } from "@reduxjs/toolkit";
 import { prepareChanges } from "./edits.js";
 import { exchange } from "./exchange.js";
 import { createIdMaker } from "./ids.js";
-import { selectStage } from "./selectors.js";
+import { selectMe, selectStage } from "./selectors.js";
 import copy, { exchanged } from "./slices/copy.js";
 import outbox, { changesAdded } from "./slices/outbox.js";
 import session, { familyForgotten, sessionUpdated, signedIn } from "./slices/session.js";
@@ -42,22 +42,25 @@ export function createClient({ storage, transport, clock, randomUUID }) {
     return token === earlier.token && account?.memberId === earlier.account?.memberId;
   }
 
-  /** Clears the family from this phone. Its outbox stays in storage unless `dropOutbox`. */
-  async function forget(sessionFields, { dropOutbox = false } = {}) {
-    const earlier = getState().session;
-    await persistence.flush();
-    if (!isStill(earlier)) return;
+  async function forget(sessionFields) {
     dispatch(familyForgotten(sessionFields));
-    if (dropOutbox && earlier.account) {
-      persistence.dropOtherMemberships({ ...earlier.account, memberId: null });
-    }
     const told = [...signOutListeners].map(async (listener) => listener());
     await Promise.allSettled([...told, persistence.flush()]);
   }
 
-  function forgetMembership(ended) {
-    const account = { ...getState().session.account, memberId: null };
-    return forget({ account, ended }, { dropOutbox: true });
+  /** Clears the family from this phone, but leaves its outbox in storage for a return. */
+  async function suspend(sessionFields) {
+    const earlier = getState().session;
+    await persistence.flush();
+    if (isStill(earlier)) await forget(sessionFields);
+  }
+
+  /** Clears the family and its outbox for good. */
+  function end(sessionFields) {
+    const { account } = getState().session;
+    const withoutFamily = account && { ...account, memberId: null };
+    const forgotten = forget({ account: withoutFamily, ...sessionFields });
+    return Promise.all([forgotten, account && persistence.dropOtherMemberships(withoutFamily)]);
   }
 
   async function identify() {
@@ -103,9 +106,9 @@ export function createClient({ storage, transport, clock, randomUUID }) {
       const code = error.response?.data?.error?.code;
       if (!isStill(earlier)) return;
       if (code === "guardianExpired") {
-        if (!earlier.ended) await forget({ ended: "planEnded" });
+        if (!earlier.ended) await suspend({ ended: "planEnded" });
       } else if (code === "noFamily") {
-        await forgetMembership("removed");
+        await end({ ended: "removed" });
         // They may have joined another family on another device.
         await identify();
       } else throw error;
@@ -134,9 +137,9 @@ export function createClient({ storage, transport, clock, randomUUID }) {
     const { status: httpStatus, data, config } = error.response ?? {};
     // A late refusal of an earlier token says nothing about this one.
     if (config?.headers.Authorization === bearer(getState().session.token)) {
-      if (httpStatus === 401) await forget({ token: null, ended: "expired" });
-      if (httpStatus === 402 && selectStage(getState()) === "ready") {
-        dispatch(statusChanged({ planRefusal: data?.error ?? {} }));
+      if (httpStatus === 401) await suspend({ token: null, ended: "expired" });
+      if (httpStatus === 402 && selectMe(getState(), now()).isParent) {
+        dispatch(statusChanged({ planRefusal: data?.error }));
       }
     }
     throw error;
@@ -153,7 +156,7 @@ export function createClient({ storage, transport, clock, randomUUID }) {
 
     /** Shows the edits at once and sends them when it can. Returns the edits that undo them. */
     edit(edits) {
-      if (selectStage(getState()) !== "ready") return [];
+      if (selectStage(getState(), now()) !== "ready") return [];
       const { changes, undo } = prepareChanges(getState(), edits, { newId, now });
       if (changes.length > 0) {
         dispatch(changesAdded(changes));
@@ -168,8 +171,8 @@ export function createClient({ storage, transport, clock, randomUUID }) {
       await loop.request();
     },
 
-    signOut: () => forget({ token: null, account: null, ended: null }, { dropOutbox: true }),
-    leaveFamily: () => forgetMembership(null),
+    signOut: () => end({ token: null, account: null, ended: null }),
+    leaveFamily: () => end({ ended: null }),
 
     onSignOut(listener) {
       signOutListeners.add(listener);

@@ -1,30 +1,23 @@
-import { checkRecord, FIELD_GROUPS } from "@family-planner/core";
+import { checkRecord, isSameValue, unitsOf, valuesOf } from "@family-planner/core";
 
 import { replay } from "./selectors.js";
 
 const EXCEPTION_KEY_FIELDS = ["eventId", "date", "deleted"];
-
-const isSame = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
-const pick = (record, names) =>
-  Object.fromEntries(names.map((name) => [name, record[name] ?? null]));
 
 /**
  * Only what differs is sent, so that saving a form does not overwrite the other parent's edit to
  * another field. Fields that make sense only together travel together.
  */
 function changedNames(collection, before, after, given) {
-  const changed = given.filter((name) => !isSame(before[name], after[name]));
-  const groups = (FIELD_GROUPS[collection] ?? []).filter((group) =>
-    group.some((name) => changed.includes(name)),
-  );
-  return [...new Set([...changed, ...groups.flat()])];
+  const changed = given.filter((name) => !isSameValue(before[name], after[name]));
+  return unitsOf(collection, changed).flat();
 }
 
 function undoOfCreation(collection, fields) {
   if (collection !== "exceptions") return { deleted: true };
   // The other parent may have written to the same exception, so it is emptied and not deleted.
   const names = Object.keys(fields).filter((name) => !EXCEPTION_KEY_FIELDS.includes(name));
-  return pick({}, names);
+  return valuesOf({}, names);
 }
 
 /** `{ fields, undo }` for one change, `{ fields, error }` if it is invalid, or null if it is idle. */
@@ -40,9 +33,11 @@ function resolve(collection, before, input) {
 
   if (wasLive) {
     const names = changedNames(collection, before, after, given);
-    return names.length > 0 ? { fields: pick(after, names), undo: pick(before, names) } : null;
+    return names.length > 0
+      ? { fields: valuesOf(after, names), undo: valuesOf(before, names) }
+      : null;
   }
-  const content = before ? pick(after, given) : after;
+  const content = before ? valuesOf(after, given) : after;
   const fields = input.deleted === false ? { ...content, deleted: false } : content;
   return { fields, undo: undoOfCreation(collection, fields) };
 }

@@ -3,6 +3,7 @@ import {
   DEFAULT_SETTINGS,
   FAMILY_COLLECTIONS,
   findRecord,
+  hasAccess,
   isPlusActive,
   plannerFor,
 } from "@family-planner/core";
@@ -107,11 +108,13 @@ export function selectPlanner(state, nowMs = Date.now()) {
 }
 
 /** How far this phone is from showing a family. */
-export function selectStage(state) {
+export function selectStage(state, nowMs = Date.now()) {
   const { opened, token, account, ended } = state.session;
   if (!opened) return "opening";
   if (!token) return "signedOut";
   if (ended === "planEnded") return "planEnded";
   if (account && !account.memberId) return "noFamily";
-  return selectMe(state).member ? "ready" : "connecting";
+  const { member, family } = selectMe(state, nowMs);
+  if (!member) return "connecting";
+  return hasAccess(member, family, nowMs) ? "ready" : "planEnded";
 }

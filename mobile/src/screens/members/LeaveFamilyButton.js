@@ -12,7 +12,8 @@ export default function LeaveFamilyButton({ variant }) {
 
   const handlePress = async () => {
     const key = isLastParent ? "account.members.leaveLast" : "account.members.leave";
-    if (await confirm(t(key, { returnObjects: true }))) await request.run(leaveFamily);
+    if (!(await confirm(t(key, { returnObjects: true })))) return;
+    await request.run(() => leaveFamily({ eraseFamily: isLastParent }));
   };
   return (
     <>

@@ -52,7 +52,7 @@ function Invites({ members }) {
   const parents = members.filter(({ role }) => role === "parent").length;
   const codes = { parent: family.inviteCode, guardian: family.guardianInviteCode };
   const refusals = {
-    parent: parents >= LIMITS.parents && "parentLimit",
+    parent: parents >= LIMITS.parents && "parentSeatsFull",
     guardian: !plus && "guardianNeedsPlan",
   };
 

@@ -1,4 +1,4 @@
-import { formatDate, koreanDate, LIMITS } from "@family-planner/core";
+import { formatDate, koreanDate, LIMITS, REFUSALS, refusalText } from "@family-planner/core";
 import { useLocalSearchParams } from "expo-router";
 import { useSyncExternalStore } from "react";
 
@@ -58,12 +58,13 @@ function Actions({ active }) {
 }
 
 export default function PlanScreen() {
-  const { t } = useText();
+  const { t, language } = useText();
   const { reason } = useLocalSearchParams();
   const { isParent } = useMe();
   const plan = useSyncExternalStore(BillingService.onChange, BillingService.getPlan);
   // No plan makes room for a third parent, so that refusal stays.
-  const refused = reason === "parentLimit" || (reason && !plan.active);
+  const refused =
+    reason === "parentSeatsFull" || (REFUSALS[reason]?.status === 402 && !plan.active);
 
   return (
     <Screen
@@ -74,11 +75,7 @@ export default function PlanScreen() {
       }
     >
       {refused ? (
-        <Banner
-          tone="warning"
-          role="alert"
-          title={t([`account.plan.reasons.${reason}`, "account.plan.reasons.other"])}
-        />
+        <Banner tone="warning" role="alert" title={refusalText(reason, language)} />
       ) : null}
       <PlanState plan={plan} />
       <Section title={t("account.plan.adds")}>

@@ -184,12 +184,6 @@ export default {
       },
       export: { title: "Calendar export", message: "An .ics file for your phone's calendar." },
     },
-    reasons: {
-      parentLimit:
-        "A family has at most two parents. With the family plan, others can join as guardians.",
-      guardianNeedsPlan: "Guardians come with the family plan.",
-      other: "That needs the family plan.",
-    },
     noPayment: "No payment is taken in this version.",
     purchase: "Start the family plan",
     renew: "Renew the plan",

@@ -172,11 +172,6 @@ export default {
       },
       export: { title: "캘린더 내보내기", message: "휴대폰 캘린더에 넣을 .ics 파일을 만들어요." },
     },
-    reasons: {
-      parentLimit: "부모는 두 명까지예요. 패밀리 플랜에서는 다른 분을 보호자로 초대할 수 있어요.",
-      guardianNeedsPlan: "보호자는 패밀리 플랜에서 초대할 수 있어요.",
-      other: "패밀리 플랜이 필요한 기능이에요.",
-    },
     noPayment: "이 버전에서는 실제로 결제되지 않아요.",
     purchase: "패밀리 플랜 시작하기",
     renew: "플랜 연장하기",
