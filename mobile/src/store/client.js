@@ -167,8 +167,14 @@ export function createClient({ storage, transport, clock, randomUUID }) {
 
     async signIn(token) {
       await open();
+      const before = getState().session.account;
       dispatch(signedIn(token));
       await loop.request();
+      // Removal ends a member's sessions, so only now can they be told why they were signed out.
+      const after = getState().session.account;
+      if (before?.memberId && after?.userId === before.userId && !after.memberId) {
+        dispatch(sessionUpdated({ ended: "removed" }));
+      }
     },
 
     signOut: () => end({ token: null, account: null, ended: null }),

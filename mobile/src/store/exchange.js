@@ -58,5 +58,5 @@ export async function exchange({ transport, now, deviceId, memberId, cursor, pen
     .filter(({ changeId }) => !results.get(changeId).ok)
     .map((change) => ({ ...change, error: results.get(change.changeId).error }));
   const settled = changes.map(({ changeId }) => changeId);
-  return { records, cursor: page.cursor, reset, settled, refused };
+  return { records, cursor: page.cursor, reset, syncedAt: now(), settled, refused };
 }

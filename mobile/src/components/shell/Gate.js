@@ -1,5 +1,6 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect } from "react";
+import { useSelector } from "react-redux";
 
 import { useStage } from "@/hooks/useSession";
 import ConnectingScreen from "@/screens/account/ConnectingScreen";
@@ -8,6 +9,7 @@ import { selectFamilyData, selectMe, store } from "@/store";
 
 const TABS = { name: "(tabs)" };
 const ENTRY_ROUTES = { signedOut: "sign-in", noFamily: "family" };
+const PARENT_ROUTES = /^(makeup\/|exam\/|scan$|export$)|\/(add|edit|bell)$/;
 
 /** The link that the app was opened with while signed out, until it has been followed. */
 let openedWith;
@@ -28,7 +30,9 @@ export default function Gate({ route, navigation, children }) {
   const stage = useStage();
   const isEntry = Object.values(ENTRY_ROUTES).includes(route.name);
   const entryRoute = ENTRY_ROUTES[stage];
-  const misplaced = entryRoute ? route.name !== entryRoute : stage === "ready" && isEntry;
+  const isParent = useSelector((state) => selectMe(state).isParent);
+  const barred = isEntry || (!isParent && PARENT_ROUTES.test(route.name));
+  const misplaced = entryRoute ? route.name !== entryRoute : stage === "ready" && barred;
 
   useEffect(() => {
     if (stage === "ready" && !isEntry) openedWith = null;
@@ -38,7 +42,7 @@ export default function Gate({ route, navigation, children }) {
     useCallback(() => {
       if (!misplaced) return;
       const { name, params, state } = route;
-      if (openedWith === undefined && !isEntry) openedWith = { name, params, state };
+      if (entryRoute && !isEntry && openedWith === undefined) openedWith = { name, params, state };
       navigation.reset({ routes: entryRoute ? [{ name: entryRoute }] : routesOnEntering(name) });
     }, [misplaced, entryRoute, isEntry, navigation, route]),
   );

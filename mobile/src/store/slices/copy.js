@@ -4,7 +4,7 @@ import { createSlice, original } from "@reduxjs/toolkit";
 import { familyForgotten } from "./session.js";
 
 /** The server's copy: `collections[collection][id] = { rev, record }`, deleted records too. */
-const initialState = { cursor: null, collections: {} };
+const initialState = { cursor: null, syncedAt: null, collections: {} };
 
 function withRecords(collections, records) {
   const changed = {};
@@ -22,9 +22,10 @@ const slice = createSlice({
   initialState,
   reducers: {
     copyLoaded: (state, { payload }) => payload,
-    /** One whole exchange with the server: `{ records, cursor, reset, settled, refused }`. */
-    exchanged(state, { payload: { records, cursor, reset } }) {
+    /** One whole exchange with the server: `{ records, cursor, reset, syncedAt, settled, refused }`. */
+    exchanged(state, { payload: { records, cursor, reset, syncedAt } }) {
       state.cursor = cursor;
+      state.syncedAt = syncedAt;
       if (reset || records.length > 0) {
         state.collections = withRecords(reset ? {} : original(state.collections), records);
       }

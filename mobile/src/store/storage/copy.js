@@ -27,7 +27,7 @@ export function createCopyStorage(storage) {
       );
       keysOfCollection.set(collections[collection], keys);
     }
-    return { cursor: head.cursor, collections };
+    return { cursor: head.cursor, syncedAt: head.syncedAt, collections };
   }
 
   async function storedKeys() {
@@ -38,7 +38,7 @@ export function createCopyStorage(storage) {
     if (keys.length > 0) await storage.multiRemove(keys);
   }
 
-  async function save(memberId, { cursor, collections }) {
+  async function save(memberId, { cursor, syncedAt, collections }) {
     const stored = new Set(await storedKeys());
     const parts = {};
     const writes = [];
@@ -55,7 +55,10 @@ export function createCopyStorage(storage) {
     }
 
     if (writes.length > 0) await storage.multiSet(writes);
-    await storage.setItem(HEAD_KEY, JSON.stringify({ version: VERSION, memberId, cursor, parts }));
+    await storage.setItem(
+      HEAD_KEY,
+      JSON.stringify({ version: VERSION, memberId, cursor, syncedAt, parts }),
+    );
     const listed = new Set([HEAD_KEY, ...Object.values(parts).flat()]);
     await remove([...stored].filter((key) => !listed.has(key)));
   }
