@@ -1,7 +1,11 @@
+import * as z from "zod";
 import { endSeries, segmentOn } from "../edits/seriesEdits.js";
 import { seriesIdOf } from "../planner/recordIndex.js";
+import * as field from "../records/fields.js";
 import { addMonths, monthOf } from "./calendar.js";
 import { billFor, paymentsOf, skipBill } from "./tuition.js";
+
+export const leaveDateSchema = z.object({ date: field.date });
 
 const setLeftOn = ({ id }, leftOn) => ({ collection: "academies", id, fields: { leftOn } });
 

@@ -1,5 +1,7 @@
 // Where a make-up fits in a child's coming free time.
-import { breakCovers } from "../planner/dayItems.js";
+import * as z from "zod";
+import { breakCovers, takesTime } from "../planner/dayItems.js";
+import * as field from "../records/fields.js";
 import {
   addDays,
   datesBetween,
@@ -55,3 +57,22 @@ export function makeupSlots(data, planner, lesson, nowMs) {
   const isEarly = ({ start }) => start < ACADEMIES_OPEN;
   return [...slots.filter((slot) => !isEarly(slot)), ...slots.filter(isEarly)];
 }
+
+/** A typed `{ date, start, end }`. Without an end, the make-up is as long as the missed class. */
+export const makeupTimeSchema = (minutes) =>
+  z
+    .object({ date: field.date, start: field.time, end: field.optional(field.time) })
+    .transform(({ date, start, end }) => ({
+      date,
+      start,
+      end: end ?? toClock(Math.min(toMinutes(start) + minutes, LAST_MINUTE)),
+    }))
+    .refine(({ start, end }) => start < end, { path: ["end"], error: "endNotAfterStart" });
+
+/** What the child already has on during a typed time. */
+export const clashesWith = (planner, childId, { date, start, end }) =>
+  planner
+    .day(date)
+    .items.filter(
+      (item) => item.childId === childId && takesTime(item) && item.start < end && start < item.end,
+    );

@@ -25,7 +25,7 @@ const TEXTS = {
     rides: "라이드",
     noRides: "라이드가 없어요",
     noOverlaps: "겹치는 일정이 없어요",
-    notes: { sample: "샘플 데이터", unconfirmed: "확인 필요" },
+    notes: { sample: "예시 데이터", unconfirmed: "확인 필요" },
     driverless: { car: "운전자 필요", walk: "도보", shuttle: "셔틀" },
     due: ({ academy, amount, date }) => `${academy} ${amount}, ${date}까지 내야 해요.`,
   },

@@ -1,0 +1,23 @@
+import { useState } from "react";
+import { Button } from "@/components/ui";
+import { useText } from "@/i18n";
+
+const PAGE_SIZE = 20;
+
+/** The first few of a list, so that years of history do not slow a screen's opening. */
+export default function CappedList({ items, initial, renderItem }) {
+  const { t } = useText();
+  const [shown, setShown] = useState(initial);
+  return (
+    <>
+      {items.slice(0, shown).map(renderItem)}
+      {items.length > shown ? (
+        <Button
+          variant="plain"
+          title={t("daily.showMore", { hidden: items.length - shown })}
+          onPress={() => setShown(shown + PAGE_SIZE)}
+        />
+      ) : null}
+    </>
+  );
+}

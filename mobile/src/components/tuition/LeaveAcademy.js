@@ -1,0 +1,57 @@
+import { formatDate, leaveAcademy, leaveDateSchema, rejoinAcademy } from "@family-planner/core";
+import { useState } from "react";
+import { DateField, useCheckedForm } from "@/components/form";
+import { Banner, Button, Sheet, Text } from "@/components/ui";
+import { useFamilyData } from "@/hooks/useFamily";
+import { useToday } from "@/hooks/useNow";
+import { useText } from "@/i18n";
+import { saveWithUndo } from "@/services/edits.service";
+
+function LeaveSheet({ academy, onClose }) {
+  const { t } = useText();
+  const data = useFamilyData();
+  const { control, handleSubmit } = useCheckedForm(leaveDateSchema, { date: useToday() });
+  const handleLeave = ({ date }) => {
+    saveWithUndo(leaveAcademy(data, academy, date), t("daily.leave.toast", { name: academy.name }));
+    onClose();
+  };
+  return (
+    <Sheet title={t("daily.leave.action")} onClose={onClose}>
+      <Text>{t("daily.leave.explain")}</Text>
+      <DateField control={control} name="date" label={t("daily.leave.date")} />
+      <Button variant="danger" title={t("daily.leave.confirm")} onPress={handleSubmit(handleLeave)} />
+    </Sheet>
+  );
+}
+
+/** Ends an academy's classes, rides, dues and fence from a date, keeping its past. */
+export default function LeaveAcademy({ academy }) {
+  const { t, language } = useText();
+  const data = useFamilyData();
+  const today = useToday();
+  const [asking, setAsking] = useState(false);
+
+  if (academy.leftOn) {
+    const handleRejoin = () =>
+      saveWithUndo(rejoinAcademy(data, academy, today), t("daily.leave.rejoinedToast"));
+    return (
+      <Banner
+        tone="neutral"
+        title={t("daily.leave.left", { date: formatDate(academy.leftOn, language, "full") })}
+      >
+        <Button variant="plain" title={t("daily.leave.rejoin")} onPress={handleRejoin} />
+      </Banner>
+    );
+  }
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="exit-outline"
+        title={t("daily.leave.action")}
+        onPress={() => setAsking(true)}
+      />
+      {asking ? <LeaveSheet academy={academy} onClose={() => setAsking(false)} /> : null}
+    </>
+  );
+}

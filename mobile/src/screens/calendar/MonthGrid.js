@@ -1,0 +1,110 @@
+import { formatDate, monthOf, weeksOf } from "@family-planner/core";
+import { memo, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text, Touchable } from "@/components/ui";
+import { usePlanner } from "@/hooks/useFamily";
+import { useText } from "@/i18n";
+import { colors, radius, space, TOUCH_SIZE } from "@/theme";
+import { dayButtonProps, dayMarks, OUTLINES } from "./dayMarks";
+
+// A hollow dot is a school day that the school service has not confirmed, and nothing else.
+const dotColors = ({ child, items }) => ({
+  borderColor: child.color,
+  backgroundColor: items.some(({ status }) => status === "on") ? child.color : colors.surface,
+});
+
+function DayCell({ date, marks, selected, isToday, inMonth, t, language, onSelect }) {
+  const color = isToday ? colors.onSolid : inMonth ? colors.text : colors.textMuted;
+  return (
+    <Touchable
+      style={[styles.cell, selected && styles.selected, { borderColor: OUTLINES[marks.tone] ?? "transparent" }]}
+      onPress={() => onSelect(date)}
+      {...dayButtonProps({ date, selected, marks, t, language })}
+    >
+      <Text
+        variant={inMonth ? "label" : "caption"}
+        color={color}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.number, isToday && styles.today]}
+      >
+        {Number(date.slice(8))}
+      </Text>
+      <View style={styles.dots}>
+        {marks.lanes
+          .filter(({ items }) => items.length > 0)
+          .map((lane) => (
+            <View key={lane.child.id} style={[styles.dot, dotColors(lane)]} />
+          ))}
+      </View>
+    </Touchable>
+  );
+}
+
+const MemoDayCell = memo(DayCell);
+
+export default function MonthGrid({ selected, today, shown, onSelect }) {
+  const { t, language } = useText();
+  const planner = usePlanner();
+  const month = monthOf(selected);
+  const weeks = useMemo(
+    () =>
+      weeksOf(month).map((week) =>
+        week.map((date) => ({ date, marks: dayMarks(planner.day(date), shown) })),
+      ),
+    [month, planner, shown],
+  );
+  return (
+    <View style={styles.grid}>
+      <View aria-hidden style={styles.week}>
+        {weeks[0].map(({ date }) => (
+          <Text key={date} variant="caption" maxFontSizeMultiplier={1.3} style={styles.weekday}>
+            {formatDate(date, language, "weekdayShort")}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0].date} style={styles.week}>
+          {week.map(({ date, marks }) => (
+            <MemoDayCell
+              key={date}
+              selected={date === selected}
+              isToday={date === today}
+              inMonth={monthOf(date) === month}
+              {...{ date, marks, t, language, onSelect }}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Edge to edge, so that a day is still 44 points wide on a 320-point phone.
+  grid: {
+    gap: 2,
+    marginHorizontal: -space.md,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  week: { flexDirection: "row" },
+  weekday: { flex: 1, textAlign: "center" },
+  cell: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    alignItems: "center",
+    gap: 3,
+    paddingVertical: 3,
+    borderRadius: radius.banner,
+    borderWidth: 1.5,
+  },
+  selected: { backgroundColor: colors.primaryTint },
+  number: { minWidth: 26, lineHeight: 22, textAlign: "center" },
+  today: { overflow: "hidden", borderRadius: 11, backgroundColor: colors.primary },
+  dots: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 2 },
+  dot: { width: 7, height: 7, borderRadius: 4, borderWidth: 1.5 },
+});

@@ -1,0 +1,85 @@
+import { recordSchemas, removeRecord } from "@family-planner/core";
+import { useLocalSearchParams } from "expo-router";
+import NoChildren from "@/components/daily/NoChildren";
+import {
+  ChoiceField,
+  DateField,
+  TextField,
+  useCheckedForm,
+  useLeaveGuard,
+} from "@/components/form";
+import { Button, GoneScreen, Screen } from "@/components/ui";
+import { useRecord, useRecords } from "@/hooks/useFamily";
+import { useText } from "@/i18n";
+import { newId, saveWithUndo } from "@/services/edits.service";
+
+function ExamForm({ exam, title, childOptions }) {
+  const { t } = useText();
+  const { control, handleSubmit, formState } = useCheckedForm(recordSchemas.exams, {
+    childId: exam?.childId ?? childOptions[0].value,
+    title: exam?.title ?? "",
+    date: exam?.date ?? "",
+  });
+  const { isDirty, defaultValues } = formState;
+  const leave = useLeaveGuard(isDirty);
+
+  const handleSave = (values) => {
+    // Only what this parent changed is sent, so that the other's edits to the rest stand.
+    const changed = Object.entries(values).filter(([name, value]) => value !== defaultValues[name]);
+    const fields = exam ? Object.fromEntries(changed) : values;
+    if (Object.keys(fields).length > 0) {
+      saveWithUndo([{ collection: "exams", id: exam?.id ?? newId(), fields }], t("common.saved"));
+    }
+    leave();
+  };
+  const handleDelete = () => {
+    leave();
+    saveWithUndo([removeRecord("exams", exam.id)], t("daily.exams.deleted"));
+  };
+
+  return (
+    <Screen
+      back
+      title={title}
+      footer={<Button title={t("common.save")} onPress={handleSubmit(handleSave)} />}
+    >
+      <ChoiceField
+        control={control}
+        name="childId"
+        label={t("daily.child")}
+        options={childOptions}
+      />
+      <TextField
+        control={control}
+        name="title"
+        label={t("daily.exams.name")}
+        placeholder={t("daily.exams.example")}
+      />
+      <DateField
+        control={control}
+        name="date"
+        label={t("daily.date")}
+        hint={t("daily.exams.reminders")}
+      />
+      {exam ? <Button variant="danger" title={t("common.delete")} onPress={handleDelete} /> : null}
+    </Screen>
+  );
+}
+
+export default function ExamEditScreen() {
+  const { t } = useText();
+  const { id } = useLocalSearchParams();
+  const exam = useRecord("exams", id);
+  const children = useRecords("children");
+  const title = t(id ? "daily.exams.edit" : "daily.exams.add");
+  if (id && !exam) return <GoneScreen title={title} />;
+  if (children.length === 0) {
+    return (
+      <Screen back title={title}>
+        <NoChildren />
+      </Screen>
+    );
+  }
+  const options = children.map(({ id: value, name, color }) => ({ value, title: name, color }));
+  return <ExamForm exam={exam} title={title} childOptions={options} />;
+}

@@ -1,0 +1,84 @@
+import { formatDate, formatDuration, formatSpan, setAbsenceStatus } from "@family-planner/core";
+import { router } from "expo-router";
+import { useCallback } from "react";
+import { View } from "react-native";
+import ButtonPair from "@/components/daily/ButtonPair";
+import { itemLink } from "@/components/day";
+import { Badge, Button, Card, Row, Text } from "@/components/ui";
+import { useMe, useRecord } from "@/hooks/useFamily";
+import { useText } from "@/i18n";
+import { saveWithUndo } from "@/services/edits.service";
+import SwipeToDismiss from "./SwipeToDismiss";
+import useLesson from "./useLesson";
+
+const TONES = { scheduled: "info", done: "success", dismissed: "neutral" };
+
+export const missedText = ({ date, minutes }, { t, language }) =>
+  t("daily.makeups.missed", {
+    date: formatDate(date, language),
+    length: formatDuration(minutes, language),
+  });
+
+export function PendingCard({ absence }) {
+  const text = useText();
+  const { t, language } = text;
+  const { isParent } = useMe();
+  const lesson = useLesson(absence);
+  const handleDismiss = useCallback(
+    () => saveWithUndo([setAbsenceStatus(absence, "dismissed")], t("daily.makeups.dismissedToast")),
+    [absence, t],
+  );
+  if (!lesson) return null;
+  if (!isParent) return <Row title={lesson.title} subtitle={missedText(lesson, text)} />;
+
+  const action = (key, onPress) => ({
+    title: t(key),
+    label: `${t(key)}: ${lesson.title}, ${formatDate(lesson.date, language)}`,
+    onPress,
+  });
+  const handleSchedule = () =>
+    router.push({ pathname: "/makeup/[id]", params: { id: absence.id } });
+  return (
+    <SwipeToDismiss title={t("daily.makeups.dismiss")} onDismiss={handleDismiss}>
+      <Card testID="pending-absence">
+        <View>
+          <Text variant="heading">{lesson.title}</Text>
+          <Text variant="caption">{missedText(lesson, text)}</Text>
+        </View>
+        <ButtonPair
+          quiet={action("daily.makeups.dismiss", handleDismiss)}
+          main={action("daily.makeups.schedule", handleSchedule)}
+        />
+      </Card>
+    </SwipeToDismiss>
+  );
+}
+
+/** A scheduled or done absence opens its make-up, and a dismissed one can be brought back. */
+export function SettledCard({ absence, makeup, status }) {
+  const text = useText();
+  const { t, language } = text;
+  const { isParent } = useMe();
+  const child = useRecord("children", absence.childId);
+  const lesson = useLesson(absence);
+  if (!lesson) return null;
+
+  const date = makeup?.date ?? makeup?.startsOn;
+  const handleRestore = () =>
+    saveWithUndo([setAbsenceStatus(absence, "pending")], t("daily.makeups.restoredToast"));
+  const restore = <Button variant="plain" title={t("daily.makeups.restore")} onPress={handleRestore} />;
+  return (
+    <Row
+      testID={`${status}-absence`}
+      title={`${child.name} · ${lesson.title}`}
+      subtitle={missedText(lesson, text)}
+      onPress={date ? () => router.push(itemLink({ eventId: makeup.id }, date)) : undefined}
+      right={!makeup && isParent ? restore : undefined}
+    >
+      {date ? (
+        <Text variant="label">{`${formatDate(date, language)} ${formatSpan(makeup)}`}</Text>
+      ) : null}
+      <Badge title={t(`daily.makeups.status.${status}`)} tone={TONES[status]} />
+    </Row>
+  );
+}

@@ -1,0 +1,38 @@
+import { clashesWith, formatSpan, makeupTimeSchema } from "@family-planner/core";
+import { useWatch } from "react-hook-form";
+import { itemTitle } from "@/components/day";
+import { DateField, FieldPair, TimeField } from "@/components/form";
+import { Banner, Button, Card } from "@/components/ui";
+import { usePlanner } from "@/hooks/useFamily";
+import { useText } from "@/i18n";
+
+/** For a time that the academy has already named. It warns of a clash, and still books. */
+export default function TypedTimeForm({ form, lesson, onBook }) {
+  const { t } = useText();
+  const planner = usePlanner();
+  const { control, handleSubmit } = form;
+  const typed = makeupTimeSchema(lesson.minutes).safeParse(useWatch({ control }));
+  const clashes = typed.success ? clashesWith(planner, lesson.childId, typed.data) : [];
+  return (
+    <Card>
+      <DateField control={control} name="date" label={t("daily.date")} />
+      <FieldPair>
+        <TimeField control={control} name="start" label={t("daily.makeups.start")} />
+        <TimeField
+          control={control}
+          name="end"
+          label={t("daily.makeups.end")}
+          placeholder={typed.data?.end ?? "--:--"}
+        />
+      </FieldPair>
+      {clashes.length > 0 ? (
+        <Banner
+          tone="warning"
+          title={t("daily.makeups.clash")}
+          message={clashes.map((item) => `${itemTitle(item, t)} ${formatSpan(item)}`).join(", ")}
+        />
+      ) : null}
+      <Button title={t("daily.makeups.book")} onPress={handleSubmit(onBook)} />
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import { formatDate, formatWon, tuitionOverview } from "@family-planner/core";
+import { router } from "expo-router";
+import { useMemo } from "react";
+import { StyleSheet } from "react-native";
+import CappedList from "@/components/daily/CappedList";
+import { Badge, Card, EmptyState, IconButton, Screen, Text } from "@/components/ui";
+import { useFamilyData } from "@/hooks/useFamily";
+import { useToday } from "@/hooks/useNow";
+import { useText } from "@/i18n";
+import { refreshAll } from "@/services/sync.service";
+import { space } from "@/theme";
+import AccountCard from "./AccountCard";
+
+const handleAdd = () => router.push("/academy/add");
+
+function MonthTotal({ overview: { total, paid, arrears }, today }) {
+  const { t, language } = useText();
+  const won = (amount) => formatWon(amount, language);
+  return (
+    <Card testID="tuition-total" style={styles.summary}>
+      <Text variant="label">
+        {t("daily.tuition.total", { month: formatDate(today, language, "month") })}
+      </Text>
+      <Text variant="title" style={styles.total}>
+        {won(total)}
+      </Text>
+      <Text variant="caption">
+        {t("daily.tuition.progress", { paid: won(paid), left: won(total - paid) })}
+      </Text>
+      {arrears > 0 ? (
+        <Badge tone="danger" title={t("daily.tuition.arrears", { amount: won(arrears) })} />
+      ) : null}
+    </Card>
+  );
+}
+
+export default function TuitionScreen() {
+  const { t } = useText();
+  const { academies, payments } = useFamilyData();
+  const today = useToday();
+  const overview = useMemo(
+    () => tuitionOverview({ academies, payments }, today),
+    [academies, payments, today],
+  );
+  const renderAccount = (account) => (
+    <AccountCard key={account.academy.id} account={account} today={today} />
+  );
+
+  return (
+    <Screen
+      title={t("daily.tuition.title")}
+      onRefresh={refreshAll}
+      actions={<IconButton icon="add" label={t("daily.tuition.add")} onPress={handleAdd} />}
+    >
+      {overview.accounts.length === 0 ? (
+        <EmptyState
+          icon="wallet-outline"
+          title={t("daily.tuition.empty.title")}
+          message={t("daily.tuition.empty.message")}
+          action={t("daily.tuition.empty.action")}
+          onPress={handleAdd}
+        />
+      ) : (
+        <>
+          <MonthTotal overview={overview} today={today} />
+          <CappedList items={overview.accounts} initial={12} renderItem={renderAccount} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.xs },
+  total: { fontSize: 28 },
+});
