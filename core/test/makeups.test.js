@@ -1,0 +1,133 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import * as core from "../src/index.js";
+import { familyWith, NOW, TODAY, weekly } from "./support/everydayFamily.js";
+
+const { absenceStatus, applyChanges, makeupPocket, plannerFor } = core;
+const THURSDAY = { date: "2027-03-11", start: "16:00", end: "17:00" };
+
+const missPiano = (data = familyWith(), date = "2027-03-08") =>
+  applyChanges(data, [core.markAbsent({ eventId: "piano", childId: "minjun" }, date)]);
+const lessonOf = (data) => core.missedLesson(data.absences[0], data, plannerFor(data, NOW));
+const booking = (data, slot) => core.bookMakeup(data, data.absences[0], lessonOf(data), slot);
+const book = (data, slot = THURSDAY) => applyChanges(data, [booking(data, slot)]);
+const statuses = (data, today = TODAY) => makeupPocket(data, today).map(({ status }) => status);
+const slotsOf = (data, now = NOW) =>
+  core.makeupSlots(data, plannerFor(data, now), lessonOf(data), now);
+const timesOn = (slots, date) => slots.filter((slot) => slot.date === date).map(core.formatSpan);
+
+test("an absence is pending, then scheduled, then done once the make-up's date has passed", () => {
+  assert.deepEqual(statuses(missPiano()), ["pending"]);
+  const data = book(missPiano());
+  const days = [TODAY, "2027-03-11", "2027-03-12"];
+  assert.deepEqual(
+    days.map((day) => absenceStatus(data.absences[0], data, day)),
+    ["scheduled", "scheduled", "done"],
+  );
+});
+
+test("a booking is a valid make-up event at the class's academy", () => {
+  const { ok, fields } = core.checkRecord("events", booking(missPiano(), THURSDAY).fields);
+  assert.ok(ok);
+  assert.deepEqual([fields.kind, fields.title, fields.academyId], ["makeup", "piano", "keys"]);
+});
+
+test("deleting the make-up returns the absence to pending", () => {
+  const data = book(missPiano());
+  const deleted = applyChanges(data, core.deleteSeries(data, data.events[1].id));
+  assert.deepEqual(statuses(deleted), ["pending"]);
+});
+
+for (const [how, change] of Object.entries({
+  missed: (id) => core.markAbsent({ eventId: id, childId: "minjun" }, THURSDAY.date),
+  cancelled: (id) => core.changeDay(id, THURSDAY.date, { cancelled: true }),
+})) {
+  test(`a ${how} make-up reopens its absence, makes no second one, and can be booked again`, () => {
+    const booked = book(missPiano());
+    const firstId = booked.events[1].id;
+    const reopened = applyChanges(booked, [change(firstId)]);
+    assert.deepEqual(statuses(reopened, "2027-03-20"), ["pending"]);
+    assert.deepEqual(statuses(book(reopened)), ["scheduled"]);
+
+    const deleted = applyChanges(reopened, core.deleteSeries(reopened, firstId));
+    assert.deepEqual(statuses(deleted), ["pending"]);
+    assert.deepEqual(statuses(book(deleted)), ["scheduled"]);
+  });
+}
+
+test("two parents booking one absence apart make one make-up", () => {
+  const data = missPiano();
+  const friday = { ...THURSDAY, date: "2027-03-12" };
+  const merged = applyChanges(data, [booking(data, THURSDAY), booking(data, friday)]);
+  assert.equal(merged.events.filter(({ kind }) => kind === "makeup").length, 1);
+});
+
+test("a dismissal holds unless the other parent booked the make-up", () => {
+  const data = missPiano();
+  const dismissed = applyChanges(data, [core.setAbsenceStatus(data.absences[0], "dismissed")]);
+  assert.deepEqual(statuses(dismissed), ["dismissed"]);
+  assert.deepEqual(statuses(book(dismissed)), ["scheduled"]);
+});
+
+test("the absence outlives a move of its class, but not its deletion", () => {
+  const data = missPiano();
+  const moved = applyChanges(data, core.changeAll(data, "piano", { weekdays: [2] }));
+  assert.equal(lessonOf(moved).minutes, 60);
+  assert.deepEqual(statuses(applyChanges(data, core.deleteSeries(data, "piano"))), []);
+});
+
+test("the length to make up is that day's own", () => {
+  const longer = core.changeDay("piano", "2027-03-08", { start: "16:00", end: "17:30" });
+  assert.equal(lessonOf(applyChanges(missPiano(), [longer])).minutes, 90);
+});
+
+test("suggestions skip what has passed today and prefer the afternoon", () => {
+  const slots = slotsOf(missPiano(), core.instantOf(TODAY, "17:42"));
+  assert.deepEqual(timesOn(slots, TODAY), ["17:50–18:50"]);
+  assert.deepEqual(timesOn(slots, "2027-03-11"), ["14:00–15:00"]);
+  assert.deepEqual(timesOn(slotsOf(missPiano(), core.instantOf(TODAY, "21:10")), TODAY), []);
+});
+
+test("the hours before school come last, and short gaps are left out", () => {
+  const data = missPiano();
+  data.events.push(weekly("day", [4], "09:00", "15:00"), weekly("late", [4], "15:50", "20:00"));
+  const slots = slotsOf(data);
+  assert.deepEqual(timesOn(slots, "2027-03-11"), ["20:00–21:00", "08:00–09:00"]);
+  assert.equal(slots.at(-1).start, "08:00");
+});
+
+test("neither the missed hour itself nor a trip is offered", () => {
+  const trip = { id: "trip", from: "2027-03-12", to: "2027-03-14" };
+  const data = missPiano(familyWith({ breaks: [trip] }), "2027-03-15");
+  const slots = slotsOf(data);
+  assert.deepEqual(timesOn(slots, "2027-03-15"), ["14:00–15:00", "17:00–18:00"]);
+  assert.deepEqual(timesOn(slots, "2027-03-13"), []);
+});
+
+test("booking any suggestion takes the class's length and makes no overlap", () => {
+  const busy = fc.tuple(fc.nat(6), fc.integer({ min: 360, max: 1200 }), fc.integer({ min: 5, max: 200 }));
+  const check = (spans) => {
+    const data = missPiano();
+    for (const [index, [weekday, from, length]] of spans.entries()) {
+      data.events.push(weekly(`e${index}`, [weekday], core.toClock(from), core.toClock(from + length)));
+    }
+    for (const slot of slotsOf(data)) {
+      const overlapsIn = (records) => plannerFor(records, NOW).day(slot.date).overlaps.length;
+      assert.equal(core.toMinutes(slot.end) - core.toMinutes(slot.start), 60);
+      assert.equal(overlapsIn(book(data, slot)), overlapsIn(data));
+    }
+  };
+  fc.assert(fc.property(fc.array(busy, { maxLength: 20 }), check), { seed: 4, numRuns: 40 });
+});
+
+test("a typed time takes the class's length unless it has an end", () => {
+  const check = (input) => core.checkInput(core.makeupTimeSchema(50), { date: "20270311", ...input });
+  assert.deepEqual(check({ start: "930", end: "" }).fields, {
+    date: "2027-03-11",
+    start: "09:30",
+    end: "10:20",
+  });
+  assert.equal(check({ start: "16:00", end: "15:00" }).error.reason, "endNotAfterStart");
+  assert.equal(check({ start: "25:00" }).error.reason, "badTime");
+});
