@@ -14,7 +14,10 @@ test("months step across years", () => {
 
 test("exams count down, with past ones at the bottom", () => {
   const dates = ["2027-03-01", "2027-04-09", "2027-03-09", "2027-03-10", "2027-03-11"];
-  const exams = examCountdown(dates.map((date) => ({ date, title: "Test" })), "2027-03-10");
+  const exams = examCountdown(
+    dates.map((date) => ({ date, title: "Test" })),
+    "2027-03-10",
+  );
   assert.deepEqual(
     exams.map(({ daysLeft }) => countdownLabel(daysLeft)),
     ["D-day", "D-1", "D-30", "D+1", "D+9"],

@@ -46,7 +46,10 @@ test("the briefing lists each child's first event, overlaps, and a shared car on
 test("a missed class is not the first event", () => {
   const absences = [{ id: "a", eventId: "Piano", childId: "minjun", date: TODAY }];
   const data = busyWednesday({ absences });
-  assert.match(textOf(data, dueAt(data, TODAY, "07:00", "briefing")[0]).body, /^김민준: 18:00 Swim/);
+  assert.match(
+    textOf(data, dueAt(data, TODAY, "07:00", "briefing")[0]).body,
+    /^김민준: 18:00 Swim/,
+  );
 });
 
 test("each parent is briefed at their own time, and a guardian never", () => {

@@ -106,11 +106,17 @@ test("neither the missed hour itself nor a trip is offered", () => {
 });
 
 test("booking any suggestion takes the class's length and makes no overlap", () => {
-  const busy = fc.tuple(fc.nat(6), fc.integer({ min: 360, max: 1200 }), fc.integer({ min: 5, max: 200 }));
+  const busy = fc.tuple(
+    fc.nat(6),
+    fc.integer({ min: 360, max: 1200 }),
+    fc.integer({ min: 5, max: 200 }),
+  );
   const check = (spans) => {
     const data = missPiano();
     for (const [index, [weekday, from, length]] of spans.entries()) {
-      data.events.push(weekly(`e${index}`, [weekday], core.toClock(from), core.toClock(from + length)));
+      data.events.push(
+        weekly(`e${index}`, [weekday], core.toClock(from), core.toClock(from + length)),
+      );
     }
     for (const slot of slotsOf(data)) {
       const overlapsIn = (records) => plannerFor(records, NOW).day(slot.date).overlaps.length;
@@ -122,7 +128,8 @@ test("booking any suggestion takes the class's length and makes no overlap", () 
 });
 
 test("a typed time takes the class's length unless it has an end", () => {
-  const check = (input) => core.checkInput(core.makeupTimeSchema(50), { date: "20270311", ...input });
+  const check = (input) =>
+    core.checkInput(core.makeupTimeSchema(50), { date: "20270311", ...input });
   assert.deepEqual(check({ start: "930", end: "" }).fields, {
     date: "2027-03-11",
     start: "09:30",

@@ -40,13 +40,18 @@ test("siblings with like names keep their own numbers", () => {
 });
 
 test("no Korean given name survives, whatever surrounds it", () => {
-  const syllable = fc.integer({ min: 0xac00, max: 0xd7a3 }).map((code) => String.fromCharCode(code));
+  const syllable = fc
+    .integer({ min: 0xac00, max: 0xd7a3 })
+    .map((code) => String.fromCharCode(code));
   const text = fc.string({ unit: fc.oneof(syllable, fc.constantFrom(..." 이(.*$1a")) });
   const check = (surname, first, second, before, after) => {
     const mask = createMask([{ name: surname + first + second }], "en");
     assert.ok(!mask(before + first + second + after).includes(first + second));
   };
-  fc.assert(fc.property(syllable, syllable, syllable, text, text, check), { seed: 7, numRuns: 500 });
+  fc.assert(fc.property(syllable, syllable, syllable, text, text, check), {
+    seed: 7,
+    numRuns: 500,
+  });
 });
 
 test("a masked week holds no name, school or class, even a sibling's who is left out", () => {

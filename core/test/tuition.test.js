@@ -11,7 +11,10 @@ const accountOf = (data, today = TODAY) => tuitionOverview(data, today).accounts
 const pay = (data) => applyChanges(data, [core.payBill(accountOf(data).next, NOW)]);
 const leave = (data, date) => applyChanges(data, core.leaveAcademy(data, data.academies[0], date));
 const idsOn = (data, date) =>
-  core.plannerFor(data, NOW).day(date).items.map(({ eventId }) => eventId);
+  core
+    .plannerFor(data, NOW)
+    .day(date)
+    .items.map(({ eventId }) => eventId);
 
 test("paying rolls the due date to the next month, and undoing rolls it back", () => {
   const paid = pay(familyWith());
@@ -69,7 +72,10 @@ test("an academy without a fee is listed with nothing due", () => {
 test("leaving ends classes, rides and dues from that date and keeps the past", () => {
   const data = withAcademy({ feesFrom: "2027-02" });
   const ride = { kind: "ride", forEventId: "piano", academyId: "keys" };
-  data.events.push(weekly("pickup", [1], "17:00", "17:20", ride), weekly("chess", [1], "19:00", "20:00"));
+  data.events.push(
+    weekly("pickup", [1], "17:00", "17:20", ride),
+    weekly("chess", [1], "19:00", "20:00"),
+  );
   const changes = core.leaveAcademy(data, data.academies[0], "2027-03-15");
   assert.equal(changes.length, 3);
 
@@ -90,5 +96,8 @@ test("coming back owes what was owed before, and nothing for the months away", (
   const left = leave(familyWith(), "2027-04-01");
   const back = applyChanges(left, core.rejoinAcademy(left, left.academies[0], "2027-07-10"));
   const { overdue, current } = accountOf(back, "2027-07-10");
-  assert.deepEqual([...overdue, current].map(({ periodMonth }) => periodMonth), ["2027-03", "2027-07"]);
+  assert.deepEqual(
+    [...overdue, current].map(({ periodMonth }) => periodMonth),
+    ["2027-03", "2027-07"],
+  );
 });

@@ -4,6 +4,7 @@ import { breakCovers, takesTime } from "../planner/dayItems.js";
 import * as field from "../records/fields.js";
 import {
   addDays,
+  LAST_MINUTE,
   datesBetween,
   koreanDate,
   koreanMinutes,

@@ -19,7 +19,11 @@ function LeaveSheet({ academy, onClose }) {
     <Sheet title={t("daily.leave.action")} onClose={onClose}>
       <Text>{t("daily.leave.explain")}</Text>
       <DateField control={control} name="date" label={t("daily.leave.date")} />
-      <Button variant="danger" title={t("daily.leave.confirm")} onPress={handleSubmit(handleLeave)} />
+      <Button
+        variant="danger"
+        title={t("daily.leave.confirm")}
+        onPress={handleSubmit(handleLeave)}
+      />
     </Sheet>
   );
 }

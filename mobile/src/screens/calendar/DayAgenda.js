@@ -35,7 +35,9 @@ export default function DayAgenda({ date, shown, onAdd }) {
     (day) => day.date === date && day.meals.length + day.calendarItems.length > 0,
   );
   const news = shown.flatMap((child) =>
-    schoolDays.filter(({ childId }) => childId === child.id).map((schoolDay) => ({ child, schoolDay })),
+    schoolDays
+      .filter(({ childId }) => childId === child.id)
+      .map((schoolDay) => ({ child, schoolDay })),
   );
 
   return (

@@ -17,7 +17,11 @@ function DayCell({ date, marks, selected, isToday, inMonth, t, language, onSelec
   const color = isToday ? colors.onSolid : inMonth ? colors.text : colors.textMuted;
   return (
     <Touchable
-      style={[styles.cell, selected && styles.selected, { borderColor: OUTLINES[marks.tone] ?? "transparent" }]}
+      style={[
+        styles.cell,
+        selected && styles.selected,
+        { borderColor: OUTLINES[marks.tone] ?? "transparent" },
+      ]}
       onPress={() => onSelect(date)}
       {...dayButtonProps({ date, selected, marks, t, language })}
     >

@@ -38,7 +38,10 @@ function barStyle(item, child, day, scale) {
 export default function WeekBars({ selected, today, shown, onSelect }) {
   const { t, language } = useText();
   const planner = usePlanner();
-  const days = weekOf(selected).map((date) => ({ date, marks: dayMarks(planner.day(date), shown) }));
+  const days = weekOf(selected).map((date) => ({
+    date,
+    marks: dayMarks(planner.day(date), shown),
+  }));
   const scale = scaleFor(days);
   return (
     <Card style={styles.card}>

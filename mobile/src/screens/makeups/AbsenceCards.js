@@ -66,7 +66,9 @@ export function SettledCard({ absence, makeup, status }) {
   const date = makeup?.date ?? makeup?.startsOn;
   const handleRestore = () =>
     saveWithUndo([setAbsenceStatus(absence, "pending")], t("daily.makeups.restoredToast"));
-  const restore = <Button variant="plain" title={t("daily.makeups.restore")} onPress={handleRestore} />;
+  const restore = (
+    <Button variant="plain" title={t("daily.makeups.restore")} onPress={handleRestore} />
+  );
   return (
     <Row
       testID={`${status}-absence`}

@@ -45,7 +45,11 @@ export default function MakeupsScreen() {
         if (own.length === 0) return null;
         const waiting = t("daily.makeups.pending", { number: own.length });
         return (
-          <Section key={child.id} title={child.name} right={<Badge title={waiting} tone="warning" />}>
+          <Section
+            key={child.id}
+            title={child.name}
+            right={<Badge title={waiting} tone="warning" />}
+          >
             <CappedList items={own} initial={4} renderItem={renderPending} />
           </Section>
         );

@@ -25,7 +25,11 @@ function Choices({ absence, lesson }) {
   const data = useFamilyData();
   const { now, today } = useNow();
   const slots = makeupSlots(data, usePlanner(), lesson, now);
-  const form = useCheckedForm(makeupTimeSchema(lesson.minutes), { date: today, start: "", end: "" });
+  const form = useCheckedForm(makeupTimeSchema(lesson.minutes), {
+    date: today,
+    start: "",
+    end: "",
+  });
   const leave = useLeaveGuard(form.formState.isDirty);
 
   const handleBook = (slot) => {
@@ -72,7 +76,11 @@ export default function ScheduleMakeupScreen() {
   return (
     <Screen back title={title} subtitle={`${child.name} · ${lesson.title}`}>
       {makeup ? (
-        <SettledCard absence={absence} makeup={makeup} status={absenceStatus(absence, data, today)} />
+        <SettledCard
+          absence={absence}
+          makeup={makeup}
+          status={absenceStatus(absence, data, today)}
+        />
       ) : (
         <Choices absence={absence} lesson={lesson} />
       )}

@@ -17,7 +17,8 @@ export default function SwipeToDismiss({ title, onDismiss, children }) {
         useNativeDriver: Platform.OS !== "web",
       }).start();
     return PanResponder.create({
-      onMoveShouldSetPanResponder: (_, { dx, dy }) => -dx > Math.max(SWIPE_STARTS, 2 * Math.abs(dy)),
+      onMoveShouldSetPanResponder: (_, { dx, dy }) =>
+        -dx > Math.max(SWIPE_STARTS, 2 * Math.abs(dy)),
       onPanResponderMove: (_, { dx }) => offset.setValue(Math.min(dx, 0)),
       onPanResponderRelease: (_, { dx }) => (-dx > SWIPE_DISMISSES ? onDismiss() : settle()),
       onPanResponderTerminationRequest: () => false,

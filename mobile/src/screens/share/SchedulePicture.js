@@ -37,13 +37,18 @@ export default function SchedulePicture({ ref, schedule: { children, days } }) {
       <View>
         <Text variant="title">{dates.map((date) => formatDate(date, language)).join(" – ")}</Text>
         <Text variant="caption">
-          {[...children.map(({ name }) => name), ...(isSample ? [t("common.item.sample")] : [])].join(" · ")}
+          {[
+            ...children.map(({ name }) => name),
+            ...(isSample ? [t("common.item.sample")] : []),
+          ].join(" · ")}
         </Text>
       </View>
       {busyDays.length === 0 ? <Text>{t("daily.nothingOn")}</Text> : null}
       {busyDays.map(({ date, rows }) => (
         <View key={date} style={styles.day}>
-          {days.length > 1 ? <Text variant="heading">{formatDate(date, language, "long")}</Text> : null}
+          {days.length > 1 ? (
+            <Text variant="heading">{formatDate(date, language, "long")}</Text>
+          ) : null}
           {rows.map((row) => (
             <Line key={row.eventId} row={row} t={t} />
           ))}
