@@ -64,7 +64,9 @@ function digestsFor(data, member, day) {
   });
   const briefing = digest("briefing", briefingTime, day, briefingParams);
   const radar = digest("radar", radarTime, addDays(day, 1), radarParams);
-  return isPlusActive(data.family, radar.at) ? [briefing, radar] : [briefing];
+  const digests = isPlusActive(data.family, radar.at) ? [briefing, radar] : [briefing];
+  // Joining at nine does not bring the seven o'clock briefing.
+  return digests.filter(({ at }) => !(at < Date.parse(member.joinedAt)));
 }
 
 /**
@@ -77,15 +79,12 @@ function noticesBetween(data, fromMs, toMs) {
     const at = instantOf(day, REMINDER_TIME);
     const reminders = [...tuitionReminders(data, day), ...examReminders(data, day)];
     return parents.flatMap((member) =>
-      [...digestsFor(data, member, day), ...reminders]
-        .map(({ key, ...notice }) => ({
-          id: `${notice.type}:${member.id}:${key}`,
-          memberId: member.id,
-          at,
-          ...notice,
-        }))
-        // Joining at nine does not bring the seven o'clock briefing.
-        .filter((notice) => !(notice.at < Date.parse(member.joinedAt))),
+      [...digestsFor(data, member, day), ...reminders].map(({ key, ...notice }) => ({
+        id: `${notice.type}:${member.id}:${key}`,
+        memberId: member.id,
+        at,
+        ...notice,
+      })),
     );
   });
 }
