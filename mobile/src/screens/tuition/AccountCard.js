@@ -9,6 +9,8 @@ import { colors, space, tint, TOUCH_SIZE } from "@/theme";
 
 const TONES = { paid: "success", skipped: "neutral", due: "warning" };
 
+const payNow = (bill) => payBill(bill, Date.now());
+
 function StateBadge({ account: { current, overdue } }) {
   const { t } = useText();
   if (overdue.length > 0) {
@@ -57,10 +59,7 @@ export default function AccountCard({ account, today }) {
         <Icon name="chevron-forward" color={colors.textMuted} />
       </Touchable>
       {next ? (
-        <ButtonPair
-          quiet={action("skip", next, skipBill)}
-          main={action("pay", next, (bill) => payBill(bill, Date.now()))}
-        />
+        <ButtonPair quiet={action("skip", next, skipBill)} main={action("pay", next, payNow)} />
       ) : null}
       {lastSettled ? (
         <View style={[styles.line, styles.settled]}>
