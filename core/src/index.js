@@ -19,6 +19,7 @@ export * from "./records/limits.js";
 export * from "./records/records.js";
 export * from "./records/schemas.js";
 export * from "./records/typedInput.js";
+export * from "./school/schoolYear.js";
 export * from "./sync/index.js";
 export * from "./time/dates.js";
 export * from "./time/format.js";

@@ -1,10 +1,12 @@
 import { errorText } from "../records/errorText.js";
 import { LIMITS } from "../records/limits.js";
+import { SCHOOL_REFUSALS } from "../school/refusals.js";
 
 const recordLimit = LIMITS.records.toLocaleString("en-US");
 
 /** Why the server said no, by the error's `reason`, with the HTTP status that goes with it. */
 export const REFUSALS = {
+  ...SCHOOL_REFUSALS,
   badRequest: {
     status: 400,
     en: "The request could not be read. Send a JSON object in UTF-8.",

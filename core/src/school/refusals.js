@@ -1,0 +1,48 @@
+import { LIMITS } from "../records/limits.js";
+
+const megabytes = LIMITS.photoBytes / 1e6;
+const megapixels = LIMITS.photoPixels / 1e6;
+
+/** Refusals of the school service's routes and of scans; part of REFUSALS. */
+export const SCHOOL_REFUSALS = {
+  schoolServiceDown: {
+    status: 503,
+    en: "The school service is not answering. Try again later.",
+    ko: "학교 정보 서비스가 응답하지 않아요. 잠시 뒤에 다시 해 주세요.",
+  },
+  rangeTooLong: {
+    status: 400,
+    en: "Ask for at most a year at a time.",
+    ko: "한 번에 1년까지만 조회할 수 있어요.",
+  },
+  noScansLeft: {
+    status: 402,
+    en: `All ${LIMITS.scansPerYear} scans of this plan year are used.`,
+    ko: `이번 이용 기간의 스캔 ${LIMITS.scansPerYear}회를 모두 썼어요.`,
+  },
+  noPhoto: {
+    status: 400,
+    en: "Send one picture as the multipart field photo.",
+    ko: "사진 한 장을 보내 주세요.",
+  },
+  photoTooLarge: {
+    status: 413,
+    en: `The photo is too large. Choose one under ${megabytes} MB and ${megapixels} megapixels.`,
+    ko: `사진이 너무 커요. ${megabytes}MB, ${megapixels * 100}만 화소 이하의 사진을 골라 주세요.`,
+  },
+  notPicture: {
+    status: 415,
+    en: "This file is not a picture that can be opened. Choose a JPEG, PNG or WebP.",
+    ko: "열 수 있는 사진이 아니에요. JPEG, PNG, WebP 사진을 골라 주세요.",
+  },
+  tooMuchText: {
+    status: 422,
+    en: "There is too much text in this photo. Crop it to the timetable.",
+    ko: "사진에 글자가 너무 많아요. 시간표 부분만 잘라서 다시 해 주세요.",
+  },
+  unreadablePhoto: {
+    status: 422,
+    en: "No classes with times could be read. Try a sharper, upright photo that shows the times.",
+    ko: "시간이 적힌 수업을 읽지 못했어요. 시간이 또렷하게 나온 반듯한 사진으로 다시 해 주세요.",
+  },
+};
