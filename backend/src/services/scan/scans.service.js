@@ -1,0 +1,62 @@
+import pLimit from "p-limit";
+import { LIMITS } from "#core";
+import { refusal } from "../../utils/ApiError.js";
+import { actingMember } from "../family/members.service.js";
+import { planOf } from "../family/plan.service.js";
+import { readPhoto } from "./readPhoto.js";
+import { proposeEvents } from "./timetable.js";
+
+// Each waiting photo is held in memory.
+const MAX_WAITING = 8;
+
+export function checkScansLeft(family, nowMs) {
+  const { active, scansRemaining } = planOf(family, nowMs);
+  if (!active) throw refusal("planRequired");
+  if (scansRemaining === 0) throw refusal("noScansLeft");
+}
+
+/** Reads photos one at a time, since each takes a core and over half a gigabyte. */
+export function createScanner({ families, now }) {
+  const inTurn = pLimit(1);
+  const running = new Set();
+
+  async function read(familyId, bytes, status, signal) {
+    signal.throwIfAborted();
+    checkScansLeft((await families.read(familyId)).family, now());
+    status.step = "reading";
+    const onProgress = (progress) => Object.assign(status, { progress });
+    const result = await readPhoto(bytes, { signal, onProgress });
+    if (result.refusal) throw refusal(result.refusal, "photo");
+    const events = proposeEvents(result.lines);
+    if (events.length === 0) throw refusal("unreadablePhoto", "photo");
+    return events;
+  }
+
+  // Checked and counted in one transaction, so that two scans at once cannot pass the limit.
+  function count(draft, memberId) {
+    actingMember(draft, memberId);
+    const { family } = draft.data;
+    checkScansLeft(family, draft.now);
+    const { scansUsed } = draft.put("family", family.id, { scansUsed: family.scansUsed + 1 });
+    return LIMITS.scansPerYear - scansUsed;
+  }
+
+  return {
+    /** `{ events, remaining }`. A scan that fails or is aborted does not count. */
+    async scan({ familyId, memberId, bytes, signal }) {
+      if (inTurn.pendingCount >= MAX_WAITING) throw refusal("busy");
+      const entry = { memberId, status: { step: "waiting", progress: 0 } };
+      running.add(entry);
+      try {
+        const events = await inTurn(read, familyId, bytes, entry.status, signal);
+        const remaining = await families.write(familyId, (draft) => count(draft, memberId));
+        return { events, remaining };
+      } finally {
+        running.delete(entry);
+      }
+    },
+
+    /** `{ step, progress }` of the member's scan in this process, if there is one. */
+    statusOf: (memberId) => [...running].find((entry) => entry.memberId === memberId)?.status,
+  };
+}

@@ -1,0 +1,92 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { proposeEvents } from "../src/services/scan/timetable.js";
+
+/** Lays cells out as the reader would find them. "\n" makes two lines in a cell. */
+function eventsIn(rows) {
+  const lines = rows.flatMap((row, rowIndex) =>
+    row.flatMap((cell, columnIndex) =>
+      cell.split("\n").map((text, index, all) => {
+        const top = rowIndex * 120 + (index - all.length / 2) * 40;
+        return { text, left: columnIndex * 300, top, width: 200, height: 36 };
+      }),
+    ),
+  );
+  return proposeEvents(lines.filter(({ text }) => text)).map(
+    ({ title, weekdays, start, end }) => `${title} ${weekdays.join("")} ${start}-${end}`,
+  );
+}
+
+for (const [line, event] of [
+  ["월ㆍ수ㆍ금오후 4:00~5:30 영어", "영어 135 16:00-17:30"],
+  ["수학 화목 3:00-4:30", "수학 24 15:00-16:30"],
+  ["목공 토론 (월~금) 오전 11시~1시 반", "목공 토론 12345 11:00-13:30"],
+  ["매주 토요일 9:30~11:00 농구", "농구 6 09:30-11:00"],
+  ["1. 줄넘기 화-목 5~6시", "줄넘기 24 17:00-18:00"],
+  ["주말 07:00~08:00 수영", "수영 06 07:00-08:00"],
+  ["3월 특강 일 저녁 8시부터 9시 20분까지", "3월 특강 0 20:00-21:20"],
+  ["Piano Tue/Thu 9:00-9:50 PM", "Piano 24 21:00-21:50"],
+  ["낮 12:10~1:00 중국어", "중국어  12:10-13:00"],
+]) {
+  test(`the line "${line}"`, () => assert.deepEqual(eventsIn([[line]]), [event]));
+}
+
+test("a grid joins a class's weekdays, leaves out lunch and runs on into the evening", () => {
+  const rows = [
+    ["", "월", "", "수", "목"],
+    ["1교시\n11:00~11:40", "국 어", "수학", "국어", ""],
+    ["12:00\n~12:50", "", "점심시간", "", ""],
+    ["7:00~7:50", "", "", "", "사고력\n수학"],
+    ["8:00~8:50", "논술", "", "", ""],
+  ];
+  assert.deepEqual(eventsIn(rows), [
+    "국어 13 11:00-11:40",
+    "수학 2 11:00-11:40",
+    "사고력 수학 4 19:00-19:50",
+    "논술 1 20:00-20:50",
+  ]);
+});
+
+test("a grid may hold its times in the cells, or only the hour at the side", () => {
+  const inCells = [
+    ["월", "화"],
+    ["발레\n2:30~3:20", "축구\n4:00~5:30"],
+  ];
+  assert.deepEqual(eventsIn(inCells), ["발레 1 14:30-15:20", "축구 2 16:00-17:30"]);
+  const byHour = [
+    ["", "월", "화"],
+    ["2시", "미술", ""],
+    ["3시", "", "바둑"],
+  ];
+  assert.deepEqual(eventsIn(byHour), ["미술 1 14:00-15:00", "바둑 2 15:00-16:00"]);
+});
+
+test("a grid may have its weekdays down the side", () => {
+  const rows = [
+    ["", "1:00~1:40", "1:50~2:30"],
+    ["월", "로봇", ""],
+    ["화", "", "요리"],
+  ];
+  assert.deepEqual(eventsIn(rows), ["로봇 1 13:00-13:40", "요리 2 13:50-14:30"]);
+});
+
+test("a table's title comes from its subject column", () => {
+  const rows = [
+    ["강사", "강좌명", "요일", "시작", "종료"],
+    ["김하늘", "창의 미술", "월", "13:50", "14:30"],
+    ["박지훈", "한자", "화, 목", "14:40", "15:20"],
+  ];
+  assert.deepEqual(eventsIn(rows), ["창의 미술 1 13:50-14:30", "한자 24 14:40-15:20"]);
+});
+
+test("a weekday or a title may head the lines below it", () => {
+  const rows = [["월요일"], ["15:00~16:00 영어"], ["코딩"], ["금 17:00~18:00"]];
+  assert.deepEqual(eventsIn(rows), ["영어 1 15:00-16:00", "코딩 5 17:00-18:00"]);
+});
+
+test("dates, prices and phone numbers are not classes", () => {
+  assert.deepEqual(
+    eventsIn([["2027.03.10 ~ 2027.04.20 월"], ["수강료 150,000원 02-555-0142"]]),
+    [],
+  );
+});
