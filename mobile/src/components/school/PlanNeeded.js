@@ -1,0 +1,16 @@
+import { router } from "expo-router";
+import { EmptyState } from "@/components/ui";
+import { useText } from "@/i18n";
+
+export default function PlanNeeded({ icon, message }) {
+  const { t } = useText();
+  return (
+    <EmptyState
+      icon={icon}
+      title={t("school.plan.title")}
+      message={message}
+      action={t("school.plan.action")}
+      onPress={() => router.push("/plan")}
+    />
+  );
+}

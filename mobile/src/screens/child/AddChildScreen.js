@@ -1,0 +1,40 @@
+import { LIMITS } from "@family-planner/core";
+import { router } from "expo-router";
+import { useState } from "react";
+import ParentsOnly from "@/components/school/ParentsOnly";
+import { EmptyState, goBack, Screen } from "@/components/ui";
+import { useRecords } from "@/hooks/useFamily";
+import { useText } from "@/i18n";
+import { newId, saveChanges } from "@/services/edits.service";
+import { newChildValues } from "./childEdits";
+import ChildForm from "./ChildForm";
+
+const goToToday = () => router.dismissTo("/");
+
+export default function AddChildScreen() {
+  const { t } = useText();
+  const [siblings] = useState(useRecords("children"));
+  // One id for the screen, so that a double tap on Save adds one child.
+  const [id] = useState(newId);
+
+  const handleSave = (fields, leave) => {
+    saveChanges([{ collection: "children", id, fields }]);
+    leave(siblings.length === 0 ? goToToday : goBack);
+  };
+
+  return (
+    <ParentsOnly>
+      {siblings.length < LIMITS.children ? (
+        <ChildForm
+          title={t("school.add")}
+          initialValues={newChildValues(siblings)}
+          onSave={handleSave}
+        />
+      ) : (
+        <Screen back title={t("school.add")}>
+          <EmptyState icon="people" title={t("school.form.limit", { limit: LIMITS.children })} />
+        </Screen>
+      )}
+    </ParentsOnly>
+  );
+}

@@ -1,0 +1,125 @@
+import { needsNewClass, recordSchemas, schoolYearOf } from "@family-planner/core";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import {
+  ChoiceField,
+  ColorField,
+  Field,
+  TextField,
+  useCheckedForm,
+  useLeaveGuard,
+} from "@/components/form";
+import { Banner, Button, IconButton, Row, Screen } from "@/components/ui";
+import { useToday } from "@/hooks/useNow";
+import { useText } from "@/i18n";
+import { fieldsToSave, losesHours, schoolFields, topGrade } from "./childEdits";
+import SchoolBadges, { useSchoolStatus } from "./SchoolBadges";
+import SchoolSearch from "./SchoolSearch";
+
+function ClassFields({ control, schoolKind, departments }) {
+  const { t } = useText();
+  const year = schoolYearOf(useToday());
+  const grades = Array.from({ length: topGrade(schoolKind) }, (_, index) => ({
+    value: index + 1,
+    title: t("school.grade", { grade: index + 1 }),
+  }));
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="grade"
+        label={t("school.form.grade")}
+        hint={t("school.form.gradeHint", { year, next: year + 1 })}
+        options={grades}
+      />
+      <TextField
+        control={control}
+        name="classNo"
+        label={t("school.form.classNo")}
+        placeholder={t("school.form.classPlaceholder")}
+      />
+      {departments ? (
+        <ChoiceField
+          control={control}
+          name="department"
+          label={t("school.form.department")}
+          hint={t("school.form.departmentHint")}
+          options={departments.map((value) => ({ value, title: value }))}
+        />
+      ) : null}
+    </>
+  );
+}
+
+/**
+ * Adds a child, or edits `child`. `onSave(fields, leave)` gets only the fields that changed, and
+ * `renderExtras(leave)` adds to the end of the form.
+ */
+export default function ChildForm({ title, child, initialValues, onSave, renderExtras }) {
+  const { t } = useText();
+  const today = useToday();
+  // Changes are measured against the child as the form found it, not as sync has since made it.
+  const [opened] = useState(child);
+  const [search, setSearch] = useState({ typed: "", unchosen: false });
+  const form = useCheckedForm(recordSchemas.children, initialValues);
+  const { control, formState, handleSubmit, setValue } = form;
+  const values = useWatch({ control });
+  const leave = useLeaveGuard(formState.isDirty || search.typed !== "");
+  const status = useSchoolStatus(child?.id);
+  const isSavedSchool = Boolean(child) && child.schoolCode === values.schoolCode;
+
+  const handleSchool = (school) => {
+    const fields = schoolFields(school);
+    if (values.grade > topGrade(fields.schoolKind)) fields.grade = null;
+    for (const [name, value] of Object.entries(fields))
+      setValue(name, value, { shouldDirty: true });
+    setSearch({ typed: "", unchosen: false });
+  };
+  const handleSave = handleSubmit((checked) => {
+    if (search.typed.trim()) setSearch({ ...search, unchosen: true });
+    else onSave(fieldsToSave(opened, checked, today), leave);
+  });
+
+  return (
+    <Screen back title={title} footer={<Button title={t("common.save")} onPress={handleSave} />}>
+      {child && needsNewClass(child, today) ? (
+        <Banner icon="school" title={t("school.newYear.form")} />
+      ) : null}
+      <TextField control={control} name="name" label={t("school.form.name")} />
+      {values.schoolCode ? (
+        <Field label={t("school.form.school")}>
+          <Row
+            icon="school"
+            title={values.schoolName ?? values.schoolCode}
+            subtitle={values.schoolAddress}
+            right={
+              <IconButton
+                icon="close"
+                label={t("school.form.changeSchool")}
+                onPress={() => handleSchool(null)}
+              />
+            }
+          >
+            {isSavedSchool ? <SchoolBadges child={child} /> : null}
+          </Row>
+        </Field>
+      ) : (
+        <SchoolSearch
+          {...search}
+          onType={(typed) => setSearch({ typed, unchosen: false })}
+          onChoose={handleSchool}
+        />
+      )}
+      <ClassFields
+        control={control}
+        schoolKind={values.schoolKind}
+        departments={isSavedSchool && status?.departments}
+      />
+      {opened && losesHours(opened, values) ? (
+        <Banner tone="warning" title={t("school.form.losesHours")} />
+      ) : null}
+      <ColorField control={control} name="color" label={t("school.form.color")} />
+      {renderExtras?.(leave)}
+    </Screen>
+  );
+}

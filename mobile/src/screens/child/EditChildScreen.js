@@ -1,0 +1,64 @@
+import { router, useLocalSearchParams } from "expo-router";
+import ParentsOnly from "@/components/school/ParentsOnly";
+import { Button, confirm, GoneScreen, Row } from "@/components/ui";
+import { useFamilyData, useRecord } from "@/hooks/useFamily";
+import { useToday } from "@/hooks/useNow";
+import { useText } from "@/i18n";
+import { saveWithUndo } from "@/services/edits.service";
+import { deleteChild, editedChildValues } from "./childEdits";
+import ChildForm from "./ChildForm";
+
+export default function EditChildScreen() {
+  const { t } = useText();
+  const { id } = useLocalSearchParams();
+  const data = useFamilyData();
+  const child = useRecord("children", id);
+  const today = useToday();
+  if (!child) return <GoneScreen title={t("school.edit")} />;
+
+  const handleSave = (fields, leave) => {
+    if (Object.keys(fields).length > 0) {
+      saveWithUndo([{ collection: "children", id, fields }], t("common.saved"));
+    }
+    leave();
+  };
+  const handleDelete = async (leave) => {
+    const confirmed = await confirm({
+      title: t("school.remove.title", { name: child.name }),
+      message: t("school.remove.message"),
+      action: t("common.delete"),
+    });
+    if (!confirmed) return;
+    leave();
+    saveWithUndo(deleteChild(data, id), t("school.remove.done", { name: child.name }));
+  };
+  const renderExtras = (leave) => (
+    <>
+      {child.schoolCode ? (
+        <Row
+          icon="time"
+          title={t("school.bell.title")}
+          subtitle={t(child.bell ? "school.bell.confirmed" : "common.item.estimated")}
+          onPress={() => router.push(`/child/bell?childId=${id}`)}
+        />
+      ) : null}
+      <Button
+        variant="danger"
+        title={t("school.remove.button")}
+        onPress={() => handleDelete(leave)}
+      />
+    </>
+  );
+
+  return (
+    <ParentsOnly>
+      <ChildForm
+        title={t("school.edit")}
+        child={child}
+        initialValues={editedChildValues(child, today)}
+        renderExtras={renderExtras}
+        onSave={handleSave}
+      />
+    </ParentsOnly>
+  );
+}

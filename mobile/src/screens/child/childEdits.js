@@ -1,0 +1,84 @@
+// What the child form starts with, and the changes that it saves.
+import {
+  FIELD_GROUPS,
+  RECORD_COLORS,
+  needsNewClass,
+  removeRecord,
+  schoolChildId,
+  schoolLevel,
+  schoolYearOf,
+  seriesIdOf,
+} from "@family-planner/core";
+
+const [SCHOOL_FIELDS] = FIELD_GROUPS.children;
+const SPECIAL_SCHOOL = "특수학교";
+
+export const topGrade = (schoolKind) =>
+  schoolKind === SPECIAL_SCHOOL || schoolLevel(schoolKind) === "elementary" ? 6 : 3;
+
+/** The form's fields for a search result, or for no school. */
+export const schoolFields = (school) => ({
+  regionCode: school?.regionCode ?? null,
+  schoolCode: school?.schoolCode ?? null,
+  schoolName: school?.schoolName ?? null,
+  schoolKind: school?.schoolKind ?? null,
+  schoolAddress: school?.address || null,
+  department: null,
+});
+
+export function newChildValues(children) {
+  const color = RECORD_COLORS.find((free) => children.every((child) => child.color !== free));
+  return {
+    name: "",
+    color: color ?? RECORD_COLORS[0],
+    grade: null,
+    classNo: "",
+    ...schoolFields(),
+  };
+}
+
+/** In a new school year the grade goes up and the class is asked afresh. */
+export function editedChildValues(child, today) {
+  const values = { ...newChildValues([]), ...child, classNo: String(child.classNo ?? "") };
+  if (!needsNewClass(child, today)) return values;
+  const grade = child.grade + schoolYearOf(today) - child.schoolYear;
+  return { ...values, grade: grade <= topGrade(child.schoolKind) ? grade : null, classNo: "" };
+}
+
+/** Confirmed hours belong to one school and grade; kept for another they would raise false alarms. */
+export const losesHours = (child, values) =>
+  Boolean(child.bell || child.dismissalByWeekday) &&
+  (child.schoolCode !== values.schoolCode || child.grade !== values.grade);
+
+/** Only what differs is sent, so that the other parent's edit to another field survives. */
+export function fieldsToSave(child, values, today) {
+  const next = {
+    ...values,
+    classNo: /^[1-9]\d?$/.test(values.classNo) ? Number(values.classNo) : values.classNo,
+    schoolYear: values.schoolCode ? schoolYearOf(today) : null,
+  };
+  const differs = (name) => (child?.[name] ?? null) !== (next[name] ?? null);
+  const names = [
+    ...["name", "color"].filter(differs),
+    ...(SCHOOL_FIELDS.some(differs) ? SCHOOL_FIELDS : []),
+  ];
+  return {
+    ...Object.fromEntries(names.map((name) => [name, next[name] ?? null])),
+    ...(child && losesHours(child, values) && { bell: null, dismissalByWeekday: null }),
+  };
+}
+
+/** Deletes a child with everything that is only theirs. */
+export function deleteChild(data, childId) {
+  const eventIds = new Set(
+    data.events.filter((event) => event.childId === childId).map(seriesIdOf),
+  );
+  const isTheirs = ({ childId: owner, eventId }) =>
+    owner === childId || (eventId && (eventIds.has(eventId) || schoolChildId(eventId) === childId));
+  return [
+    ...["exams", "breaks", "absences", "events"].flatMap((collection) =>
+      data[collection].filter(isTheirs).map(({ id }) => removeRecord(collection, id)),
+    ),
+    removeRecord("children", childId),
+  ];
+}

@@ -1,0 +1,53 @@
+import {
+  UIImagePickerPreferredAssetRepresentationMode,
+  launchImageLibraryAsync,
+} from "expo-image-picker";
+import api from "./api";
+
+const POLL_MS = 500;
+const SCAN_TIMEOUT_MS = 5 * 60_000;
+const UPLOAD_SHARE = 0.1;
+
+/** A photo from the system's picker, which needs no permission, or null if none was chosen. */
+export async function pickPhoto() {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: ["images"],
+    quality: 0.8,
+    // An iPhone then hands over JPEG instead of HEIC, which the server cannot decode.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+  return assets?.[0] ?? null;
+}
+
+/** Resolves to `{ events, remaining }`. `onProgress` hears `{ step, share }`, a share of 0 to 1. */
+export async function scanPhoto(photo, { signal, onProgress }) {
+  const form = new FormData();
+  // A browser gives a File; React Native uploads from a description of one.
+  form.append(
+    "photo",
+    photo.file ?? { uri: photo.uri, name: "photo", type: photo.mimeType ?? "image/jpeg" },
+  );
+
+  let finished = false;
+  async function poll() {
+    // A missed poll only leaves the bar where it was; the scan reports its own failure.
+    const response = await api.get("/scans/progress", { signal }).catch(() => null);
+    if (finished) return;
+    const status = response?.data.data;
+    if (status) {
+      onProgress({ step: status.step, share: UPLOAD_SHARE + (1 - UPLOAD_SHARE) * status.progress });
+    }
+    timer = setTimeout(poll, POLL_MS);
+  }
+  let timer = setTimeout(poll, POLL_MS);
+
+  onProgress({ step: "sending", share: UPLOAD_SHARE / 2 });
+  try {
+    const headers = { "Content-Type": "multipart/form-data" };
+    return (await api.post("/scans", form, { headers, signal, timeout: SCAN_TIMEOUT_MS })).data
+      .data;
+  } finally {
+    finished = true;
+    clearTimeout(timer);
+  }
+}
