@@ -2,6 +2,7 @@ import { LIMITS } from "@family-planner/core";
 
 // A character is at most 3 bytes; the rest is room for the envelope.
 const MAX_CHARACTERS = LIMITS.bytesPerCall / 4;
+const UNREADABLE = { 400: "badRequest", 413: "callTooLarge" };
 
 function nextBatch(pending) {
   const batch = [];
@@ -15,7 +16,7 @@ function nextBatch(pending) {
   return batch;
 }
 
-const isUnreadable = (error) => [400, 413].includes(error.response?.status);
+const isUnreadable = (error) => error.response?.status in UNREADABLE;
 
 /** A call that the server cannot take at all is halved until the change at fault stands alone. */
 async function push(send, changes) {
@@ -26,7 +27,7 @@ async function push(send, changes) {
     if (changes.length > 1) return push(send, changes.slice(0, changes.length >> 1));
     // Throws as well if the change was not the trouble, and so keeps it.
     const reply = await send([]);
-    const refusal = error.response.data?.error ?? { code: "invalid" };
+    const refusal = error.response.data?.error ?? { reason: UNREADABLE[error.response.status] };
     const results = [{ changeId: changes[0].changeId, ok: false, error: refusal }];
     return { changes, reply: { ...reply, results } };
   }
