@@ -1,14 +1,23 @@
-import { canRead, findRecord } from "#core";
+import { absenceStatus, canRead, findRecord, koreanDate, makeupFor } from "#core";
 import { presenterFor } from "../services/family/present.js";
 import { createRecord, updateRecord } from "../services/records.service.js";
 import { refusal } from "../utils/ApiError.js";
 import { reply } from "../utils/reply.js";
 
+const withProgress = (absence, data, today) => ({
+  ...absence,
+  status: absenceStatus(absence, data, today),
+  makeupEventId: makeupFor(absence, data)?.id ?? null,
+});
+
 export default function createRecordsController(context, collection) {
   const targetOf = (req) => ({ familyId: req.family.id, memberId: req.member.id, collection });
 
   function present(req, data, record) {
-    return presenterFor(req.member, data.family, context.now())(collection, record);
+    const nowMs = context.now();
+    const whole =
+      collection === "absences" ? withProgress(record, data, koreanDate(nowMs)) : record;
+    return presenterFor(req.member, data.family, nowMs)(collection, whole);
   }
 
   return {

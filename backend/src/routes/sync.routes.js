@@ -9,6 +9,7 @@ const opaqueId = z.string("required").regex(/^[ -~]{1,200}$/, "badId");
 // The rest of a change is checked on its own, so that a bad one does not block those behind it.
 const callSchema = z.object({
   deviceId: opaqueId,
+  memberId: field.recordId.nullish(),
   cursor: z.string("notText").max(LIMITS.text, "tooLong").nullish(),
   sentAt: field.instant.nullish(),
   changes: z.array(z.looseObject({ changeId: opaqueId }, "required"), "required").default([]),

@@ -10,9 +10,9 @@ const idSchema = z.object({ id: field.recordId });
 
 function write({ families }, { familyId, memberId, collection }, changeFor) {
   return families.write(familyId, (draft) =>
-    editAs(draft, memberId, (apply) => {
+    editAs(draft, { memberId }, (apply) => {
       const { id, fields } = changeFor(draft);
-      apply({ collection, id, fields, baseRev: draft.rev, at: draft.now, deviceId: null });
+      apply({ collection, id, fields, baseRev: draft.rev, at: draft.now });
       return { record: draft.row(collection, id)?.record ?? { id }, data: draft.data };
     }),
   );

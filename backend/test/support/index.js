@@ -1,3 +1,6 @@
+export * from "./assertions.js";
 export * from "./device.js";
+export * from "./parents.js";
 export * from "./people.js";
+export * from "./records.js";
 export * from "./server.js";

@@ -1,11 +1,12 @@
 // The one path for members' edits, from the sync call and the REST routes alike: authorise,
 // validate, merge, store.
-import { mergeChange, recordSchemas, valuesOf } from "#core";
+import { isSameDevice, koreanDate, mergeChange, recordSchemas, valuesOf } from "#core";
 import { refusal } from "../../utils/ApiError.js";
 import { actingMember } from "../family/members.service.js";
 import { isLive } from "../family/state.js";
 import { notifyLostEdits } from "../notices/lostEdits.js";
 import { checkPermission } from "./permissions.js";
+import { reconcileSeries } from "./series.js";
 import { checkMerged, checkReferences, checkRoomFor, cleanFields } from "./validation.js";
 
 const EXCEPTION_ID = /^(.+):(\d{4}-\d\d-\d\d)$/;
@@ -51,6 +52,8 @@ function applyChange(draft, member, change) {
   const record = checkMerged(collection, id, merged.record);
   checkReferences(draft, fields);
   if (!record.deleted && !isLive(row)) checkRoomFor(draft, collection);
+  // Tuition is owed from the day that an academy was added.
+  if (collection === "academies") record.createdOn ??= koreanDate(change.at);
   if (merged.applied) {
     const deletedAt = record.deleted ? (row.deletedAt ?? draft.now) : undefined;
     draft.setRow({ collection, id, record, writes: merged.writes, deletedAt });
@@ -59,17 +62,19 @@ function applyChange(draft, member, change) {
 }
 
 /**
- * Runs `work(apply, member)` as one member's edits to the draft. `apply` takes
- * `{ collection, id, fields, baseRev, at, deviceId }`, and if it refuses, it has written nothing.
+ * Runs `work(apply)` as one member's edits to the draft. `apply` takes
+ * `{ collection, id, fields, baseRev, at }`, and if it refuses, it has written nothing. `seenRev` is
+ * the family's revision as the device last pulled it; without it, the member has seen everything.
  */
-export function editAs(draft, memberId, work) {
+export function editAs(draft, { memberId, deviceId = null, seenRev = Infinity }, work) {
   const member = actingMember(draft, memberId);
   const losses = [];
   draft.author = member;
   const apply = (change) => {
-    losses.push(...applyChange(draft, member, { ...change, memberId }));
+    losses.push(...applyChange(draft, member, { ...change, memberId, deviceId }));
   };
-  const result = work(apply, member);
-  notifyLostEdits(draft, losses);
+  const result = work(apply);
+  const knows = (write) => write.rev <= seenRev || isSameDevice(write, { memberId, deviceId });
+  notifyLostEdits(draft, [...losses, ...reconcileSeries(draft, knows)]);
   return result;
 }

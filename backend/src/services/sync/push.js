@@ -13,10 +13,13 @@ const changeSchema = z.object({
 
 /**
  * Applies a phone's queued changes in one transaction, each at most once, and gives a result for
- * each. `sharesHistory` is false when the phone's revisions are from before a restore.
+ * each. `position` is the phone's cursor, if it holds.
  */
-export function push({ families }, { familyId, memberId, call, receivedAt, sharesHistory }) {
-  const { deviceId, changes } = call;
+export function push({ families, now }, { familyId, memberId, call, position }) {
+  const { deviceId, cursor, changes } = call;
+  const receivedAt = now();
+  // Revisions from before a restore say nothing about what the phone has seen of this database.
+  const sharesHistory = !cursor || position !== null;
   const sentAt = call.sentAt ?? new Date(receivedAt).toISOString();
   const receiptIdOf = ({ changeId }) => `${memberId}:${changeId}`;
 
@@ -24,7 +27,7 @@ export function push({ families }, { familyId, memberId, call, receivedAt, share
     try {
       const { baseRev, editedAt, ...change } = parseInput(changeSchema, input);
       const at = correctedTime({ editedAt: editedAt ?? sentAt, sentAt }, receivedAt);
-      apply({ ...change, baseRev: (sharesHistory && baseRev) || 0, at, deviceId });
+      apply({ ...change, baseRev: (sharesHistory && baseRev) || 0, at });
       return { ok: true };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
@@ -34,7 +37,7 @@ export function push({ families }, { familyId, memberId, call, receivedAt, share
 
   function applyAll(draft, receipts) {
     const known = new Map(receipts.map(({ id, result }) => [id, result]));
-    return editAs(draft, memberId, (apply) =>
+    return editAs(draft, { memberId, deviceId, seenRev: position?.rev }, (apply) =>
       changes.map((change) => {
         const receiptId = receiptIdOf(change);
         if (!known.has(receiptId)) {

@@ -1,22 +1,19 @@
+import { refusal } from "../../utils/ApiError.js";
 import { pull, readCursor } from "./pull.js";
 import { push } from "./push.js";
 
 /** Push, then pull. `rev` is the family's revision when the request was authorised. */
 export async function sync(context, { familyId, rev, member, call }) {
-  const { cursor, changes } = call;
+  const { cursor, changes, memberId } = call;
+  // An outbox from an earlier membership must not land in the family that the user has joined since.
+  if (memberId && memberId !== member.id) throw refusal("noFamily");
   const position = cursor ? readCursor(context.store, member, cursor) : null;
   // Most calls have nothing to say and nothing to hear, and are answered without loading the family.
   if (changes.length === 0 && position?.rev === rev) {
     return { results: [], records: [], cursor, more: false, reset: false };
   }
 
-  const batch = {
-    familyId,
-    memberId: member.id,
-    call,
-    receivedAt: context.now(),
-    sharesHistory: !cursor || position !== null,
-  };
+  const batch = { familyId, memberId: member.id, call, position };
   const results = changes.length > 0 ? await push(context, batch) : [];
   return { results, ...(await pull(context, { familyId, member, cursor, position })) };
 }

@@ -1,0 +1,202 @@
+import assert from "node:assert/strict";
+import test from "node:test";
+import { changeAll, changeFrom, changeOnly, createPlanner, endSeries } from "#core";
+import { noticesOf, setUpTwoPhones } from "./support/index.js";
+
+const HOUR_MS = 3_600_000;
+
+/** Mom edits offline, then Dad. Checks the outcome for both orders of coming back online. */
+function testConflict(name, { momEdits, dadEdits, ...options }, check) {
+  for (const first of ["mom", "dad"]) {
+    test(`${name} (${first} syncs first)`, async (t) => {
+      const world = await setUpTwoPhones(t, options);
+      const { momPhone, dadPhone, later } = world;
+      for (const [phone, edits] of [
+        [momPhone, momEdits],
+        [dadPhone, dadEdits],
+      ]) {
+        const changes =
+          typeof edits === "function"
+            ? edits({ events: phone.list("events") })
+            : [{ collection: "events", id: "piano", fields: edits }];
+        for (const { collection, id, fields } of changes) phone.edit(collection, id, fields);
+        await later();
+      }
+      const order = first === "mom" ? [momPhone, dadPhone] : [dadPhone, momPhone];
+      for (const phone of [...order, order[0]]) {
+        for (const result of (await phone.sync()).results)
+          assert.ok(result.ok, result.error?.message);
+      }
+
+      assert.deepEqual(momPhone.get("events", "piano"), dadPhone.get("events", "piano"));
+      const { children, events, exceptions } = await world.server.context.families.read(world.id);
+      const planner = createPlanner({ children, events, exceptions });
+      await check({
+        ...world,
+        piano: momPhone.get("events", "piano"),
+        on: (date) => planner.day(date).items.map((i) => `${i.title} ${i.start} ${i.status}`)[0],
+        momLost: await noticesOf(world.mom, "lostEdit"),
+        dadLost: await noticesOf(world.dad, "lostEdit"),
+      });
+    });
+  }
+}
+
+const exceptionOn = (date, fields) => () => [
+  { collection: "exceptions", id: `piano:${date}`, fields },
+];
+const from = (date, fields) => (data) => changeFrom(data, "piano", date, () => fields);
+
+testConflict(
+  "edits to different fields both stand",
+  { momEdits: { title: "바이올린" }, dadEdits: { start: "14:00" } },
+  ({ piano, momLost, dadLost }) => {
+    assert.deepEqual([piano.title, piano.start, momLost, dadLost], ["바이올린", "14:00", [], []]);
+  },
+);
+
+for (const dadClockErrorMs of [0, -HOUR_MS, HOUR_MS]) {
+  testConflict(
+    `the later edit wins and the loser is told, with a clock ${dadClockErrorMs / HOUR_MS} h off`,
+    { momEdits: { title: "바이올린" }, dadEdits: { title: "첼로" }, dadClockErrorMs },
+    ({ piano, momLost, dadLost }) => {
+      assert.deepEqual([piano.title, momLost.length, dadLost], ["첼로", 1, []]);
+      assert.match(momLost[0].body, /^첼로: 아빠 .*\(바이올린\)$/);
+    },
+  );
+}
+
+testConflict(
+  "start and end win as one, even when a change names only one",
+  { momEdits: { start: "17:00", end: "18:00" }, dadEdits: { end: "15:45" } },
+  ({ piano, momLost }) => {
+    assert.deepEqual([piano.start, piano.end], ["15:00", "15:45"]);
+    assert.match(momLost[0].body, /17:00–18:00/);
+  },
+);
+
+testConflict(
+  "an edit does not bring back a deleted record",
+  { momEdits: { deleted: true }, dadEdits: { title: "첼로" } },
+  ({ piano, momLost, dadLost }) => {
+    assert.deepEqual([piano.deleted, momLost, dadLost[0].params.deleted], [true, [], true]);
+  },
+);
+
+testConflict(
+  "two people who mark the same thing done lose nothing",
+  {
+    momEdits: exceptionOn("2027-03-15", { doneAt: "2027-03-15T06:00:00Z" }),
+    dadEdits: exceptionOn("2027-03-15", { doneAt: "2027-03-15T06:01:00Z" }),
+  },
+  ({ momPhone, momLost, dadLost }) => {
+    assert.deepEqual([momPhone.list("exceptions").length, momLost, dadLost], [1, [], []]);
+  },
+);
+
+testConflict(
+  "a cancelled day stays cancelled under a new segment",
+  {
+    momEdits: from("2027-03-15", { start: "14:00" }),
+    dadEdits: exceptionOn("2027-03-22", { cancelled: true }),
+  },
+  ({ on }) => {
+    assert.deepEqual(["2027-03-15", "2027-03-22"].map(on), [
+      "피아노 14:00 on",
+      "피아노 14:00 cancelled",
+    ]);
+  },
+);
+
+testConflict(
+  "an edit to all reaches a segment that it had not seen",
+  {
+    momEdits: from("2027-03-22", { start: "14:00" }),
+    dadEdits: (data) => changeAll(data, "piano", { title: "첼로", start: "15:30" }),
+  },
+  ({ on }) => {
+    assert.deepEqual(["2027-03-15", "2027-03-22"].map(on), ["첼로 15:30 on", "첼로 14:00 on"]);
+  },
+);
+
+testConflict(
+  "two edits from different days both hold after the second",
+  {
+    momEdits: from("2027-03-29", { start: "14:00" }),
+    dadEdits: from("2027-03-15", { title: "첼로" }),
+  },
+  ({ on }) => {
+    assert.deepEqual(["2027-03-08", "2027-03-22", "2027-03-29"].map(on), [
+      "피아노 15:00 on",
+      "첼로 15:00 on",
+      "첼로 14:00 on",
+    ]);
+  },
+);
+
+testConflict(
+  "an edit to one day does not spread into a later segment",
+  {
+    momEdits: from("2027-03-29", { start: "14:00" }),
+    dadEdits: (data) => changeOnly(data, "piano", "2027-03-15", { title: "연주회" }),
+  },
+  ({ on }) => {
+    assert.deepEqual(["2027-03-15", "2027-03-22", "2027-03-29"].map(on), [
+      "연주회 15:00 on",
+      "피아노 15:00 on",
+      "피아노 14:00 on",
+    ]);
+  },
+);
+
+testConflict(
+  "a series that was ended does not resume in a segment made offline",
+  {
+    momEdits: from("2027-03-29", { start: "14:00" }),
+    dadEdits: (data) => endSeries(data, "piano", "2027-03-22"),
+  },
+  ({ on, momLost, dadLost }) => {
+    assert.deepEqual(["2027-03-15", "2027-03-29"].map(on), ["피아노 15:00 on", undefined]);
+    assert.deepEqual([momLost.length, dadLost.length], [1, 0]);
+  },
+);
+
+test("an edit that would make the merged record invalid is refused", async (t) => {
+  const { momPhone, dadPhone } = await setUpTwoPhones(t);
+  await momPhone.save("events", "piano", { start: "15:50" });
+  await dadPhone.sync();
+  const { error } = await dadPhone.save("events", "piano", { end: "15:40" });
+  assert.equal(error.reason, "endNotAfterStart");
+  assert.equal(dadPhone.get("events", "piano").end, "16:00");
+});
+
+test("a change beats what it had seen, whatever its clock says", async (t) => {
+  const { mom, momPhone, dadPhone } = await setUpTwoPhones(t);
+  await momPhone.save("events", "piano", { title: "바이올린" });
+  await dadPhone.sync();
+  const change = dadPhone.edit("events", "piano", { title: "첼로" });
+  await dadPhone.sync([{ ...change, editedAt: "2020-01-01T00:00:00Z" }]);
+  assert.equal(dadPhone.get("events", "piano").title, "첼로");
+  assert.deepEqual(await noticesOf(mom, "lostEdit"), []);
+});
+
+test("an edit dated in the future counts as made now", async (t) => {
+  const { momPhone, dadPhone, later } = await setUpTwoPhones(t);
+  const change = dadPhone.edit("events", "piano", { title: "첼로" });
+  await dadPhone.sync([{ ...change, editedAt: "2030-01-01T00:00:00Z" }]);
+  await later();
+  await momPhone.save("events", "piano", { title: "바이올린" });
+  assert.equal(momPhone.get("events", "piano").title, "바이올린");
+});
+
+test("a phone that loses a field and wins it back is not told that it lost", async (t) => {
+  const { mom, dad, momPhone, dadPhone, later } = await setUpTwoPhones(t);
+  dadPhone.edit("events", "piano", { title: "첼" });
+  await later();
+  await momPhone.save("events", "piano", { title: "바이올린" });
+  await later();
+  await dadPhone.save("events", "piano", { title: "첼로" });
+  assert.equal(dadPhone.get("events", "piano").title, "첼로");
+  assert.equal((await noticesOf(mom, "lostEdit")).length, 1);
+  assert.deepEqual(await noticesOf(dad, "lostEdit"), []);
+});
