@@ -1,7 +1,7 @@
 import { startServer } from "../../backend/src/server.js";
+import { START_TIME } from "../../backend/test/support/server.js";
 
-/** Wednesday afternoon in Korea, in term; Tuesday evening in Los Angeles. */
-export const START_TIME = "2027-03-10T14:00:00+09:00";
+export { START_TIME };
 
 /** The real backend on an in-memory database, with a running clock that can be set. */
 export async function startBackend({ startTime = START_TIME, env } = {}) {

@@ -21,11 +21,15 @@ export async function newPhone(browser, url, { language = "en", ...options } = {
   return context.newPage();
 }
 
-/** Signs a member of a family in through the form, and waits for Today. */
-export async function signInAs(page, { email, password }) {
-  await page.goto("/sign-in");
-  await page.locator("input[type=email]").fill(email);
-  await page.locator("input[type=password]").fill(password);
-  await page.getByTestId("sign-in-submit").click();
+/** Opens Today with a member's session already stored, and waits for the first sync. */
+export async function openSignedIn(page, token) {
+  await page.goto("/api/health");
+  await page.evaluate(
+    (session) => localStorage.setItem("planner/session", session),
+    JSON.stringify({ version: 1, token }),
+  );
+  const synced = page.waitForResponse((response) => response.url().endsWith("/api/sync"));
+  await page.goto("/");
+  await synced;
   await page.getByRole("tab").first().waitFor();
 }

@@ -1,7 +1,9 @@
 import { test as base, expect } from "@playwright/test";
+import { koreanDate } from "#core";
 import { addGuardian, createFamily } from "../../scripts/sample/accounts.js";
+import { seedSample } from "../../scripts/sample/records.js";
 import { START_TIME, startBackend } from "./backend.js";
-import { newPhone, signInAs } from "./browser.js";
+import { newPhone, openSignedIn } from "./browser.js";
 
 export { expect };
 
@@ -20,6 +22,12 @@ export const test = base.extend({
 
   family: async ({ backend, plus }, use) => use(await createFamily(backend.url, { plus })),
 
+  /** `family`, filled with the demo's week. Ask for it before `mom` or `dad`. */
+  sample: async ({ backend, family }, use) => {
+    await seedSample(family, { today: koreanDate(backend.now()) });
+    await use(family);
+  },
+
   guardian: async ({ backend, family }, use) => use(await addGuardian(backend.url, family)),
 
   /** Opens a phone at the backend's time, signed in if given a person. Uncaught errors fail. */
@@ -31,7 +39,7 @@ export const test = base.extend({
       pages.push(page);
       page.on("pageerror", (error) => errors.push(error.stack));
       await page.clock.install({ time: backend.now() });
-      await (person ? signInAs(page, person) : page.goto("/"));
+      await (person ? openSignedIn(page, person.api.token) : page.goto("/"));
       return page;
     });
     await Promise.all(pages.map((page) => page.context().close()));
@@ -48,6 +56,7 @@ export const test = base.extend({
     await use(async (instant) => {
       const jump = new Date(instant) - backend.now();
       backend.setNow(instant);
+      await backend.context.scheduler.tick();
       for (const { clock } of browser.contexts()) {
         await (jump > 0 ? clock.fastForward(jump) : clock.setSystemTime(instant));
       }

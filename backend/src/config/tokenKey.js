@@ -2,7 +2,7 @@ import { createSecretKey, randomBytes } from "node:crypto";
 import { existsSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-const SECRET_FILE = "token-secret";
+export const SECRET_FILE = "token-secret";
 
 const newSecret = () => randomBytes(32).toString("base64url");
 

@@ -1,5 +1,8 @@
 import { openSqliteStore } from "./sqliteStore.js";
 
 export async function openStore(config) {
-  return openSqliteStore(config);
+  if (!config.mongodbUri) return openSqliteStore(config);
+  // Loaded only when used: mongoose takes time to start and memory to keep.
+  const { openMongoStore } = await import("./mongoStore.js");
+  return openMongoStore(config);
 }

@@ -1,4 +1,5 @@
 import { startServer } from "../../src/server.js";
+import { mongoSettings } from "./storage.js";
 
 /** Wednesday afternoon in Korea, in term. */
 export const START_TIME = "2027-03-10T14:00:00+09:00";
@@ -21,7 +22,11 @@ export async function startTestServer(t, { env, time = START_TIME } = {}) {
     },
   };
   const now = () => nowMs;
-  const server = await startServer({ env: { PORT: "0", DATA_DIR: ":memory:", ...env }, now, log });
+  const server = await startServer({
+    env: { PORT: "0", DATA_DIR: ":memory:", ...mongoSettings(), ...env },
+    now,
+    log,
+  });
   t?.after(server.close);
 
   return {

@@ -1,0 +1,55 @@
+import mongoose from "mongoose";
+
+// A write is acknowledged only once it is on disk, and would outlive the primary.
+const CONNECTION_OPTIONS = { w: "majority", journal: true, readPreference: "primary" };
+
+// Rows, receipts and cache values are kept as JSON text, so MongoDB's rules for keys never apply.
+const SCHEMAS = {
+  Meta: { fields: { _id: String, epoch: String, format: Number } },
+  User: {
+    fields: { _id: String, email: String, displayName: String, passwordHash: String },
+    indexes: [[{ email: 1 }, { unique: true }]],
+  },
+  Session: { fields: { _id: String, userId: String }, indexes: [[{ userId: 1 }]] },
+  Family: {
+    fields: { _id: String, rev: Number, wakeAt: Number, userIds: [String], codes: [String] },
+    indexes: [
+      [{ wakeAt: 1 }],
+      // A user or an invite code belongs to one family only.
+      [{ userIds: 1 }, { unique: true, partialFilterExpression: { userIds: { $gte: "" } } }],
+      [{ codes: 1 }, { unique: true, partialFilterExpression: { codes: { $gte: "" } } }],
+    ],
+  },
+  Record: {
+    fields: { familyId: String, kind: String, key: String, body: String },
+    indexes: [[{ familyId: 1, kind: 1, key: 1 }, { unique: true }]],
+  },
+  Receipt: {
+    fields: { familyId: String, key: String, at: Number, result: String },
+    indexes: [[{ familyId: 1, key: 1 }, { unique: true }], [{ at: 1 }]],
+  },
+  Cache: { fields: { _id: String, expiresAt: Number, value: String } },
+  // Written by the socket.io adapter, and needed only until every process has seen it.
+  SocketEvent: {
+    fields: { createdAt: Date },
+    indexes: [[{ createdAt: 1 }, { expireAfterSeconds: 3600 }]],
+  },
+};
+
+/** Connects, and resolves with the models once their collections and indexes exist. */
+export async function connectMongo(uri) {
+  const connection = await mongoose.createConnection(uri, CONNECTION_OPTIONS).asPromise();
+  const { setName, msg } = await connection.db.command({ hello: 1 });
+  if (!setName && msg !== "isdbgrid") {
+    await connection.close();
+    throw new Error("MONGODB_URI: transactions need a replica set. One node is enough.");
+  }
+  const models = {};
+  for (const [name, { fields, indexes = [] }] of Object.entries(SCHEMAS)) {
+    const schema = new mongoose.Schema(fields, { versionKey: false });
+    for (const index of indexes) schema.index(...index);
+    models[name] = connection.model(name, schema);
+  }
+  await Promise.all(Object.values(models).map((model) => model.init()));
+  return { connection, models };
+}

@@ -1,0 +1,29 @@
+// Starts the backend for this network, and Expo's development server pointed at it.
+import os from "node:os";
+import dotenv from "dotenv";
+import { startServer } from "../backend/src/server.js";
+import { expo } from "./lib/expo.js";
+
+dotenv.config({ quiet: true });
+
+function addressOnThisNetwork() {
+  const found = Object.values(os.networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === "IPv4" && !internal);
+  if (!found) throw new Error("This computer is on no network that a phone could reach.");
+  return found.address;
+}
+
+const { url, close } = await startServer({
+  env: { ...process.env, HOST: "0.0.0.0" },
+  log: console,
+});
+try {
+  const apiUrl =
+    process.env.EXPO_PUBLIC_API_URL || `http://${addressOnThisNetwork()}:${new URL(url).port}`;
+  console.log(`The phone will call ${apiUrl} (set EXPO_PUBLIC_API_URL to change that).`);
+  // Expo would take PORT for its own.
+  await expo(["start", ...process.argv.slice(2)], { EXPO_PUBLIC_API_URL: apiUrl, PORT: undefined });
+} finally {
+  await close();
+}
