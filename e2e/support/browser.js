@@ -30,6 +30,5 @@ export async function openSignedIn(page, token) {
   );
   const synced = page.waitForResponse((response) => response.url().endsWith("/api/sync"));
   await page.goto("/");
-  await synced;
-  await page.getByRole("tab").first().waitFor();
+  await (await synced).finished();
 }
