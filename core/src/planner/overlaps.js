@@ -1,3 +1,6 @@
+// Pairs grow with the square of the items, so a script that piles up events could stall the server.
+const MOST_OVERLAPS_A_DAY = 1000;
+
 function overlapOf(a, b, plus) {
   const sameDriver = a.driverMemberId !== null && a.driverMemberId === b.driverMemberId;
   const shared = Math.min(a.endMinute, b.endMinute) - b.startMinute;
@@ -20,7 +23,7 @@ export function findOverlaps(items, plus) {
   let longestTravel = 0;
   if (plus) for (const item of items) longestTravel = Math.max(longestTravel, item.travelMinutes);
 
-  for (let first = 0; first < items.length; first++) {
+  for (let first = 0; first < items.length && overlaps.length < MOST_OVERLAPS_A_DAY; first++) {
     const a = items[first];
     if (a.status !== "on") continue;
     const reach = a.endMinute + (a.driverMemberId === null ? 0 : longestTravel);

@@ -31,6 +31,9 @@ export const tones = {
   neutral: { color: colors.textSoft, tint: colors.fill },
 };
 
+/** The outline of an item that overlaps, or that needs a look. */
+export const outlines = { danger: colors.alert, warning: colors.caution };
+
 export const space = { xs: 4, sm: 8, md: 12, card: 14, lg: 16, xl: 24 };
 export const radius = { banner: 10, control: 12, card: 14, sheet: 20, chip: 22 };
 export const TOUCH_SIZE = 44;

@@ -4,10 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Badge, Row, Text } from "@/components/ui";
 import { useFamilyData, usePlanner } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
-import { colors, space } from "@/theme";
+import { colors, outlines, space } from "@/theme";
 import { itemBadges, itemIcon, itemLink, itemTitle, overlapTone, rideText } from "./itemText";
-
-const OUTLINES = { danger: colors.alert, warning: colors.caution };
 
 /** One planner item on `date`. It opens the item's detail, unless `linked` is false. */
 export default function ItemRow({ item, date, linked = true }) {
@@ -17,7 +15,7 @@ export default function ItemRow({ item, date, linked = true }) {
   const child = findRecord(data.children, item.childId);
   const active = takesTime(item);
   const badges = itemBadges({ item, day, date, data, t });
-  const outline = OUTLINES[overlapTone(day, item)];
+  const outline = outlines[overlapTone(day, item)];
   const subjects = active ? item.schoolDay?.periods?.map(({ subject }) => subject) : null;
 
   return (

@@ -1,3 +1,4 @@
 export { default as ChildChips } from "./ChildChips";
 export { default as ItemRow } from "./ItemRow";
 export * from "./itemText";
+export { default as OverlapBanner } from "./OverlapBanner";

@@ -58,3 +58,9 @@ export function itemBadges({ item, day, date, data, t }) {
     item.schoolDay?.sample && badge("sample"),
   ].filter(Boolean);
 }
+
+/** A day's items without the rides to a class that does not meet on that day at all. */
+export const listedItems = (day) =>
+  day.items.filter(
+    ({ forEventId }) => !forEventId || day.items.some(({ eventId }) => eventId === forEventId),
+  );

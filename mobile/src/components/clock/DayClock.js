@@ -1,0 +1,69 @@
+import { formatDuration } from "@family-planner/core";
+import { useMemo } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import Svg from "react-native-svg";
+import { itemTitle } from "@/components/day";
+import { useFamilyData } from "@/hooks/useFamily";
+import { useNow } from "@/hooks/useNow";
+import { useText } from "@/i18n";
+import Centre from "./Centre";
+import { centreLines } from "./centreLines";
+import { Lettering, NowHand, Rings } from "./Dial";
+import { layOutDial } from "./dialLayout";
+import { findTapped } from "./hitTest";
+import useDialGestures from "./useDialGestures";
+
+/** One ring for each of `shownChildren`. `onPick` gets `{ child, item }` or `{ child, gap }`. */
+export default function DayClock({ size, date, day, shownChildren, onPick, onSwipe }) {
+  const { t, language } = useText();
+  const data = useFamilyData();
+  const { today, minutes } = useNow();
+  const minute = date === today ? minutes : null;
+
+  const dial = useMemo(() => {
+    const words = {
+      item: (item) => itemTitle(item, t),
+      gap: (length) => formatDuration(length, language),
+    };
+    return layOutDial({ size, children: shownChildren, day, words });
+  }, [size, shownChildren, day, t, language]);
+
+  const items = day.items.filter((item) => shownChildren.some(({ id }) => id === item.childId));
+  const centre = centreLines({ items, date, minute, data, t, language });
+  const spoken = centre.lines.map(({ text, suffix = "" }) => `${text} ${suffix}`.trim());
+
+  const gestures = useDialGestures({
+    onSwipe,
+    onTap({ x, y }) {
+      const tapped = findTapped(dial, { x: x - size / 2, y: y - size / 2 });
+      if (tapped) onPick(tapped);
+    },
+  });
+
+  return (
+    <View
+      testID="clock"
+      accessible
+      role="img"
+      aria-label={[t("today.clock"), centre.headline, ...spoken].join(". ")}
+      style={[styles.clock, { width: size, height: size }]}
+      {...gestures}
+    >
+      <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
+        <Rings dial={dial} day={day} />
+        {minute === null ? null : <NowHand dial={dial} minute={minute} />}
+        <Lettering dial={dial} day={day} />
+      </Svg>
+      <Centre radius={dial.hole} {...centre} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clock: {
+    alignSelf: "center",
+    // Touches must land on this view, since their position is measured from the view they hit.
+    pointerEvents: "box-only",
+    ...Platform.select({ web: { touchAction: "pan-y", userSelect: "none", cursor: "pointer" } }),
+  },
+});

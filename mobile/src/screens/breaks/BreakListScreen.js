@@ -1,0 +1,89 @@
+import {
+  findRecord,
+  formatDate,
+  removeRecord,
+  schoolChildId,
+  segmentOn,
+} from "@family-planner/core";
+import { router } from "expo-router";
+import { EmptyState, IconButton, Row, Screen } from "@/components/ui";
+import { useFamilyData, useMe } from "@/hooks/useFamily";
+import { useToday } from "@/hooks/useNow";
+import { useText } from "@/i18n";
+import { saveWithUndo } from "@/services/edits.service";
+import { colors } from "@/theme";
+
+const MOST_PAST_SHOWN = 20;
+
+function describe({ childId, academyId, eventId, from }, data, t) {
+  const event =
+    eventId &&
+    (schoolChildId(eventId) ? t("common.kind.school") : segmentOn(data, eventId, from)?.title);
+  const parts = [
+    findRecord(data.children, childId)?.name,
+    findRecord(data.academies, academyId)?.name,
+    event,
+  ];
+  if (!childId && !academyId && !eventId) return t("event.breaks.wholeFamily");
+  return parts.filter(Boolean).join(" · ");
+}
+
+export default function BreakListScreen() {
+  const { t, language } = useText();
+  const data = useFamilyData();
+  const { isParent } = useMe();
+  const today = useToday();
+  const inOrder = [...data.breaks].sort((a, b) => (a.from < b.from ? -1 : 1));
+  const past = inOrder.filter(({ to }) => to < today).reverse();
+  const shown = [...inOrder.filter(({ to }) => to >= today), ...past.slice(0, MOST_PAST_SHOWN)];
+  const handleAdd = () => router.push("/breaks/add");
+  const dates = ({ from, to }) =>
+    [...new Set([from, to])].map((date) => formatDate(date, language)).join(" – ");
+
+  return (
+    <Screen
+      back
+      title={t("event.breaks.title")}
+      actions={
+        isParent ? (
+          <IconButton icon="add" label={t("event.breaks.add")} onPress={handleAdd} />
+        ) : null
+      }
+    >
+      {shown.length === 0 ? (
+        <EmptyState
+          icon="sunny-outline"
+          title={t("event.breaks.empty")}
+          message={t("event.breaks.about")}
+          action={isParent ? t("event.breaks.add") : undefined}
+          onPress={handleAdd}
+        />
+      ) : null}
+      {shown.map((pause) => {
+        const title =
+          [pause.title, describe(pause, data, t)].filter(Boolean).join(" · ") ||
+          t("event.breaks.title");
+        const handleDelete = () =>
+          saveWithUndo([removeRecord("breaks", pause.id)], t("event.deleted"));
+        return (
+          <Row
+            key={pause.id}
+            icon="sunny"
+            color={pause.to < today ? colors.textMuted : colors.primary}
+            title={title}
+            subtitle={dates(pause)}
+            right={
+              isParent ? (
+                <IconButton
+                  icon="trash-outline"
+                  label={`${t("common.delete")}: ${title}`}
+                  onPress={handleDelete}
+                />
+              ) : null
+            }
+          />
+        );
+      })}
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import {
+  changeDay,
+  deleteSeries,
+  derivedId,
+  endSeries,
+  markAbsent,
+  removeRecord,
+  restoreDay,
+  takesTime,
+} from "@family-planner/core";
+import { router } from "expo-router";
+import { useState } from "react";
+import { Button, goBack, Row, Section } from "@/components/ui";
+import { useFamilyData, usePlanner } from "@/hooks/useFamily";
+import { useText } from "@/i18n";
+import { saveWithUndo } from "@/services/edits.service";
+import DayTimesSheet from "./DayTimesSheet";
+import ScopeSheet from "./ScopeSheet";
+
+const ATTENDED_KINDS = ["school", "academy", "makeup"];
+
+/** What a parent can do to this day and to the series. */
+export default function DayActions({ item, date }) {
+  const { t } = useText();
+  const data = useFamilyData();
+  const planner = usePlanner();
+  const [sheet, setSheet] = useState(null);
+  const { eventId, event, status } = item;
+  const repeats = !event?.date;
+  const cancelled = status === "cancelled";
+  const cancellation = [changeDay(eventId, date, { cancelled: true })];
+  const saving =
+    (changes, message = "common.saved") =>
+    () =>
+      saveWithUndo(changes, t(message));
+
+  const actions = [
+    status === "absent" && {
+      name: "attend",
+      icon: "arrow-undo",
+      onPress: saving([removeRecord("absences", derivedId("absences", { eventId, date }))]),
+    },
+    cancelled &&
+      item.offBecause !== "class" && {
+        name: "restore",
+        icon: "arrow-undo",
+        onPress: saving(restoreDay(planner, item, date)),
+      },
+    status !== "absent" &&
+      item.offBecause !== "closed" &&
+      ATTENDED_KINDS.includes(item.kind) && {
+        name: cancelled ? "oweMakeup" : "absent",
+        icon: "person-remove",
+        onPress: saving([markAbsent(item, date)], "event.addedToMakeups"),
+      },
+    takesTime(item) && !event && { name: "hours", icon: "time", onPress: () => setSheet("hours") },
+    takesTime(item) && {
+      name: "cancel",
+      icon: "close-circle",
+      onPress: saving(cancellation, "event.cancelledDay"),
+    },
+    item.offBecause === "break" && {
+      name: "breaks",
+      icon: "sunny",
+      onPress: () => router.push("/breaks"),
+    },
+    repeats &&
+      !cancelled && {
+        name: "pause",
+        icon: "sunny",
+        onPress: () => router.push({ pathname: "/breaks/add", params: { eventId, date } }),
+      },
+  ];
+
+  const handleDelete = (scope) => {
+    const changes = {
+      day: cancellation,
+      from: endSeries(data, eventId, date),
+      all: deleteSeries(data, eventId),
+    };
+    setSheet(null);
+    goBack();
+    saveWithUndo(changes[scope], t(scope === "day" ? "event.cancelledDay" : "event.deleted"));
+  };
+
+  return (
+    <Section title={t("event.changes")}>
+      {actions.filter(Boolean).map(({ name, icon, onPress }) => (
+        <Row
+          key={name}
+          icon={icon}
+          title={t(`event.action.${name}`)}
+          subtitle={t(`event.actionHint.${name}`)}
+          right={null}
+          onPress={onPress}
+        />
+      ))}
+      {event ? (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          title={t("common.delete")}
+          onPress={() => (repeats ? setSheet("delete") : handleDelete("all"))}
+        />
+      ) : null}
+      {sheet === "delete" ? (
+        <ScopeSheet
+          title={t("event.deleteWhich")}
+          date={date}
+          scopes={["day", "from", "all"]}
+          onChoose={handleDelete}
+          onClose={() => setSheet(null)}
+        />
+      ) : null}
+      {sheet === "hours" ? (
+        <DayTimesSheet item={item} date={date} onClose={() => setSheet(null)} />
+      ) : null}
+    </Section>
+  );
+}

@@ -1,0 +1,52 @@
+import { formatDate, overlapsOn, takesTime, tripOf } from "@family-planner/core";
+import { router } from "expo-router";
+import { ItemRow, OverlapBanner } from "@/components/day";
+import { Banner, Button, GoneScreen, Screen } from "@/components/ui";
+import { useMe, usePlanner } from "@/hooks/useFamily";
+import { useText } from "@/i18n";
+import SchoolQuestion from "../today/SchoolQuestion";
+import ClassRides from "./ClassRides";
+import DayActions from "./DayActions";
+import EventFacts from "./EventFacts";
+import RideActions from "./RideActions";
+import SchoolFacts from "./SchoolFacts";
+import useLinkedItem from "./useLinkedItem";
+
+export default function EventDetailScreen() {
+  const { t, language } = useText();
+  const { isParent } = useMe();
+  const planner = usePlanner();
+  const { item, date } = useLinkedItem();
+  if (!item) return <GoneScreen title={t("event.detailTitle")} />;
+
+  const together = tripOf(planner.day(date), item);
+  const overlaps = overlapsOn(planner, date).filter(({ items }) =>
+    items.some((other) => together.includes(other)),
+  );
+  const handleEdit = () =>
+    router.push({ pathname: "/event/edit", params: { id: item.eventId, date } });
+
+  return (
+    <Screen
+      back
+      title={t(`common.kind.${item.kind}`)}
+      subtitle={formatDate(date, language, "long")}
+      actions={
+        isParent && item.event ? (
+          <Button variant="secondary" title={t("common.edit")} onPress={handleEdit} />
+        ) : null
+      }
+    >
+      <ItemRow item={item} date={date} linked={false} />
+      {overlaps.map((overlap) => (
+        <OverlapBanner key={overlap.key} overlap={overlap} shownDate={date} />
+      ))}
+      {item.offBecause === "class" ? <Banner tone="neutral" title={t("event.classIsOff")} /> : null}
+      {item.status === "unknown" && isParent ? <SchoolQuestion item={item} date={date} /> : null}
+      {item.event ? <EventFacts item={item} date={date} /> : <SchoolFacts item={item} />}
+      {item.kind === "ride" && takesTime(item) ? <RideActions item={item} date={date} /> : null}
+      {item.kind === "ride" ? null : <ClassRides item={item} date={date} />}
+      {isParent ? <DayActions item={item} date={date} /> : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  activeMembers,
+  changeDay,
+  markRideDone,
+  NONE,
+  swapDriver,
+  tripOf,
+} from "@family-planner/core";
+import { Button, Chip, Chips, Section } from "@/components/ui";
+import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
+import { useText } from "@/i18n";
+import { saveWithUndo } from "@/services/edits.service";
+
+/** Who takes this ride today, and whether it is done. Guardians may only mark it done. */
+export default function RideActions({ item, date }) {
+  const { t } = useText();
+  const planner = usePlanner();
+  const { isParent, plus } = useMe();
+  const drivers = [
+    ...activeMembers(useRecords("members"), plus),
+    { id: null, displayName: t("event.nobody") },
+  ];
+
+  const handleSwap = (memberId) =>
+    saveWithUndo(swapDriver(planner, item, date, memberId), t("event.driverChanged"));
+  const handleDone = () => {
+    const doneAt = item.doneAt ? null : new Date().toISOString();
+    saveWithUndo(markRideDone(planner, item, date, doneAt), t("common.saved"));
+  };
+  const handleSeparate = () =>
+    saveWithUndo([changeDay(item.eventId, date, { tripId: NONE })], t("common.saved"));
+
+  return (
+    <>
+      {isParent ? (
+        <Section title={t(item.mode === "car" ? "event.driverThisDay" : "event.escortThisDay")}>
+          <Chips>
+            {drivers.map(({ id, displayName }) => (
+              <Chip
+                key={String(id)}
+                title={displayName}
+                selected={id === item.driverMemberId}
+                onPress={() => id === item.driverMemberId || handleSwap(id)}
+              />
+            ))}
+          </Chips>
+        </Section>
+      ) : null}
+      <Button
+        variant={item.doneAt ? "secondary" : "primary"}
+        icon={item.doneAt ? "arrow-undo" : "checkmark"}
+        title={t(item.doneAt ? "event.markNotDone" : "event.markDone")}
+        onPress={handleDone}
+      />
+      {isParent && tripOf(planner.day(date), item).length > 1 ? (
+        <Button
+          variant="secondary"
+          icon="git-branch-outline"
+          title={t("event.rideSeparately")}
+          onPress={handleSeparate}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import { overlapsOn, upcomingOverlaps } from "@family-planner/core";
+import { useMemo } from "react";
+import { OverlapBanner } from "@/components/day";
+import { useFamilyData, usePlanner } from "@/hooks/useFamily";
+
+/** The shown day's overlap, else the next one coming. */
+export default function NextOverlap({ date, today }) {
+  const data = useFamilyData();
+  const planner = usePlanner();
+  const upcoming = useMemo(() => upcomingOverlaps(data, planner, today), [data, planner, today]);
+  const onDay = overlapsOn(planner, date);
+  const overlaps = onDay.length ? onDay : upcoming;
+  if (overlaps.length === 0) return null;
+  return <OverlapBanner overlap={overlaps[0]} shownDate={date} moreCount={overlaps.length - 1} />;
+}

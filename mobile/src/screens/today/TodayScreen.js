@@ -1,0 +1,116 @@
+import { daysBetween, findRecord, formatDate, KOREA_OFFSET_MINUTES } from "@family-planner/core";
+import { router } from "expo-router";
+import { useDeferredValue, useMemo, useState } from "react";
+import NoChildren from "@/components/daily/NoChildren";
+import { ChildChips } from "@/components/day";
+import { PickerButton } from "@/components/form";
+import NewSchoolYearBanner from "@/components/school/NewSchoolYearBanner";
+import SyncStatus from "@/components/SyncStatus";
+import { IconButton, Screen } from "@/components/ui";
+import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
+import { useUnreadCount } from "@/hooks/useInbox";
+import { useText } from "@/i18n";
+import { refreshAll } from "@/services/sync.service";
+import { colors } from "@/theme";
+import CachedSchoolData from "./CachedSchoolData";
+import ClockCard from "./ClockCard";
+import DayList from "./DayList";
+import NextOverlap from "./NextOverlap";
+import SchoolQuestion from "./SchoolQuestion";
+import useShownDate from "./useShownDate";
+
+const NEAR_DAYS = { "-1": "today.yesterday", 0: "today.title", 1: "today.tomorrow" };
+
+function headerText(date, today, { t, language }) {
+  const near = NEAR_DAYS[daysBetween(today, date)];
+  const style = date.slice(0, 4) === today.slice(0, 4) ? "day" : "full";
+  const abroad = new Date().getTimezoneOffset() !== -KOREA_OFFSET_MINUTES;
+  return {
+    title: near ? t(near) : formatDate(date, language, "weekday"),
+    subtitle: [formatDate(date, language, near ? "short" : style), abroad && t("today.koreanTime")]
+      .filter(Boolean)
+      .join(" · "),
+  };
+}
+
+function HeaderActions({ date, childId, canAdd, onDateChange }) {
+  const { t } = useText();
+  const unread = useUnreadCount();
+  return (
+    <>
+      <PickerButton mode="date" value={date} label={t("today.pickDay")} onChange={onDateChange} />
+      <IconButton
+        icon="notifications-outline"
+        label={unread ? t("today.inboxUnread", { unread }) : t("today.inbox")}
+        badge={unread}
+        onPress={() => router.push("/inbox")}
+      />
+      {canAdd ? (
+        <IconButton
+          icon="add"
+          label={t("event.addTitle")}
+          color={colors.onSolid}
+          fill={colors.primary}
+          onPress={() => router.push({ pathname: "/event/add", params: { date, childId } })}
+        />
+      ) : null}
+    </>
+  );
+}
+
+export default function TodayScreen() {
+  const text = useText();
+  const { isParent } = useMe();
+  const children = useRecords("children");
+  const { date, today, setDate } = useShownDate();
+  const day = usePlanner().day(date);
+  const [chosenId, setChosenId] = useState(null);
+  const child = children.length === 1 ? children[0] : findRecord(children, chosenId);
+  const shownChildren = useMemo(() => (child ? [child] : children), [child, children]);
+  const items = day.items.filter((item) => !child || item.childId === child.id);
+  // The clock paints first; the list, mostly below the fold, follows a moment later.
+  const listDate = useDeferredValue(date);
+  const listChildId = useDeferredValue(child?.id);
+
+  return (
+    <Screen
+      {...headerText(date, today, text)}
+      onRefresh={refreshAll}
+      actions={
+        <HeaderActions
+          date={date}
+          childId={child?.id}
+          canAdd={isParent && children.length > 0}
+          onDateChange={setDate}
+        />
+      }
+    >
+      <SyncStatus />
+      {children.length === 0 ? (
+        <NoChildren />
+      ) : (
+        <>
+          {children.length > 1 ? (
+            <ChildChips options={children} value={child?.id} onChange={setChosenId} />
+          ) : null}
+          <NextOverlap date={date} today={today} />
+          <NewSchoolYearBanner />
+          <ClockCard
+            date={date}
+            today={today}
+            day={day}
+            shownChildren={shownChildren}
+            onDateChange={setDate}
+          />
+          <CachedSchoolData items={items} date={date} today={today} />
+          {items
+            .filter(({ status }) => status === "unknown" && isParent && date >= today)
+            .map((item) => (
+              <SchoolQuestion key={item.eventId} item={item} date={date} />
+            ))}
+          <DayList date={listDate} childId={listChildId} />
+        </>
+      )}
+    </Screen>
+  );
+}
