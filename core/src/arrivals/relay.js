@@ -1,7 +1,6 @@
 // What the backend makes of an arrival that a phone sent: one record and one notice for each stop.
-// A record's `entries` are the sent arrivals that belong to its stop.
-import * as z from "zod";
-import * as field from "../records/fields.js";
+// A record's `entries` are the sent arrivals that belong to its stop, each
+// `{ id, academyId, arrivedAt, rideId }`. `rideId` is set when a parent tapped "I've arrived".
 import { findRecord } from "../records/records.js";
 import { MINUTE_MS, koreanDate } from "../time/dates.js";
 import { DUE_WINDOW_MS, dueAround, momentOf } from "./due.js";
@@ -9,14 +8,6 @@ import { fencesOverlap, hasPin, isSamePlace } from "./geo.js";
 
 const NEIGHBOURS_MS = 5 * MINUTE_MS;
 const SAME_PLACE_MS = 10 * MINUTE_MS;
-
-/** `rideId` is the ride on which a parent tapped "I've arrived". */
-export const arrivalSchema = z.object({
-  id: field.recordId.max(64, "badId"),
-  academyId: field.recordId,
-  arrivedAt: field.instant,
-  rideId: field.optional(field.recordId),
-});
 
 const isRide = ({ item }) => item.kind === "ride";
 
@@ -74,13 +65,13 @@ function isSameStop(data, stop, next) {
 }
 
 /**
- * Gives null for an arrival that is already stored. Otherwise `{ id, fields, notice }`: the record
- * to write, and `{ params, quiet }` if the others are to be told. When `id` names an earlier
- * record, that notice takes the place of its quiet one.
+ * Gives `{ id, fields, notice }`: what to write to which record, and `{ params, quiet }` if the
+ * others are to be told. When `id` names an earlier record, that notice replaces its quiet one.
  */
 export function planRelay(data, planner, member, entry) {
   const stops = data.arrivals.filter(({ memberId }) => memberId === member.id);
-  if (stops.some((stop) => stop.entries.some(({ id }) => id === entry.id))) return null;
+  const stored = stops.find((stop) => stop.entries.some(({ id }) => id === entry.id));
+  if (stored) return { id: stored.id, fields: {}, notice: null };
 
   const academy = findRecord(data.academies, entry.academyId);
   const moments = momentsOf(data, planner, entry, academy);

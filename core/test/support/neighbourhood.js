@@ -52,8 +52,8 @@ export function relayAll(family, entries, planner = plannerFor(family, 0)) {
   const notices = new Map();
   for (const entry of entries) {
     const plan = planRelay({ ...family, arrivals: [...records.values()] }, planner, MOM, entry);
-    if (plan) records.set(plan.id, { ...records.get(plan.id), ...plan.fields, id: plan.id });
-    if (plan?.notice) notices.set(plan.id, plan.notice);
+    records.set(plan.id, { ...records.get(plan.id), ...plan.fields, id: plan.id });
+    if (plan.notice) notices.set(plan.id, plan.notice);
   }
   return { records: [...records.values()], notices: [...notices.values()] };
 }

@@ -1,0 +1,65 @@
+import { activeMembers, DAY_MS, isPlusActive, MINUTE_MS, plannerFor, planRelay } from "#core";
+import { ApiError, refusal } from "../utils/ApiError.js";
+import { actingMember } from "./family/members.service.js";
+
+/** Arrivals are kept this long. An older one could not be told from one that was already relayed. */
+export const ARRIVAL_LIFE_MS = 60 * DAY_MS;
+const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
+
+const refuse = (status, reason, field, text) =>
+  new ApiError(status, reason, `${field}: ${text}`, { field, reason });
+
+const noticeId = (arrivalId, memberId) => `arrival:${arrivalId}:${memberId}`;
+
+const membersWithAccess = ({ data, now }) =>
+  activeMembers(data.members, isPlusActive(data.family, now));
+
+/** `sentAt` shows how far the phone's clock is off, so a wrong clock does not cost the arrival. */
+function onServerClock({ arrivedAt, sentAt }, now) {
+  const drift = sentAt ? now - Date.parse(sentAt) : 0;
+  const at = Date.parse(arrivedAt) + (Math.abs(drift) > CLOCK_TOLERANCE_MS ? drift : 0);
+  if (at > now + CLOCK_TOLERANCE_MS) {
+    throw refuse(400, "futureArrival", "arrivedAt", "An arrival cannot be in the future.");
+  }
+  if (at < now - ARRIVAL_LIFE_MS) {
+    throw refuse(400, "staleArrival", "arrivedAt", "This arrival is more than 60 days old.");
+  }
+  return new Date(at).toISOString();
+}
+
+function checkOwnership(draft, member, { id, academyId }) {
+  if (!draft.get("academies", academyId)) throw refusal("unknownReference", "academyId");
+  const owner = draft.get("arrivals", id)?.memberId ?? member.id;
+  if (owner !== member.id) throw refuse(409, "idTaken", "id", "Another arrival has this id.");
+}
+
+/** Stores an arrival once, whatever is resent, and tells the other members. Gives its record. */
+export const relayArrival = ({ families }, familyId, memberId, input) =>
+  families.write(familyId, (draft) => {
+    const member = actingMember(draft, memberId);
+    checkOwnership(draft, member, input);
+    const { id, academyId, rideId = null } = input;
+    const entry = { id, academyId, rideId, arrivedAt: onServerClock(input, draft.now) };
+    const plan = planRelay(draft.data, plannerFor(draft.data, draft.now), member, entry);
+    const record = draft.put("arrivals", plan.id, plan.fields);
+    if (!plan.notice) return record;
+
+    for (const other of membersWithAccess(draft)) {
+      if (other.id === member.id) continue;
+      if (plan.id !== id) draft.remove("notifications", noticeId(plan.id, other.id));
+      const notice = { ...plan.notice, type: "arrival", date: record.date };
+      draft.notify({ ...notice, id: noticeId(id, other.id), memberId: other.id });
+    }
+    return record;
+  });
+
+/** Sends one member a notice that takes the same way as an arrival, and says that it is a test. */
+export const sendTestAlert = ({ families }, familyId, senderId, { id, memberId, type }) =>
+  families.write(familyId, (draft) => {
+    const sender = actingMember(draft, senderId);
+    if (!membersWithAccess(draft).some((member) => member.id === memberId)) {
+      throw refusal("unknownReference", "memberId");
+    }
+    const params = { test: true, who: sender.displayName };
+    draft.notify({ id: `test:${id}:${memberId}`, memberId, type, params });
+  });

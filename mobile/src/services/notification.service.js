@@ -1,0 +1,103 @@
+// The NotificationService: local notifications only, since there is no push vendor.
+import * as Notifications from "expo-notifications";
+
+import { i18n } from "@/i18n";
+import { openDay, showInApp } from "./notices/inApp";
+import { clearShown, loadShown, markShown, shownAt, unmarkShown } from "./notices/shownNotices";
+import { onSignOut } from "./session.service";
+import { isOnScreen } from "./wakeup.service";
+
+export { send } from "./notices/inApp";
+
+const CHANNEL_ID = "family";
+
+const createChannel = () =>
+  Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t("arrivals.notices.channel"),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+
+async function handToSystem({ id, title, body, date }, trigger) {
+  await createChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { date } },
+    trigger: { ...trigger, channelId: CHANNEL_ID },
+  });
+}
+
+async function pendingIds() {
+  const pending = await Notifications.getAllScheduledNotificationsAsync();
+  return pending.map(({ identifier }) => identifier);
+}
+
+export const canNotify = async () => (await Notifications.getPermissionsAsync()).granted;
+
+export async function askToNotify() {
+  // Android shows no prompt before there is a channel.
+  await createChannel();
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
+
+/**
+ * Shows `body` at the instant `at`, app closed or not. The same id replaces it. Give it the id of
+ * the server's notice, which then gets no second banner.
+ */
+export async function schedule(at, body, { id, title, date }) {
+  const [allowed] = await Promise.all([canNotify(), loadShown()]);
+  if (!allowed || at <= Date.now() || shownAt(id) <= Date.now()) return;
+  const trigger = { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at };
+  await handToSystem({ id, title, body, date }, trigger);
+  await markShown(id, at);
+}
+
+export async function cancel(id) {
+  await Promise.all([Notifications.cancelScheduledNotificationAsync(id), loadShown()]);
+  if (shownAt(id) > Date.now()) await unmarkShown(id);
+}
+
+/** Those still to come. One that Android is late with is left out, so that it is not cancelled. */
+export async function scheduledIds() {
+  const [ids] = await Promise.all([pendingIds(), loadShown()]);
+  return ids.filter((id) => !(shownAt(id) <= Date.now()));
+}
+
+/** Shows `{ id, title, body, date }` now, unless it has been shown. Hidden and refused, it waits. */
+export async function showOnce(notice) {
+  const [allowed, pending] = await Promise.all([canNotify(), pendingIds(), loadShown()]);
+  const isPending = pending.includes(notice.id);
+  if ((shownAt(notice.id) && !isPending) || !(allowed || isOnScreen())) return;
+  if (isPending) await Notifications.cancelScheduledNotificationAsync(notice.id);
+  if (allowed) await handToSystem(notice);
+  else showInApp(notice);
+  await markShown(notice.id, Date.now());
+}
+
+/** Opens the day of a tapped notification, also of one that started the app. Returns how to stop. */
+export function followTaps() {
+  function handleTap(response) {
+    if (!response) return;
+    Notifications.clearLastNotificationResponse();
+    openDay(response.notification.request.content.data.date);
+  }
+  handleTap(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleTap);
+  return () => subscription.remove();
+}
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+onSignOut(() =>
+  Promise.all([
+    Notifications.cancelAllScheduledNotificationsAsync(),
+    Notifications.dismissAllNotificationsAsync(),
+    clearShown(),
+  ]),
+);
