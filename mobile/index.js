@@ -1,1 +1,4 @@
+// A background wake-up loads this file and mounts nothing, so tasks and chores are set up here.
+import "./src/services/arrival.service";
+import "./src/services/banner.service";
 import "expo-router/entry";

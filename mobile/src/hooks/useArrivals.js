@@ -2,6 +2,7 @@ import { useEffect, useSyncExternalStore } from "react";
 
 import { keepSending } from "@/services/arrival.service";
 import { arrivalState } from "@/services/arrivals/state";
+import { useMe } from "./useFamily";
 
 /** For the root layout. */
 export function useArrivals() {
@@ -10,3 +11,9 @@ export function useArrivals() {
 
 /** This phone's side of arrival alerts: see services/arrivals/state.js. */
 export const useArrivalState = () => useSyncExternalStore(arrivalState.subscribe, arrivalState.get);
+
+/** On for this member, and nothing keeps this phone from watching. */
+export function useAlertsOn() {
+  const { problem } = useArrivalState();
+  return useMe().settings.arrivalAlerts && !problem;
+}

@@ -69,13 +69,13 @@ export async function turnAlertsOn(explainBackground) {
 
 export const turnAlertsOff = () => saveMySettings({ arrivalAlerts: false });
 
-/** "I've arrived" on a ride. It needs no permission. Resolves to whether it has gone yet. */
+/** "I've arrived" on a ride, with no permission needed. Gives "sent", "waiting" or "refused". */
 export async function arriveByHand({ academyId, eventId }) {
   await arrivalState.load();
-  await arrivalState.update({
-    unsent: withArrival({ academyId, rideId: eventId, at: Date.now() }),
-  });
-  return sendArrivals();
+  const unsent = withArrival({ academyId, rideId: eventId, at: Date.now() });
+  await arrivalState.update({ unsent });
+  if (!(await sendArrivals())) return "waiting";
+  return arrivalState.get().refused ? "refused" : "sent";
 }
 
 /** While the app runs, sends again with backoff and as soon as the server is back. */

@@ -4,6 +4,8 @@ import { useEffect, useState } from "react";
 import { Provider } from "react-redux";
 
 import { ToastHost } from "@/components/ui";
+import { useArrivals } from "@/hooks/useArrivals";
+import { useNotices } from "@/hooks/useNotices";
 import { useLanguageReport, useLiveUpdates, usePlanOffer } from "@/hooks/useSession";
 import { openStore } from "@/services/session.service";
 import { store } from "@/store";
@@ -19,6 +21,8 @@ function Background() {
   useLiveUpdates();
   useLanguageReport();
   usePlanOffer();
+  useArrivals();
+  useNotices();
   return null;
 }
 

@@ -1,1 +1,4 @@
-export default { en: {}, ko: {} };
+import en from "./arrivals/en";
+import ko from "./arrivals/ko";
+
+export default { en, ko };

@@ -1,5 +1,7 @@
 import { LANGUAGES, recordSchemas } from "@family-planner/core";
 
+import ArrivalToggle from "@/components/arrivals/ArrivalToggle";
+import NotificationsOffBanner from "@/components/arrivals/NotificationsOffBanner";
 import { SwitchRow, TimeField, useCheckedForm, useLeaveGuard } from "@/components/form";
 import LinkRow from "@/components/LinkRow";
 import { Button, Card, Chip, Chips, Screen, Section, showToast } from "@/components/ui";
@@ -80,10 +82,12 @@ export default function SettingsScreen() {
   const { member, settings, isParent, plus } = useMe();
   return (
     <Screen back title={t("account.links.settings")}>
+      <NotificationsOffBanner />
       {isParent ? (
         <>
           <NoticeTimes />
           <Section title={t("account.links.arrivals")}>
+            <ArrivalToggle />
             <LinkRow to="arrivals" title={t("account.settings.arrivalStatus")} />
           </Section>
           <Section title={t("account.settings.sharing")}>

@@ -5,7 +5,11 @@ import { showToast } from "@/components/ui";
 import { i18n } from "@/i18n";
 import api from "../api";
 
-export const openDay = (date) => router.navigate({ pathname: "/", params: { date } });
+export function openDay(date) {
+  const today = { pathname: "/", params: { date } };
+  if (router.canDismiss()) router.dismissTo(today);
+  else router.navigate(today);
+}
 
 export const showInApp = ({ body, date }) =>
   showToast(body, { action: i18n.t("arrivals.notices.view"), onPress: () => openDay(date) });

@@ -1,0 +1,157 @@
+import {
+  findRecord,
+  hasPin,
+  LIMITS,
+  parseNumber,
+  RECORD_COLORS,
+  recordSchemas,
+  refusalText,
+  seriesIdOf,
+} from "@family-planner/core";
+import { useLocalSearchParams } from "expo-router";
+import { useController } from "react-hook-form";
+
+import { ColorField, FieldPair, TextField, useCheckedForm, useLeaveGuard } from "@/components/form";
+import LocationField from "@/components/map/LocationField";
+import ParentsOnly from "@/components/school/ParentsOnly";
+import LeaveAcademy from "@/components/tuition/LeaveAcademy";
+import { Banner, Button, confirm, GoneScreen, Screen, showToast } from "@/components/ui";
+import { useRecords } from "@/hooks/useFamily";
+import { useText } from "@/i18n";
+import { newId, saveChanges, saveWithUndo } from "@/services/edits.service";
+
+function tidyFee(typed) {
+  const amount = parseNumber(typed);
+  return Number.isInteger(amount) ? amount.toLocaleString("en-US") : typed;
+}
+
+function formValues(academy, academies) {
+  const freeColor = RECORD_COLORS.find((free) => academies.every((other) => other.color !== free));
+  return {
+    name: academy?.name ?? "",
+    address: academy?.address ?? "",
+    lat: academy?.lat ?? null,
+    lng: academy?.lng ?? null,
+    monthlyFee: academy?.monthlyFee ? tidyFee(academy.monthlyFee) : "",
+    dueDay: String(academy?.dueDay ?? ""),
+    color: academy?.color ?? freeColor ?? RECORD_COLORS[0],
+  };
+}
+
+function PinField({ control, academyId }) {
+  const { t } = useText();
+  const lat = useController({ control, name: "lat" });
+  const lng = useController({ control, name: "lng" });
+  const pin = { lat: lat.field.value, lng: lng.field.value };
+
+  function handleChange(next) {
+    lat.field.onChange(next?.lat ?? null);
+    lng.field.onChange(next?.lng ?? null);
+  }
+  return (
+    <LocationField
+      fenced
+      academyId={academyId}
+      label={t("arrivals.academy.location")}
+      hint={t("arrivals.academy.locationHint")}
+      value={hasPin(pin) ? pin : null}
+      error={lat.fieldState.error ?? lng.fieldState.error}
+      onChange={handleChange}
+    />
+  );
+}
+
+function DeleteButton({ academy, leave }) {
+  const { t } = useText();
+  const events = useRecords("events");
+
+  async function handleDelete() {
+    const held = events.filter(({ academyId, kind }) => academyId === academy.id && kind !== "ride");
+    const classes = new Set(held.map(seriesIdOf)).size;
+    const message = [
+      t("arrivals.academy.deleteEnds"),
+      classes > 0 && t("arrivals.academy.deleteKeeps", { classes }),
+    ];
+    const agreed = await confirm({
+      title: t("arrivals.academy.deleteTitle", { name: academy.name }),
+      message: message.filter(Boolean).join(" "),
+      action: t("common.delete"),
+    });
+    if (!agreed) return;
+    leave();
+    saveWithUndo(
+      [{ collection: "academies", id: academy.id, fields: { deleted: true } }],
+      t("arrivals.academy.deleted", { name: academy.name }),
+    );
+  }
+  return <Button variant="danger" title={t("arrivals.academy.delete")} onPress={handleDelete} />;
+}
+
+function AcademyForm({ academy, academies }) {
+  const { t, language } = useText();
+  const form = useCheckedForm(recordSchemas.academies, formValues(academy, academies));
+  const { control, formState } = form;
+  const { isDirty, dirtyFields } = formState;
+  const leave = useLeaveGuard(isDirty);
+  const isFull = !academy && academies.length >= LIMITS.academies;
+
+  const handleSave = form.handleSubmit((values) => {
+    // An untouched field may have been changed by the other parent since the form opened.
+    const touched = Object.entries(values).filter(([name]) => !academy || dirtyFields[name]);
+    const fields = Object.fromEntries(touched);
+    saveChanges([{ collection: "academies", id: academy?.id ?? newId(), fields }]);
+    showToast(t("common.saved"));
+    leave();
+  });
+
+  return (
+    <Screen
+      back
+      title={t(academy ? "arrivals.academy.edit" : "arrivals.academy.add")}
+      footer={<Button title={t("common.save")} disabled={isFull} onPress={handleSave} />}
+    >
+      {isFull ? <Banner tone="warning" title={refusalText("tooManyAcademies", language)} /> : null}
+      <TextField
+        control={control}
+        name="name"
+        label={t("arrivals.academy.name")}
+        placeholder={t("arrivals.academy.nameExample")}
+      />
+      <TextField control={control} name="address" label={t("arrivals.academy.address")} />
+      <PinField control={control} academyId={academy?.id} />
+      <FieldPair>
+        <TextField
+          control={control}
+          name="monthlyFee"
+          label={t("arrivals.academy.fee")}
+          placeholder="0"
+          inputMode="numeric"
+          tidy={tidyFee}
+        />
+        <TextField
+          control={control}
+          name="dueDay"
+          label={t("arrivals.academy.dueDay")}
+          placeholder="1"
+          inputMode="numeric"
+        />
+      </FieldPair>
+      <ColorField control={control} name="color" label={t("arrivals.academy.color")} />
+      {academy ? <LeaveAcademy academy={academy} /> : null}
+      {academy ? <DeleteButton academy={academy} leave={leave} /> : null}
+    </Screen>
+  );
+}
+
+export default function AcademyEditScreen() {
+  const { t } = useText();
+  const { id } = useLocalSearchParams();
+  const academies = useRecords("academies");
+  const academy = findRecord(academies, id);
+  if (id && !academy) return <GoneScreen title={t("arrivals.academy.edit")} />;
+  return (
+    <ParentsOnly>
+      <AcademyForm academy={academy} academies={academies} />
+    </ParentsOnly>
+  );
+}
