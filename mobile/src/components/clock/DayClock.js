@@ -29,7 +29,8 @@ export default function DayClock({ size, date, day, shownChildren, onPick, onSwi
   }, [size, shownChildren, day, t, language]);
 
   const items = day.items.filter((item) => shownChildren.some(({ id }) => id === item.childId));
-  const centre = centreLines({ items, date, minute, data, t, language });
+  const namesChild = shownChildren.length > 1;
+  const centre = centreLines({ items, date, minute, data, namesChild, t, language });
   const spoken = centre.lines.map(({ text, suffix = "" }) => `${text} ${suffix}`.trim());
 
   const gestures = useDialGestures({

@@ -10,7 +10,9 @@ import { lengthOf, pointAt, radialPath, sectorPath } from "./geometry";
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const BADGE_RADIUS = 8;
 // A browser's default for SVG text is a serif.
-const FONT = Platform.select({ web: "system-ui, sans-serif" });
+const FONT = Platform.select({
+  web: "-apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif",
+});
 
 function Label({ text, x, y, rotation = 0, fontSize, color, weight = "700" }) {
   return (

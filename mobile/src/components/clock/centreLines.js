@@ -12,16 +12,16 @@ function currentLine({ current, next }, t) {
   return { text: titles[0], suffix: t("today.centre.until", { time: current[0].end }) };
 }
 
-function rideLine(ride, { next, data, t }) {
+function rideLine(ride, { next, data, namesChild, t }) {
   const who = ride.needsDriver ? t("common.item.needsDriver") : rideText(ride, data.members, t);
-  return {
-    text: ride === next ? who : `${ride.start} ${who}`,
-    color: ride.needsDriver ? colors.warning : colors.textSoft,
-  };
+  const color = ride.needsDriver ? colors.warning : colors.textSoft;
+  if (ride !== next) return { text: `${ride.start} ${who}`, color };
+  const { name } = findRecord(data.children, ride.childId);
+  return { text: namesChild ? `${name} · ${who}` : who, color };
 }
 
 /** `minute` is null on any day but today. Lines are `{ text, suffix, color, strong }`. */
-export function centreLines({ items, date, minute, data, t, language }) {
+export function centreLines({ items, date, minute, data, namesChild, t, language }) {
   const isToday = minute !== null;
   const moment = momentOf(items, minute ?? -1);
   const { next, nextRide } = moment;
@@ -35,7 +35,7 @@ export function centreLines({ items, date, minute, data, t, language }) {
       color: findRecord(data.children, next.childId).color,
       strong: true,
     },
-    nextRide && rideLine(nextRide, { next, data, t }),
+    nextRide && rideLine(nextRide, { next, data, namesChild, t }),
   ];
   return {
     headline: isToday ? toClock(minute) : formatDate(date, language, "weekdayShort"),

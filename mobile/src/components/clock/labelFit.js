@@ -3,7 +3,7 @@ import { DAY_MINUTES, pointAt, polarOf } from "./geometry";
 
 const LONGEST_LABEL = 24;
 const SHORTEST_CUT = 2;
-const PADDING = 1;
+const PADDING = 0.5;
 
 /** SVG cannot measure text, so this errs on the wide side for bold system fonts. */
 export function textWidth(text, fontSize) {
@@ -60,7 +60,8 @@ function wordings(text, mayCut) {
     if (letters[length] === " " && !tooShortToRead) forms.push(start);
     else if (!start.endsWith(" ") && !tooShortToRead) forms.push(`${start}…`);
   }
-  return forms;
+  // Two Hangul letters still name a class, where there is no room for the dots.
+  return /^[가-힣]{3}/.test(text) ? [...forms, text.slice(0, SHORTEST_CUT)] : forms;
 }
 
 /** `{ text, fontSize, x, y, rotation }`, or null when the sector is too small for any of it. */
