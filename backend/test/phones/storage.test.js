@@ -120,12 +120,17 @@ test("a failed write is shown, and made good once there is room", async (t) => {
   assert.deepEqual(titles(mom), ["바이올린"]);
 });
 
-for (const [damage, value] of [["missing", undefined], ["unreadable", "[{"]]) {
+const DAMAGE = {
+  missing: (disk, key) => disk.delete(key),
+  unreadable: (disk, key) => disk.set(key, "[{"),
+};
+
+for (const [damage, inflict] of Object.entries(DAMAGE)) {
   test(`a part that is ${damage} is fetched again, and unsent edits are kept`, async (t) => {
     const { mom } = await startFamily(t);
     mom.online = false;
     await mom.save("children", "minjun", { name: "김민준" });
-    mom.disk.set(partKeys(mom)[0], value);
+    inflict(mom.disk, partKeys(mom)[0]);
     await mom.restart();
     mom.online = true;
     await mom.sync();
