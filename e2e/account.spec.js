@@ -14,7 +14,9 @@ async function register(page, { displayName, email, password }) {
   await expect(page).toHaveURL("/family");
 }
 
-test("a new parent starts a family, and the other joins with a loosely typed code", async ({ openPhone }) => {
+test("a new parent starts a family, and the other joins with a loosely typed code", async ({
+  openPhone,
+}) => {
   const mom = await openPhone(null);
   await register(mom, ACCOUNTS.mom);
   await field(mom, "Family name").fill("민준이네");
@@ -47,7 +49,11 @@ test("joining a family that has children leads to Today", async ({ openPhone, fa
   await expect(page).toHaveURL("/");
 });
 
-test("Acceptance 6: a third parent is refused and offered the plan", async ({ mom, openPhone, family }) => {
+test("Acceptance 6: a third parent is refused and offered the plan", async ({
+  mom,
+  openPhone,
+  family,
+}) => {
   await mom.getByRole("tab", { name: "More" }).click();
   await mom.getByRole("button", { name: /^Members and invites/ }).click();
   await mom.getByRole("button", { name: /^Invite parent/ }).click();
@@ -87,7 +93,11 @@ test("a link outlasts signing in and reloading", async ({ openPhone, family }) =
   }
 });
 
-test("a password change signs the other device out, at once", async ({ mom, openPhone, family }) => {
+test("a password change signs the other device out, at once", async ({
+  mom,
+  openPhone,
+  family,
+}) => {
   const tablet = await openPhone(family.mom);
   await mom.goto("/account");
   await button(mom, "Change password").click();
@@ -103,13 +113,18 @@ test("a password change signs the other device out, at once", async ({ mom, open
   await expect(mom).toHaveURL("/account");
 });
 
-test("a removed parent's open screen is cleared, and the last parent can delete it all", async ({ mom, dad }) => {
+test("a removed parent's open screen is cleared, and the last parent can delete it all", async ({
+  mom,
+  dad,
+}) => {
   mom.on("dialog", (dialog) => dialog.accept());
   await dad.goto("/settings");
   await mom.goto("/members");
   await button(mom, "Remove 아빠").click();
   await expect(dad).toHaveURL("/sign-in");
-  await expect.poll(() => dad.evaluate(() => JSON.stringify(localStorage))).not.toContain("민준이네");
+  await expect
+    .poll(() => dad.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain("민준이네");
 
   await button(mom, "Leave family").click();
   await expect(mom).toHaveURL("/family");
@@ -137,9 +152,16 @@ test("signing out asks before unsent edits are lost", async ({ mom }) => {
   await expect(mom).toHaveURL("/sign-in");
 });
 
-test("settings are saved, and two devices in two languages do not fight", async ({ mom, openPhone, family, backend }) => {
+test("settings are saved, and two devices in two languages do not fight", async ({
+  mom,
+  openPhone,
+  family,
+  backend,
+}) => {
   const settings = async () =>
-    (await backend.context.families.read(family.id)).settings.find(({ id }) => id === family.mom.member.id);
+    (await backend.context.families.read(family.id)).settings.find(
+      ({ id }) => id === family.mom.member.id,
+    );
   await expect.poll(settings).toMatchObject({ language: "en" });
   await openPhone(family.mom, { language: "ko" });
   await expect.poll(settings).toMatchObject({ language: "ko" });
@@ -148,7 +170,9 @@ test("settings are saved, and two devices in two languages do not fight", async 
   await field(mom, "Morning briefing").fill("630");
   await button(mom, "Save").click();
   await mom.getByRole("switch", { name: "Mask children's names" }).click();
-  await expect.poll(settings).toMatchObject({ briefingTime: "06:30", maskNames: false, language: "ko" });
+  await expect
+    .poll(settings)
+    .toMatchObject({ briefingTime: "06:30", maskNames: false, language: "ko" });
 
   await button(mom, "한국어").click();
   await mom.reload();

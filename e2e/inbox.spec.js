@@ -7,7 +7,7 @@ async function sendNotices({ context, now }, family, count) {
       const { id } = draft.notify({
         memberId: family.mom.member.id,
         type: "exam",
-        params: { title: `Quiz ${number}`, childName: "민준", date: "2027-03-12", daysLeft: 2 },
+        params: { title: `Quiz ${number}`, name: "민준", date: "2027-03-12", daysLeft: 2 },
         date: "2027-03-12",
         quiet: true,
       });
@@ -17,14 +17,21 @@ async function sendNotices({ context, now }, family, count) {
   }
 }
 
-test("Acceptance 11: Mark all read brings five unread items to 0", async ({ backend, family, mom, openPhone }) => {
+test("Acceptance 11: Mark all read brings five unread items to 0", async ({
+  backend,
+  family,
+  mom,
+  openPhone,
+}) => {
   const abroad = await openPhone(family.mom, { timezoneId: "America/Los_Angeles" });
   await sendNotices(backend, family, 5);
   await abroad.goto("/inbox");
   await expect(abroad.getByTestId("notice").first()).toContainText(/Quiz 5.*Today 14:0\d/s);
   await mom.getByRole("tab", { name: "More" }).click();
   await mom.getByRole("button", { name: /^Inbox 5 unread/ }).click();
-  await expect(mom.getByTestId("notice")).toHaveText([5, 4, 3, 2, 1].map((n) => RegExp(`Quiz ${n}`)));
+  await expect(mom.getByTestId("notice")).toHaveText(
+    [5, 4, 3, 2, 1].map((n) => RegExp(`Quiz ${n}`)),
+  );
 
   await mom.context().setOffline(true);
   await mom.getByRole("button", { name: "Mark all read" }).click();

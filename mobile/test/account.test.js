@@ -9,7 +9,11 @@ import { selectMe, store } from "@/store";
 import { sessionUpdated } from "@/store/slices/session";
 import { statusChanged } from "@/store/slices/status";
 
-const press = (name) => act(async () => fireEvent.press(screen.getByRole("button", { name })));
+// A handler may wait for an answer from the person, so its promise is not awaited.
+async function press(name) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await act(async () => {});
+}
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 const notice = (id, fields) => ({
@@ -76,7 +80,11 @@ test("Mark all read works offline, on a type of notice that the app does not kno
 test("a guardian's invitation goes to the share sheet", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({});
   const fields = { name: "민준이네", plan: "plus", planExpiresAt: "2028-01-01T00:00:00Z" };
-  const family = { collection: "family", id: "family", fields: { ...fields, guardianInviteCode: "WXYZ6789" } };
+  const family = {
+    collection: "family",
+    id: "family",
+    fields: { ...fields, guardianInviteCode: "WXYZ6789" },
+  };
   await renderApp("/members", { plus: true, records: [family] });
   await press(/Invite guardian/);
   await press("Share invitation");
@@ -85,7 +93,8 @@ test("a guardian's invitation goes to the share sheet", async () => {
 
 test("a guardian sees nothing to edit, and nothing at all once the plan ends", async () => {
   await renderApp("/more", { as: "grandma", plus: true });
-  for (const name of ["Children", "Tuition", "Family plan"]) expect(screen.queryByText(name)).toBeNull();
+  for (const name of ["Children", "Tuition", "Family plan"])
+    expect(screen.queryByText(name)).toBeNull();
   await press(/Members and invites/);
   expect(screen.queryByText("Invite parent")).toBeNull();
   expect(screen.queryByLabelText("Remove 엄마")).toBeNull();

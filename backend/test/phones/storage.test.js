@@ -23,7 +23,8 @@ function addTenYears(draft, memberId) {
   const uuid = (index) => `${index}-4a1f0c9e-7b52-4d38-9c61-2e8f5a7d3b04`;
   const childId = "minjun";
   const repeat = (count, add) => {
-    for (let index = 0; index < count; index += 1) add(uuid(index), addDays("2027-03-10", -index), index);
+    for (let index = 0; index < count; index += 1)
+      add(uuid(index), addDays("2027-03-10", -index), index);
   };
   const ride = { kind: "ride", mode: "car", driverMemberId: memberId, travelMinutes: 15 };
   repeat(600, (id, startsOn) =>
@@ -37,7 +38,13 @@ function addTenYears(draft, memberId) {
     draft.put("payments", id, { academyId: id, periodMonth: "2027-03", amount: 150_000, dueDate }),
   );
   const periods = [1, 2, 3, 4, 5, 6].map((period) => ({ period, subject: "창의적 체험활동" }));
-  const meals = ["친환경 현미밥", "쇠고기 미역국", "돼지고기 고추장 불고기", "배추김치", "제철 과일"];
+  const meals = [
+    "친환경 현미밥",
+    "쇠고기 미역국",
+    "돼지고기 고추장 불고기",
+    "배추김치",
+    "제철 과일",
+  ];
   repeat(3 * 365, (id, date) => draft.put("schoolDays", id, { childId, date, periods, meals }));
   repeat(2000, (id, date) =>
     draft.put("arrivals", id, { memberId, academyId: id, date, eventIds: [id] }),
@@ -51,7 +58,10 @@ function addTenYears(draft, memberId) {
 test("format 1 opens whole, with no network", async () => {
   const stored = JSON.parse(fs.readFileSync(new URL("format-1.json", import.meta.url)));
   const server = { now: () => Date.parse(START_TIME) };
-  const phone = await openPhone(server, null, { disk: new Map(Object.entries(stored)), online: false });
+  const phone = await openPhone(server, null, {
+    disk: new Map(Object.entries(stored)),
+    online: false,
+  });
   const { session, copy, outbox } = phone.state();
   const { family, ...lists } = phone.data();
 
@@ -62,13 +72,18 @@ test("format 1 opens whole, with no network", async () => {
   }
   assert.equal(copy.collections.events.old.record.deleted, true);
   assert.deepEqual(titles(phone), ["바이올린"]);
-  assert.deepEqual([outbox.pending.length, outbox.refused[0].error.reason], [1, "unknownReference"]);
+  assert.deepEqual(
+    [outbox.pending.length, outbox.refused[0].error.reason],
+    [1, "unknownReference"],
+  );
   assert.deepEqual(Object.fromEntries(phone.disk), stored);
 });
 
 test("ten times the usual history fits Android's limits, and an edit rewrites one part", async (t) => {
   const { server, family, mom } = await startFamily(t);
-  await server.context.families.write(family.id, (draft) => addTenYears(draft, family.mom.member.id));
+  await server.context.families.write(family.id, (draft) =>
+    addTenYears(draft, family.mom.member.id),
+  );
   await mom.sync();
   await mom.client.flush();
   const sizes = [...mom.disk].map(([key, value]) => Buffer.byteLength(key + value));
