@@ -132,7 +132,7 @@ test("unsent edits, refused edits and a failed write are all shown", async () =>
 
   const fields = { childId: "minjun", title: "받아쓰기", date: "2027-02-30" };
   await act(async () => saveChanges([{ collection: "exams", id: "quiz", fields }]));
-  await press(/Edits not saved: 1.*no such date/);
+  await press(/There is no such date/);
   expect(screen.getByText("Exam · 받아쓰기")).toBeOnTheScreen();
   await press("Got it");
   expect(screen.queryByTestId("refused-edits")).toBeNull();

@@ -19,7 +19,9 @@ function createRandom(seed) {
 function chooseEdit(random, phone, serial) {
   const times = { start: toClock(420 + serial), end: toClock(480 + serial) };
   const create = (fields) => ["events", `event-${serial}`, pianoFor(CHILD, fields)];
-  const event = random.pick(phone.data().events);
+  // Most edits go to one event, so that phones do collide.
+  const { events } = phone.data();
+  const event = random.pick([events[0], events[0], random.pick(events)]);
   if (!event) return create();
   const deleted = Object.values(phone.state().copy.collections.events).filter(
     ({ record }) => record.deleted,
@@ -141,10 +143,11 @@ async function play(server, { mom, dad }, familyId, seed) {
     edit,
     crash,
     rest() {},
-    toggle: (phone) => (phone.online = !phone.online),
+    toggle: (phone) => (phone.online = random.below(3) === 0),
     lateRepeat: () => random.pick(delivered)?.(),
   };
   calm = false;
+  phones[1].online = false;
   for (let step = 0; step < STEPS; step += 1) {
     const phone = random.pick(phones);
     const action = random.pick([...Array(5).fill("edit"), ...Object.keys(actions), "toggle"]);
