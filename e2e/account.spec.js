@@ -1,9 +1,14 @@
 import { ACCOUNTS } from "../scripts/sample/accounts.js";
-import { signInAs } from "./support/browser.js";
 import { expect, test } from "./support/fixtures.js";
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 const field = (page, name) => page.getByRole("textbox", { name, exact: true });
+
+async function signIn(page, { email, password }) {
+  await field(page, "Email").fill(email);
+  await field(page, "Password").fill(password);
+  await button(page, "Sign in").click();
+}
 
 async function register(page, { displayName, email, password }) {
   await button(page, "New here? Create an account").click();
@@ -83,9 +88,7 @@ test("a link outlasts signing in and reloading", async ({ openPhone, family }) =
     await page.evaluate(() => localStorage.clear());
     await page.goto(link);
     await expect(page).toHaveURL("/sign-in");
-    await field(page, "Email").fill(family.mom.email);
-    await field(page, "Password").fill(family.mom.password);
-    await button(page, "Sign in").click();
+    await signIn(page, family.mom);
     await expect(page).toHaveURL(link);
     await page.reload();
     await expect(page.getByRole("heading").first()).toBeVisible();
@@ -98,7 +101,9 @@ test("a password change signs the other device out, at once", async ({
   openPhone,
   family,
 }) => {
-  const tablet = await openPhone(family.mom);
+  const tablet = await openPhone(null);
+  await signIn(tablet, family.mom);
+  await expect(tablet).toHaveURL("/");
   await mom.goto("/account");
   await button(mom, "Change password").click();
   await field(mom, "Current password").fill("not my password");
@@ -109,7 +114,8 @@ test("a password change signs the other device out, at once", async ({
   await button(mom, "Save").click();
 
   await expect(tablet.getByText("Please sign in again")).toBeVisible();
-  await signInAs(tablet, { ...family.mom, password: "a newer password" });
+  await signIn(tablet, { ...family.mom, password: "a newer password" });
+  await expect(tablet).toHaveURL("/");
   await expect(mom).toHaveURL("/account");
 });
 

@@ -41,10 +41,11 @@ export default function Gate({ route, navigation, children }) {
   useFocusEffect(
     useCallback(() => {
       if (!misplaced) return;
-      const { name, params, state } = route;
+      // Only the navigator's own copy of the route says which tab was linked to.
+      const { name, params, state } = navigation.getState().routes.at(-1);
       if (entryRoute && !isEntry && openedWith === undefined) openedWith = { name, params, state };
       navigation.reset({ routes: entryRoute ? [{ name: entryRoute }] : routesOnEntering(name) });
-    }, [misplaced, entryRoute, isEntry, navigation, route]),
+    }, [misplaced, entryRoute, isEntry, navigation]),
   );
 
   if (stage === "connecting") return <ConnectingScreen />;

@@ -1,12 +1,14 @@
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
+import { Platform } from "react-native";
 import { Provider } from "react-redux";
 
 import { ToastHost } from "@/components/ui";
 import { useArrivals } from "@/hooks/useArrivals";
 import { useNotices } from "@/hooks/useNotices";
 import { useLanguageReport, useLiveUpdates, usePlanOffer } from "@/hooks/useSession";
+import { useText } from "@/i18n";
 import { openStore } from "@/services/session.service";
 import { store } from "@/store";
 import { colors } from "@/theme";
@@ -16,11 +18,20 @@ const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: co
 
 const withGate = (props) => <Gate {...props} />;
 
+/** A browser's screen reader picks its voice by the page's language. */
+function usePageLanguage() {
+  const { language } = useText();
+  useEffect(() => {
+    if (Platform.OS === "web") document.documentElement.lang = language;
+  }, [language]);
+}
+
 /** Apart from the navigator, so that what these hooks watch renders no screen again. */
 function Background() {
   useLiveUpdates();
   useLanguageReport();
   usePlanOffer();
+  usePageLanguage();
   useArrivals();
   useNotices();
   return null;

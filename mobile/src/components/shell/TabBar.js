@@ -50,5 +50,12 @@ export default function TabBar() {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.surface, borderTopColor: colors.border },
-  label: { fontSize: 11, lineHeight: 16, fontWeight: "600" },
+  // The label takes the item's padding too, or "Make-ups" is cut on a narrow phone.
+  label: {
+    fontSize: 11,
+    lineHeight: 16,
+    fontWeight: "600",
+    marginHorizontal: -5,
+    maxWidth: "120%",
+  },
 });

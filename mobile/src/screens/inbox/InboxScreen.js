@@ -19,7 +19,9 @@ const markRead = (notices) =>
 
 function handleOpen(notice) {
   markRead([notice]);
-  router.dismissTo({ pathname: "/", params: { date: notice.date } });
+  const { type, date, params } = notice;
+  if (type === "overlap") router.push({ pathname: "/overlap", params: { date, pair: params.key } });
+  else router.dismissTo({ pathname: "/", params: { date } });
 }
 
 export default function InboxScreen() {
