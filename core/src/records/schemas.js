@@ -9,20 +9,20 @@ const { optional, withDefault } = field;
 export const NONE = "none";
 export const EVENT_KINDS = ["school", "academy", "ride", "makeup", "other"];
 export const RIDE_MODES = ["car", "walk", "shuttle", "other"];
-/** Each holds white text at a contrast of 4.5, and none can be taken for the overlap red. */
+/** Each holds white text at a contrast of 4.5, and those near the overlap red come late. */
 export const RECORD_COLORS = [
   "#2563EB",
   "#7C3AED",
   "#047857",
-  "#B45309",
-  "#BE185D",
+  "#854D0E",
+  "#A21CAF",
   "#0E7490",
   "#4D7C0F",
-  "#4338CA",
-  "#86198F",
-  "#854D0E",
-  "#0F766E",
   "#1E3A8A",
+  "#BE185D",
+  "#B45309",
+  "#581C87",
+  "#134E4A",
 ];
 export const DEFAULT_SETTINGS = {
   briefingTime: "07:00",

@@ -16,7 +16,9 @@ export default function ItemRow({ item, date, linked = true }) {
   const active = takesTime(item);
   const badges = itemBadges({ item, day, date, data, t });
   const outline = outlines[overlapTone(day, item)];
-  const subjects = active ? item.schoolDay?.periods?.map(({ subject }) => subject) : null;
+  const subjects = active
+    ? item.schoolDay?.periods?.map(({ subject }) => subject).filter(Boolean)
+    : null;
 
   return (
     <Row

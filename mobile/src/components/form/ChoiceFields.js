@@ -81,7 +81,8 @@ export function ColorField({ control, name, label }) {
 }
 
 const styles = StyleSheet.create({
-  weekday: { paddingHorizontal: 4 },
+  // All seven stay on one line, even on the narrowest phone.
+  weekday: { flexGrow: 1, flexBasis: 0, minWidth: 0, marginHorizontal: -2, paddingHorizontal: 0 },
   swatch: {
     width: TOUCH_SIZE,
     height: TOUCH_SIZE,

@@ -10,7 +10,8 @@ const SHOWN_WITH_ACTION_MS = 7000;
 // Clears the tab bar and a form's Save button.
 const BOTTOM_CLEARANCE = 76;
 
-let current = null;
+// The first is the one showing.
+let toasts = [];
 const listeners = new Set();
 
 function subscribe(listener) {
@@ -18,29 +19,34 @@ function subscribe(listener) {
   return () => listeners.delete(listener);
 }
 
-function setToast(toast) {
-  current = toast;
+function setToasts(next) {
+  toasts = next;
   listeners.forEach((listener) => listener());
 }
 
 /** Replaces the toast that is showing. `action` is the title of a button that calls `onPress`. */
-export const showToast = (message, { action, onPress } = {}) =>
-  setToast({ message, action, onPress });
+export const showToast = (message, options) =>
+  setToasts([{ message, ...options }, ...toasts.slice(1)]);
+
+/** For news that nobody asked for, which waits its turn so that it never covers an Undo. */
+export const queueToast = (message, options) => setToasts([...toasts, { message, ...options }]);
+
+const dismiss = () => setToasts(toasts.slice(1));
 
 export function ToastHost() {
-  const toast = useSyncExternalStore(subscribe, () => current);
+  const toast = useSyncExternalStore(subscribe, () => toasts[0]);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = setTimeout(dismiss, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
   const handleAction = () => {
-    setToast(null);
+    dismiss();
     toast.onPress();
   };
   return (

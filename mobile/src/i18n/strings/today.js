@@ -25,7 +25,7 @@ export default {
     },
     school: {
       question: "Does {{name}} have school this day?",
-      why: "The school has published no timetable for it.",
+      why: "There is no timetable for it yet.",
       yes: "School is on",
       no: "No school",
       fetched: "School data from {{date}}",
@@ -57,7 +57,7 @@ export default {
     },
     school: {
       question: "{{name}}, 이날 학교에 가나요?",
-      why: "학교가 이날 시간표를 올리지 않았어요.",
+      why: "이날 시간표가 아직 없어요.",
       yes: "등교해요",
       no: "쉬는 날이에요",
       fetched: "{{date}}에 받은 학교 정보예요",

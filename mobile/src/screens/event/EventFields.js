@@ -1,8 +1,9 @@
 import { findRecord } from "@family-planner/core";
 import { router } from "expo-router";
 import { useEffect, useRef } from "react";
-import { useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { ChoiceField, TextField } from "@/components/form";
+import LocationField from "@/components/map/LocationField";
 import { Card, Chip } from "@/components/ui";
 import { useRecords } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
@@ -56,6 +57,21 @@ function AcademyChoice({ form }) {
   );
 }
 
+function Location({ control }) {
+  const { t } = useText();
+  const { field, fieldState } = useController({ control, name: "location" });
+  return (
+    <Card>
+      <LocationField
+        label={t("event.location")}
+        value={field.value}
+        error={fieldState.error}
+        onChange={field.onChange}
+      />
+    </Card>
+  );
+}
+
 /** `followed` names the class that a ride belongs to. Other props go to WhenCard. */
 export default function EventFields({ form, isNew, followed, ...when }) {
   const { t } = useText();
@@ -100,6 +116,7 @@ export default function EventFields({ form, isNew, followed, ...when }) {
         {...when}
       />
       {kind === "ride" ? <RideFields control={control} /> : null}
+      <Location control={control} />
     </>
   );
 }

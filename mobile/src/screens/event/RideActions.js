@@ -6,6 +6,7 @@ import {
   swapDriver,
   tripOf,
 } from "@family-planner/core";
+import ArrivedButton from "@/components/arrivals/ArrivedButton";
 import { Button, Chip, Chips, Section } from "@/components/ui";
 import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
@@ -46,6 +47,7 @@ export default function RideActions({ item, date }) {
           </Chips>
         </Section>
       ) : null}
+      <ArrivedButton item={item} date={date} />
       <Button
         variant={item.doneAt ? "secondary" : "primary"}
         icon={item.doneAt ? "arrow-undo" : "checkmark"}

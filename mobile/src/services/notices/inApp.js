@@ -1,7 +1,7 @@
 // The parts of the notification service that are the same on a phone and in a browser.
 import { router } from "expo-router";
 
-import { showToast } from "@/components/ui";
+import { queueToast } from "@/components/ui";
 import { i18n } from "@/i18n";
 import api from "../api";
 
@@ -12,7 +12,7 @@ export function openDay(date) {
 }
 
 export const showInApp = ({ body, date }) =>
-  showToast(body, { action: i18n.t("arrivals.notices.view"), onPress: () => openDay(date) });
+  queueToast(body, { action: i18n.t("arrivals.notices.view"), onPress: () => openDay(date) });
 
 /** Has the backend put `{ id, type }` in a member's inbox, worded as a test from this member. */
 export const send = (memberId, notification) =>
