@@ -4,6 +4,7 @@ import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import NoChildren from "@/components/daily/NoChildren";
 import { ChildChips } from "@/components/day";
+import SyncStatus from "@/components/SyncStatus";
 import { Chip, IconButton, Screen, Text } from "@/components/ui";
 import { useMe, useRecords } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
@@ -75,6 +76,7 @@ export default function CalendarScreen() {
         </View>
       }
     >
+      <SyncStatus />
       <ChildChips options={children} value={child?.id} onChange={setChildId} />
       <View style={styles.line}>
         <Text variant="heading" role="heading" aria-level={2} style={styles.period}>

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import ButtonPair from "@/components/daily/ButtonPair";
 import { itemLink } from "@/components/day";
 import { Badge, Button, Card, Row, Text } from "@/components/ui";
-import { useMe, useRecord } from "@/hooks/useFamily";
+import { useRecord } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { saveWithUndo } from "@/services/edits.service";
 import SwipeToDismiss from "./SwipeToDismiss";
@@ -22,14 +22,12 @@ export const missedText = ({ date, minutes }, { t, language }) =>
 export function PendingCard({ absence }) {
   const text = useText();
   const { t, language } = text;
-  const { isParent } = useMe();
   const lesson = useLesson(absence);
   const handleDismiss = useCallback(
     () => saveWithUndo([setAbsenceStatus(absence, "dismissed")], t("daily.makeups.dismissedToast")),
     [absence, t],
   );
   if (!lesson) return null;
-  if (!isParent) return <Row title={lesson.title} subtitle={missedText(lesson, text)} />;
 
   const action = (key, onPress) => ({
     title: t(key),
@@ -58,7 +56,6 @@ export function PendingCard({ absence }) {
 export function SettledCard({ absence, makeup, status }) {
   const text = useText();
   const { t, language } = text;
-  const { isParent } = useMe();
   const child = useRecord("children", absence.childId);
   const lesson = useLesson(absence);
   if (!lesson) return null;
@@ -75,7 +72,7 @@ export function SettledCard({ absence, makeup, status }) {
       title={`${child.name} · ${lesson.title}`}
       subtitle={missedText(lesson, text)}
       onPress={date ? () => router.push(itemLink({ eventId: makeup.id }, date)) : undefined}
-      right={!makeup && isParent ? restore : undefined}
+      right={makeup ? undefined : restore}
     >
       {date ? (
         <Text variant="label">{`${formatDate(date, language)} ${formatSpan(makeup)}`}</Text>

@@ -2,6 +2,7 @@ import { makeupPocket } from "@family-planner/core";
 import { router } from "expo-router";
 import { useMemo } from "react";
 import CappedList from "@/components/daily/CappedList";
+import SyncStatus from "@/components/SyncStatus";
 import { Badge, EmptyState, Screen, Section } from "@/components/ui";
 import { useFamilyData } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
@@ -31,6 +32,7 @@ export default function MakeupsScreen() {
 
   return (
     <Screen title={t("daily.makeups.title")} onRefresh={refreshAll}>
+      <SyncStatus />
       {pending.length === 0 ? (
         <EmptyState
           icon="checkmark-done"

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import CappedList from "@/components/daily/CappedList";
+import SyncStatus from "@/components/SyncStatus";
 import { Badge, Card, EmptyState, IconButton, Screen, Text } from "@/components/ui";
 import { useFamilyData } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
@@ -52,6 +53,7 @@ export default function TuitionScreen() {
       onRefresh={refreshAll}
       actions={<IconButton icon="add" label={t("daily.tuition.add")} onPress={handleAdd} />}
     >
+      <SyncStatus />
       {overview.accounts.length === 0 ? (
         <EmptyState
           icon="wallet-outline"
