@@ -17,7 +17,10 @@ async function attendSchool({ api }) {
 
 test.beforeEach(({ family }) => family.mom.api.save([...CHILDREN, ...PIANO]));
 
-test("the calendar outlines overlaps, filters by child and shows meals", async ({ family, dad }) => {
+test("the calendar outlines overlaps, filters by child and shows meals", async ({
+  family,
+  dad,
+}) => {
   await attendSchool(family.mom);
   await family.mom.api.save([
     ride("out", "minjun", "To football", ["17:00", "17:30"], family.mom),
@@ -40,7 +43,11 @@ test("the calendar outlines overlaps, filters by child and shows meals", async (
   await expect(dad.getByRole("heading", { name: "14 Mar – 20 Mar" })).toBeVisible();
 });
 
-test("tuition rolls when paid, skips a month, undoes, and goes overdue", async ({ family, mom, setTime }) => {
+test("tuition rolls when paid, skips a month, undoes, and goes overdue", async ({
+  family,
+  mom,
+  setTime,
+}) => {
   await openTab(mom, "Tuition");
   const card = mom.getByTestId("tuition-keys");
   const total = mom.getByTestId("tuition-total");
@@ -72,7 +79,9 @@ test("leaving an academy ends its classes and dues", async ({ family, mom }) => 
   await button(mom, /^Back$/).click();
 
   await expect(mom.getByTestId("tuition-keys")).toContainText("Nothing more to pay");
-  await expect.poll(() => family.dad.api.get("/events/piano")).toMatchObject({ endsOn: "2027-03-15" });
+  await expect
+    .poll(() => family.dad.api.get("/events/piano"))
+    .toMatchObject({ endsOn: "2027-03-15" });
 });
 
 test("exams are added, counted down, edited and deleted", async ({ family, mom }) => {
@@ -100,7 +109,10 @@ test("exams are added, counted down, edited and deleted", async ({ family, mom }
   await expect(exams).toHaveCount(1);
 });
 
-test("Acceptance 7: a week image with masking on shows no child's name", async ({ family, mom }) => {
+test("Acceptance 7: a week image with masking on shows no child's name", async ({
+  family,
+  mom,
+}) => {
   const { schoolName } = await attendSchool(family.mom);
   await family.mom.api.save([
     record("academies", "room", { name: "서연이네 공부방" }),
@@ -129,7 +141,12 @@ test("Acceptance 7: a week image with masking on shows no child's name", async (
   await expect(picture).toContainText("김민준 민준이 수학");
 });
 
-test("Acceptance 8: at 07:00 both parents get each child's first event and the rides", async ({ family, mom, dad, setTime }) => {
+test("Acceptance 8: at 07:00 both parents get each child's first event and the rides", async ({
+  family,
+  mom,
+  dad,
+  setTime,
+}) => {
   await family.mom.api.save([
     weekly("football", "minjun", "Football", [4], ["15:30", "16:30"]),
     weekly("ballet", "seoyeon", "Ballet", [4], ["16:00", "17:00"]),

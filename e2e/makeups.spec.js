@@ -16,7 +16,10 @@ async function openSuggestions(page) {
   await button(page, /^Schedule: Piano/).click();
 }
 
-test("Acceptance 2: marking Monday's class absent lists one pending make-up", async ({ family, mom }) => {
+test("Acceptance 2: marking Monday's class absent lists one pending make-up", async ({
+  family,
+  mom,
+}) => {
   await family.mom.api.save([...CHILDREN, ...PIANO]);
   await openTab(mom, "Calendar");
   await button(mom, /^Monday 8 March/).click();
@@ -32,7 +35,10 @@ test("Acceptance 2: marking Monday's class absent lists one pending make-up", as
 test.describe("with a pending absence", () => {
   test.beforeEach(({ family }) => family.mom.api.save([...CHILDREN, ...PIANO, ABSENCE]));
 
-  test("Acceptance 3: picking Thursday's 2-hour gap schedules the make-up", async ({ family, mom }) => {
+  test("Acceptance 3: picking Thursday's 2-hour gap schedules the make-up", async ({
+    family,
+    mom,
+  }) => {
     await family.mom.api.save([
       weekly("day", "minjun", "Day camp", [4], ["07:00", "16:00"]),
       weekly("evening", "minjun", "Swimming", [4], ["18:00", "22:00"]),
@@ -50,7 +56,11 @@ test.describe("with a pending absence", () => {
       .toMatchObject([{ date: "2027-03-11", makeupOfAbsenceId: ABSENCE.id }]);
   });
 
-  test("a typed time is checked, booked, done after its day, and pending if deleted", async ({ family, mom, setTime }) => {
+  test("a typed time is checked, booked, done after its day, and pending if deleted", async ({
+    family,
+    mom,
+    setTime,
+  }) => {
     await openSuggestions(mom);
     await textbox(mom, "Date").fill("2027.3.15");
     await textbox(mom, "Start").fill("2530");
@@ -84,7 +94,10 @@ test.describe("with a pending absence", () => {
   });
 
   test("two parents booking it offline end with one make-up", async ({ family, mom, dad }) => {
-    for (const [page, day] of [[mom, /Thu 11 Mar/], [dad, /Fri 12 Mar/]]) {
+    for (const [page, day] of [
+      [mom, /Thu 11 Mar/],
+      [dad, /Fri 12 Mar/],
+    ]) {
       await page.context().setOffline(true);
       await openSuggestions(page);
       await button(page, day).click();

@@ -38,6 +38,12 @@ test("unpaid months stay overdue across a new year, and the oldest is paid first
   assert.deepEqual(months(pay(data)), ["2027-01", "2027-02"]);
 });
 
+test("an earlier month's payment can be undone for a week", () => {
+  const data = pay(withAcademy({ feesFrom: "2027-02" }));
+  assert.equal(accountOf(data, "2027-03-17").lastSettled.periodMonth, "2027-02");
+  assert.equal(accountOf(data, "2027-03-18").lastSettled, null);
+});
+
 test("a bill is not overdue on its due date", () => {
   assert.equal(accountOf(familyWith(), "2027-03-25").next.state, "due");
   assert.equal(accountOf(familyWith(), "2027-03-26").next.state, "overdue");

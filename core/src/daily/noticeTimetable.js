@@ -102,14 +102,14 @@ export function nextNoticeAt(data, nowMs) {
 }
 
 /**
- * What one parent's phone should have scheduled, beside `reserved` others that it keeps pending.
+ * What one parent's phone should have scheduled.
  * Past the limit, the furthest reminders wait for a later sync; briefings and radars never do.
  */
-export function noticesAhead(data, memberId, nowMs, reserved = 0) {
+export function noticesAhead(data, memberId, nowMs) {
   const untilMs = nowMs + DAYS_AHEAD * DAY_MS;
   const isReminder = ({ type }) => Number(type === "tuition" || type === "exam");
   return noticesBetween(data, nowMs, untilMs)
     .filter((notice) => notice.memberId === memberId && nowMs < notice.at && notice.at <= untilMs)
     .sort((a, b) => isReminder(a) - isReminder(b) || a.at - b.at)
-    .slice(0, MOST_PENDING - reserved);
+    .slice(0, MOST_PENDING);
 }

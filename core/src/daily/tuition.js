@@ -1,7 +1,10 @@
 // Only what was paid or skipped is stored. Due dates follow from that, so nothing has to roll.
 import { putDerived, removeRecord } from "../edits/dayEdits.js";
 import { derivedId } from "../records/records.js";
+import { daysBetween, koreanDate } from "../time/dates.js";
 import { addMonths, monthOf } from "./calendar.js";
+
+const UNDO_DAYS = 7;
 
 export const dueDateIn = (academy, month) =>
   `${month}-${String(academy.dueDay ?? 1).padStart(2, "0")}`;
@@ -35,12 +38,19 @@ export function billFor(academy, payments, periodMonth, today) {
 
 const isOpen = (bill) => bill?.state === "due" || bill?.state === "overdue";
 
+// Last month's routine payment is history, but arrears that were paid just now may be a slip.
+const isWorthUndoing = ({ periodMonth, paidAt }, today) =>
+  periodMonth >= monthOf(today) ||
+  !paidAt ||
+  daysBetween(koreanDate(Date.parse(paidAt)), today) <= UNDO_DAYS;
+
 function accountOf(academy, payments, today) {
   const billIn = (month) => billFor(academy, payments, month, today);
   const settled = [...payments.keys()].filter((month) => isSettled(payments.get(month))).sort();
   const firstMonth = firstMonthOf(academy, today);
   const lastKnownMonth = [firstMonth, monthOf(today), ...payments.keys()].sort().pop();
   const lastMonth = addMonths(lastKnownMonth, 1);
+  const latest = settled.length > 0 ? billIn(settled.pop()) : null;
   const open = [];
   for (let month = firstMonth; month <= lastMonth; month = addMonths(month, 1)) {
     const bill = billIn(month);
@@ -51,7 +61,7 @@ function accountOf(academy, payments, today) {
     next: open[0] ?? null,
     overdue: open.filter(({ state }) => state === "overdue"),
     current: billIn(monthOf(today)),
-    lastSettled: settled.length > 0 ? billIn(settled.pop()) : null,
+    lastSettled: latest && isWorthUndoing(latest, today) ? latest : null,
   };
 }
 
@@ -59,7 +69,8 @@ const sumOf = (bills) => bills.reduce((sum, { amount }) => sum + amount, 0);
 
 /**
  * This month's `total`, how much of it is `paid`, the `arrears` of earlier months, and for each
- * academy its `next` bill, all `overdue` ones, the `current` month's and the `lastSettled`.
+ * academy its `next` bill, all `overdue` ones, the `current` month's and, while it is worth offering
+ * to undo, the `lastSettled`.
  */
 export function tuitionOverview(data, today) {
   const accounts = data.academies

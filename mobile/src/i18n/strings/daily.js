@@ -186,7 +186,7 @@ export default {
         overdue: "납부일 지남",
       },
       last: { paid: "{{month}} {{amount}} 납부", skipped: "{{month}} 건너뜀" },
-      pay: { action: "납부 완료", toast: "{{academy}} {{month}}분을 냈어요" },
+      pay: { action: "납부 처리", toast: "{{academy}} {{month}}분을 냈어요" },
       skip: { action: "건너뛰기", toast: "{{academy}} {{month}}분을 건너뛰었어요" },
       reopen: { action: "되돌리기", toast: "{{academy}} {{month}}분을 미납으로 되돌렸어요" },
     },

@@ -1,5 +1,5 @@
 import { formatDate, koreanDate } from "@family-planner/core";
-import { ItemRow } from "@/components/day";
+import { ItemRow, listedItems } from "@/components/day";
 import { Badge, IconButton, Row, Section, Text } from "@/components/ui";
 import { usePlanner, useRecords } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
@@ -30,7 +30,7 @@ function SchoolNews({ child, schoolDay }) {
 export default function DayAgenda({ date, shown, onAdd }) {
   const { t, language } = useText();
   const isShown = ({ childId }) => shown.some(({ id }) => id === childId);
-  const items = usePlanner().day(date).items.filter(isShown);
+  const items = listedItems(usePlanner().day(date)).filter(isShown);
   const schoolDays = useRecords("schoolDays").filter(
     (day) => day.date === date && day.meals.length + day.calendarItems.length > 0,
   );
