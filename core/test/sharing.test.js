@@ -20,6 +20,8 @@ for (const [name, text, expected] of [
   ["이서아", "서아 이야기 교실", "Child 1 이야기 교실"],
   ["남궁민수", "민수 축구", "Child 1 축구"],
   ["김솔", "솔이 미술, 솔 픽업, 솔루션", "Child 1 미술, Child 1 픽업, 솔루션"],
+  ["김솔", "솔이수학", "Child 1수학"],
+  ["김솔이", "우리솔이 수학", "우리Child 1 수학"],
   ["Min-jun Kim", "MINJUN's piano, min jun", "Child 1's piano, Child 1"],
   ["Ann", "Ann planning", "Child 1 planning"],
   ["Ann", "Ann수학", "Child 1수학"],

@@ -25,13 +25,13 @@ function koreanForms(written) {
   const last = name.slice(-1);
   const suffix = hasFinalConsonant(last) ? `(?:이${WORD_ENDS})?` : "";
   const surname = `(?:${WORD_STARTS}${SURNAMES})?`;
-  const forms = [name, name.slice(1), name.slice(-2)]
+  const forms = [name, name.slice(1), name.slice(-2), written.slice(-2)]
     .filter((form) => form.length > 1)
     .map((form) => ({ length: form.length, pattern: surname + loosely(form) + suffix }));
-  // One syllable is part of many words, so it counts only as a word of its own.
-  const alone = name.length > 2 ? `${last}이` : `${last}이?`;
+  // One syllable is part of many words, so it counts only at the start of one, as "솔" or "솔이".
+  const alone = name.length > 2 ? `${last}이${WORD_ENDS}` : `${last}(?:이|${WORD_ENDS})`;
   const lead = name.length > 1 ? WORD_STARTS : `${WORD_STARTS}${SURNAMES}?`;
-  return [...forms, { length: 1, pattern: lead + alone + WORD_ENDS }];
+  return [...forms, { length: 1, pattern: lead + alone }];
 }
 
 const otherForm = (name) => ({

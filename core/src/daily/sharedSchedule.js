@@ -25,6 +25,7 @@ export function sharedSchedule(data, planner, { childIds, dates, masked, languag
       eventId,
       child: findRecord(children, childId),
       kind,
+      mode: item.mode,
       start,
       end,
       title: masked && kind === "school" ? maskedSchoolName(language) : show(title),

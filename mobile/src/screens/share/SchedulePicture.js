@@ -6,7 +6,8 @@ import { colors, space } from "@/theme";
 
 function Line({ row, t }) {
   const notes = [
-    row.kind === "ride" || row.kind === "makeup" ? t(`common.kind.${row.kind}`) : null,
+    row.kind === "makeup" ? t("common.kind.makeup") : null,
+    row.mode ? t(`common.mode.${row.mode}`) : null,
     row.detail,
     row.unconfirmed ? t("daily.share.unconfirmed") : null,
   ].filter(Boolean);
@@ -62,7 +63,7 @@ const styles = StyleSheet.create({
   picture: { gap: space.md, padding: space.card, backgroundColor: colors.surface },
   day: { gap: space.xs },
   line: { flexDirection: "row", gap: space.sm, paddingLeft: space.sm, borderLeftWidth: 4 },
-  time: { minWidth: 78 },
-  what: { flex: 1 },
+  time: { minWidth: 78, lineHeight: 19 },
+  what: { flex: 1, lineHeight: 19 },
   name: { fontWeight: "700" },
 });

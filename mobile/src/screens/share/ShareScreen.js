@@ -8,16 +8,10 @@ import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { shareFile } from "@/services/shareFile";
+import capturePicture from "./capturePicture";
 import SchedulePicture from "./SchedulePicture";
 
 const RANGES = { today: (today) => [today], week: weekOf };
-
-async function sharePicture(view, name) {
-  // On the web it brings html2canvas, which is too large for the first load.
-  const { captureRef } = await import("react-native-view-shot");
-  const base64 = await captureRef(view, { format: "png", result: "base64" });
-  await shareFile({ name, mimeType: "image/png", base64 });
-}
 
 export default function ShareScreen() {
   const { t, language } = useText();
@@ -51,7 +45,12 @@ export default function ShareScreen() {
   const handleShare = async () => {
     setBusy(true);
     try {
-      await sharePicture(picture.current, `schedule-${schedule.days[0].date}.png`);
+      const name = `schedule-${schedule.days[0].date}.png`;
+      await shareFile({
+        name,
+        mimeType: "image/png",
+        base64: await capturePicture(picture.current),
+      });
     } catch (error) {
       showToast(t("daily.share.failed", { reason: error.message }));
     } finally {
