@@ -5,7 +5,8 @@ import { createFamily } from "../../scripts/sample/accounts.js";
 import { lastingStorage, startProcess } from "./support/processes.js";
 import { onMongo } from "./support/storage.js";
 
-const KILLS = 50;
+// On MongoDB each kill leaves a transaction to wait out.
+const KILLS = onMongo ? 5 : 50;
 const WRITERS = 4;
 const DISK_BLOCKS = 3000;
 

@@ -9,6 +9,7 @@ export async function startMongod() {
   process.env.MONGOMS_SYSTEM_BINARY_VERSION_CHECK = "false";
   return MongoMemoryReplSet.create({
     binary: { systemBinary: findMongod() },
-    replSet: { count: 1, storageEngine: "wiredTiger" },
+    // A killed process's transaction holds its family until it expires: a minute, by default.
+    replSet: { count: 1, args: ["--setParameter", "transactionLifetimeLimitSeconds=3"] },
   });
 }

@@ -23,7 +23,7 @@ export async function startTestServer(t, { env, time = START_TIME } = {}) {
   };
   const now = () => nowMs;
   const server = await startServer({
-    env: { PORT: "0", DATA_DIR: ":memory:", ...mongoSettings(), ...env },
+    env: { PORT: "0", DATA_DIR: ":memory:", ...mongoSettings(env?.DATA_DIR), ...env },
     now,
     log,
   });

@@ -1,11 +1,11 @@
-import { randomUUID } from "node:crypto";
+import { createHash, randomUUID } from "node:crypto";
 
 export const onMongo = Boolean(process.env.TEST_MONGODB_URI);
 
-/** Settings for a new MongoDB database when the tests run on MongoDB, and none otherwise. */
-export function mongoSettings() {
+/** When the tests run on MongoDB, the settings for a new database, or for that of `dataDir`. */
+export function mongoSettings(dataDir = randomUUID()) {
   if (!onMongo) return {};
   const uri = new URL(process.env.TEST_MONGODB_URI);
-  uri.pathname = randomUUID();
+  uri.pathname = createHash("sha1").update(dataDir).digest("hex");
   return { MONGODB_URI: uri.href, JWT_SECRET: "a secret that a test's servers share" };
 }
