@@ -132,13 +132,14 @@ test("unsent edits, refused edits and a failed write are all shown", async () =>
 
   const fields = { childId: "minjun", title: "받아쓰기", date: "2027-02-30" };
   await act(async () => saveChanges([{ collection: "exams", id: "quiz", fields }]));
+  expect(screen.getByTestId("toast")).toHaveTextContent(/Edits not saved: 1/);
   await press(/There is no such date/);
   expect(screen.getByText("Exam · 받아쓰기")).toBeOnTheScreen();
   await press("Got it");
   expect(screen.queryByTestId("refused-edits")).toBeNull();
 
   await act(async () => store.dispatch(statusChanged({ storageFailed: true })));
-  expect(screen.getByText("Could not save on this phone")).toBeOnTheScreen();
+  expect(screen.getByTestId("storage-failed")).toBeOnTheScreen();
 });
 
 test("a plan refusal opens the offer", async () => {

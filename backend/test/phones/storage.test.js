@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import fs from "node:fs";
 import { test } from "node:test";
 import { addDays, LIMITS } from "#core";
+import { exchanged } from "../../../mobile/src/store/slices/copy.js";
 import { START_TIME } from "../support/index.js";
 import { openPhone, pianoFor, startFamily } from "./phone.js";
 
@@ -19,7 +20,9 @@ function recordWrites(phone) {
 }
 
 /** Ten years of three children: a usual year is 60 weekly events and 100 exceptions. */
-function addTenYears(draft, memberId) {
+function tenYears(memberId) {
+  const records = [];
+  const put = (collection, id, fields) => records.push({ collection, id, rev: 1, fields });
   const uuid = (index) => `${index}-4a1f0c9e-7b52-4d38-9c61-2e8f5a7d3b04`;
   const childId = "minjun";
   const repeat = (count, add) => {
@@ -28,14 +31,14 @@ function addTenYears(draft, memberId) {
   };
   const ride = { kind: "ride", mode: "car", driverMemberId: memberId, travelMinutes: 15 };
   repeat(600, (id, startsOn) =>
-    draft.put("events", id, pianoFor(childId, { ...ride, academyId: id, startsOn })),
+    put("events", id, pianoFor(childId, { ...ride, academyId: id, startsOn })),
   );
   repeat(1000, (id, date) =>
-    draft.put("exceptions", `${id}:${date}`, { eventId: id, date, start: "16:00", end: "17:00" }),
+    put("exceptions", `${id}:${date}`, { eventId: id, date, start: "16:00", end: "17:00" }),
   );
-  repeat(300, (id, date) => draft.put("absences", `${id}:${date}`, { childId, eventId: id, date }));
+  repeat(300, (id, date) => put("absences", `${id}:${date}`, { childId, eventId: id, date }));
   repeat(960, (id, dueDate) =>
-    draft.put("payments", id, { academyId: id, periodMonth: "2027-03", amount: 150_000, dueDate }),
+    put("payments", id, { academyId: id, periodMonth: "2027-03", amount: 150_000, dueDate }),
   );
   const periods = [1, 2, 3, 4, 5, 6].map((period) => ({ period, subject: "창의적 체험활동" }));
   const meals = [
@@ -45,14 +48,15 @@ function addTenYears(draft, memberId) {
     "배추김치",
     "제철 과일",
   ];
-  repeat(3 * 365, (id, date) => draft.put("schoolDays", id, { childId, date, periods, meals }));
+  repeat(3 * 365, (id, date) => put("schoolDays", id, { childId, date, periods, meals }));
   repeat(2000, (id, date) =>
-    draft.put("arrivals", id, { memberId, academyId: id, date, eventIds: [id] }),
+    put("arrivals", id, { memberId, academyId: id, date, eventIds: [id] }),
   );
   const body = "15:30 민준 피아노 학원 데려다주기 (엄마)\n".repeat(12);
   repeat(300, (id, date) =>
-    draft.put("notifications", id, { memberId, type: "briefing", body, params: { body }, date }),
+    put("notifications", id, { memberId, type: "briefing", body, params: { body }, date }),
   );
+  return records;
 }
 
 test("format 1 opens whole, with no network", async () => {
@@ -80,11 +84,10 @@ test("format 1 opens whole, with no network", async () => {
 });
 
 test("ten times the usual history fits Android's limits, and an edit rewrites one part", async (t) => {
-  const { server, family, mom } = await startFamily(t);
-  await server.context.families.write(family.id, (draft) =>
-    addTenYears(draft, family.mom.member.id),
-  );
-  await mom.sync();
+  const { family, mom } = await startFamily(t);
+  // Handed straight to the phone, since the server would prune some of it first.
+  const records = tenYears(family.mom.member.id);
+  mom.client.store.dispatch(exchanged({ ...mom.state().copy, records, settled: [] }));
   await mom.client.flush();
   const sizes = [...mom.disk].map(([key, value]) => Buffer.byteLength(key + value));
   const total = sizes.reduce((sum, size) => sum + size);

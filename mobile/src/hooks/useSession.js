@@ -1,8 +1,10 @@
 import { router, usePathname } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import { showToast } from "@/components/ui";
 import { useText } from "@/i18n";
+import { explainRefusal } from "@/services/api";
 import { saveChanges } from "@/services/edits.service";
 import { followDevice, followFamily } from "@/services/live.service";
 import { selectStage } from "@/store";
@@ -46,4 +48,20 @@ export function usePlanOffer() {
     if (pathname !== "/plan")
       router.push({ pathname: "/plan", params: { reason: refusal.reason } });
   }, [refusal, pathname, dispatch]);
+}
+
+/** SyncStatus stands on Today and More. This says the same at once, on whatever screen is open. */
+export function useSaveWarnings() {
+  const { t, language } = useText();
+  const warning = useSelector(({ outbox: { refused }, status }) => {
+    if (status.storageFailed) return t("account.sync.storageFailed");
+    if (refused.length === 0) return null;
+    const title = t("account.sync.refused", { refused: refused.length });
+    return `${title}\n${explainRefusal(refused.at(-1).error, language)}`;
+  });
+  const shown = useRef(warning);
+  useEffect(() => {
+    if (warning && warning !== shown.current) showToast(warning);
+    shown.current = warning;
+  }, [warning]);
 }

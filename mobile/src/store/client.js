@@ -121,7 +121,10 @@ export function createClient({ storage, transport, clock, randomUUID }) {
     if (!getState().session.token) return true;
     const reached = await syncMembership().then(
       () => true,
-      () => false,
+      (error) => {
+        if (!error.isAxiosError) console.error(error);
+        return false;
+      },
     );
     dispatch(statusChanged({ offline: !reached && Boolean(getState().session.token) }));
     return reached;

@@ -7,7 +7,12 @@ import { Provider } from "react-redux";
 import { ToastHost } from "@/components/ui";
 import { useArrivals } from "@/hooks/useArrivals";
 import { useNotices } from "@/hooks/useNotices";
-import { useLanguageReport, useLiveUpdates, usePlanOffer } from "@/hooks/useSession";
+import {
+  useLanguageReport,
+  useLiveUpdates,
+  usePlanOffer,
+  useSaveWarnings,
+} from "@/hooks/useSession";
 import { useText } from "@/i18n";
 import { openStore } from "@/services/session.service";
 import { store } from "@/store";
@@ -31,6 +36,7 @@ function Background() {
   useLiveUpdates();
   useLanguageReport();
   usePlanOffer();
+  useSaveWarnings();
   usePageLanguage();
   useArrivals();
   useNotices();

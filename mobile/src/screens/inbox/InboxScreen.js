@@ -70,6 +70,6 @@ export default function InboxScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { padding: space.lg, gap: space.sm },
+  list: { padding: space.md, gap: space.sm },
   markAll: { paddingHorizontal: space.sm },
 });

@@ -92,14 +92,7 @@ export default function MembersScreen() {
     });
   };
   return (
-    <Screen back title={t("account.links.members")} subtitle={family.name}>
-      <RequestProblem request={request} />
-      <Section title={t("account.members.title")}>
-        {members.map((member) => (
-          <MemberRow key={member.id} member={member} onRemove={handleRemove} />
-        ))}
-      </Section>
-      {isParent ? <Invites members={members} /> : null}
+    <Screen back title={t("account.links.members")} subtitle={isParent ? undefined : family.name}>
       {isParent ? (
         <RenameForm
           collection="family"
@@ -108,6 +101,13 @@ export default function MembersScreen() {
           label={t("account.family.create.label")}
         />
       ) : null}
+      <RequestProblem request={request} />
+      <Section title={t("account.members.title")}>
+        {members.map((member) => (
+          <MemberRow key={member.id} member={member} onRemove={handleRemove} />
+        ))}
+      </Section>
+      {isParent ? <Invites members={members} /> : null}
       <LeaveFamilyButton variant="danger" />
     </Screen>
   );
