@@ -8,6 +8,8 @@ import { logRefusals } from "./middleware/requestLog.js";
 import { serveWebApp } from "./middleware/webApp.js";
 import { loadModules } from "./utils/loadModules.js";
 
+// Below this, as in the reply to an edit, starting a compressor costs more than it saves.
+const COMPRESS_FROM = "8kb";
 const SECURITY_HEADERS = {
   contentSecurityPolicy: {
     directives: {
@@ -48,7 +50,7 @@ export async function createApp(context) {
   app.locals.context = context;
   app.set("trust proxy", context.config.trustProxy);
   app.set("etag", false);
-  app.use(helmet(SECURITY_HEADERS), compression());
+  app.use(helmet(SECURITY_HEADERS), compression({ threshold: COMPRESS_FROM }));
   app.use("/api", await createApi(context));
   app.use(serveWebApp(context.config.webDir), handleUnknownRoute, handleError);
   return app;

@@ -1,10 +1,11 @@
 import dotenv from "dotenv";
 import { startServer } from "./server.js";
+import { createLog } from "./utils/log.js";
 
 dotenv.config({ quiet: true });
 
 try {
-  const { url, close } = await startServer({ log: console });
+  const { url, close } = await startServer({ log: createLog({ requests: true }) });
   console.log(`Family Planner is running at ${url}`);
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, close);
 } catch (error) {

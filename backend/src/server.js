@@ -9,9 +9,9 @@ import { createScheduler } from "./scheduler.js";
 import { createFamilies } from "./services/family/families.service.js";
 import { createSockets } from "./socket.js";
 import { loadModules } from "./utils/loadModules.js";
+import { createLog } from "./utils/log.js";
 
 const CLOSE_GRACE_MS = 2000;
-const ERRORS_ONLY = { info() {}, error: console.error };
 
 function urlOf({ address, family, port }) {
   if (address === "0.0.0.0" || address === "::") return `http://localhost:${port}`;
@@ -19,7 +19,7 @@ function urlOf({ address, family, port }) {
 }
 
 /** Starts the API, the socket, the scheduler and the web app. `log` has `info` and `error`. */
-export async function startServer({ env = process.env, now = Date.now, log = ERRORS_ONLY } = {}) {
+export async function startServer({ env = process.env, now = Date.now, log = createLog() } = {}) {
   const config = readConfig(env);
   if (config.dataDir) mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
   const tokenKey = loadTokenKey(config);

@@ -33,6 +33,12 @@ export function createSockets(httpServer, context) {
     return Object.assign(new Error(body.message), { data: { status, ...body } });
   }
 
+  function checkAgain(socket) {
+    admit(socket).catch((error) => {
+      if (toApiError(error, log).status < 500) socket.disconnect(true);
+    });
+  }
+
   io.use((socket, next) =>
     admit(socket).then(
       () => next(),
@@ -43,8 +49,10 @@ export function createSockets(httpServer, context) {
   io.on("connection", (socket) => {
     const { id, userId } = socket.data.session;
     socket.join([userRoom(userId), sessionRoom(id)]);
-    // A sign-out during the handshake found no socket to close.
-    admit(socket).catch(() => socket.disconnect(true));
+    // A sign-out during the handshake found no socket to close. Later, access can also end with no
+    // word to this process: the operator resets a password, or the plan runs out.
+    checkAgain(socket);
+    socket.conn.on("heartbeat", () => checkAgain(socket));
   });
 
   families.onWritten((familyId, changes, { family, members }) => {

@@ -149,3 +149,13 @@ test("guessing invite codes is stopped", async (t) => {
   }
   await assertRefused(guess(), 429, "tooManyRequests");
 });
+
+test("a socket whose session ended elsewhere is closed at its next heartbeat", async (t) => {
+  const server = await startTestServer(t);
+  const { mom } = await createFamily(server);
+  const socket = await openSocket(t, server, mom.token);
+  const closed = once(socket, "disconnect");
+  await resetPassword({ store: server.context.store }, mom.email, "long enough");
+  socket.io.engine.transport.send([{ type: "pong" }]);
+  assert.deepEqual((await closed)[0], "io server disconnect");
+});

@@ -1,3 +1,4 @@
+import { transcode } from "node:buffer";
 import Database from "libsql";
 import { migrate } from "./sqliteSchema.js";
 
@@ -48,8 +49,10 @@ export function connect(file) {
      * than libsql's row iterator, whose native memory is freed only by a garbage collection.
      */
     list(sql, ...values) {
-      const { joined } = prepared(`SELECT group_concat(json) AS joined FROM (${sql})`).get(values);
-      return JSON.parse(`[${joined ?? ""}]`);
+      const query = `SELECT CAST('[' || group_concat(json) || ']' AS BLOB) AS bytes FROM (${sql})`;
+      const { bytes } = prepared(query).get(values);
+      // V8's own UTF-8 decoder is several times slower on Korean text.
+      return bytes ? JSON.parse(transcode(bytes, "utf8", "utf16le").toString("utf16le")) : [];
     },
 
     /** Resolves with what `work` returned, once its statements are on disk. */

@@ -18,7 +18,7 @@ const GUARDIAN_FIELDS = {
   breaks: words("title from to childId academyId eventId"),
   absences: words("childId eventId date status makeupEventId"),
   schoolDays: words("childId date state periods meals calendarItems fetchedAt sample"),
-  arrivals: words("memberId academyId arrivedAt date eventIds"),
+  arrivals: words("memberId academyId arrivedAt date eventIds quiet"),
 };
 
 const PARENT_COLLECTIONS = ["family", "members", ...FAMILY_COLLECTIONS, "schoolDays", "arrivals"];

@@ -25,7 +25,7 @@ export class Draft {
     this.now = now;
   }
 
-  /** The FamilyData as it stands now. */
+  /** The FamilyData as it stands now. Reading it after a write lists that collection again. */
   get data() {
     if (this.#stale.size > 0) this.#data = refreshData(this.#data, this.tables, this.#stale);
     this.#stale.clear();
@@ -69,13 +69,13 @@ export class Draft {
 
   /** Stores a row under the family's next revision. */
   setRow(row) {
-    const { collection, id } = row;
+    const { collection, id, record, writes, deletedAt } = row;
     if (this.#liveCounts.has(collection)) {
       const difference = isLive(row) - isLive(this.row(collection, id));
       this.#liveCounts.set(collection, this.#liveCounts.get(collection) + difference);
     }
     this.rev += 1;
-    const stored = { ...row, rev: this.rev };
+    const stored = { collection, id, rev: this.rev, record, writes, deletedAt };
     this.#ownTable(collection).set(id, stored);
     this.#changed.set(`${collection}/${id}`, stored);
     this.#stale.add(collection);

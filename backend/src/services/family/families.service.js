@@ -5,6 +5,9 @@ import { writeFollowUpNotices } from "../notices/followUp.js";
 import { Draft } from "./draft.js";
 import { countRows, createState, INTERNAL } from "./state.js";
 
+// Enough for an edit and the pulls that follow it. Families that are kept longer outlive the young
+// heap, and then pile up in the old one between collections.
+const CACHED_FAMILIES = 16;
 const CACHED_ROWS = 40_000;
 const CACHED_ROSTERS = 5000;
 const ROSTER_COLLECTIONS = ["family", "members"];
@@ -19,11 +22,17 @@ const linksOf = ({ family, members }) => ({
   codes: [family.inviteCode, family.guardianInviteCode],
 });
 
+const rosterOf = (rev, { family, members }) => ({ rev, family, members });
+
 const toChange = ({ collection, id, record }) => ({ collection, id, fields: record });
 
 /** Reads and writes families. Cached copies are used only at the revision that the store reports. */
 export function createFamilies({ store, now, jobs }) {
-  const states = new LRUCache({ maxSize: CACHED_ROWS, sizeCalculation: countRows });
+  const states = new LRUCache({
+    max: CACHED_FAMILIES,
+    maxSize: CACHED_ROWS,
+    sizeCalculation: countRows,
+  });
   const rosters = new LRUCache({ max: CACHED_ROSTERS });
   const lock = new AsyncLock({ maxPending: Infinity });
   const listeners = [];
@@ -72,6 +81,7 @@ export function createFamilies({ store, now, jobs }) {
       return;
     }
     states.set(familyId, { rev: draft.rev, tables: draft.tables, data: draft.data });
+    rosters.set(familyId, rosterOf(draft.rev, draft.data));
     const changes = draft.changedRows.filter((row) => row.collection !== INTERNAL).map(toChange);
     if (changes.length === 0) return;
     for (const listener of listeners) listener(familyId, changes, draft.data);
@@ -109,7 +119,7 @@ export function createFamilies({ store, now, jobs }) {
       let roster = rosters.get(familyId);
       if (roster?.rev !== rev) {
         const { data } = createState(rev, await store.readRows(familyId, ROSTER_COLLECTIONS));
-        roster = { rev, family: data.family, members: data.members };
+        roster = rosterOf(rev, data);
         rosters.set(familyId, roster);
       }
       return roster;

@@ -21,7 +21,7 @@ const LISTS = [
 ];
 const COLLECTIONS = ["family", ...LISTS, INTERNAL];
 
-export const isLive = (row) => Boolean(row) && !row.record.deleted;
+export const isLive = (row) => row !== undefined && row.deletedAt === undefined;
 
 function liveRecords(table) {
   const records = [];

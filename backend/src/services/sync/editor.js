@@ -1,6 +1,6 @@
 // The one path for members' edits, from the sync call and the REST routes alike: authorise,
 // validate, merge, store.
-import { isSameDevice, koreanDate, mergeChange, recordSchemas, valuesOf } from "#core";
+import { DAY_MS, isSameDevice, koreanDate, mergeChange, recordSchemas, valuesOf } from "#core";
 import { refusal } from "../../utils/ApiError.js";
 import { actingMember } from "../family/members.service.js";
 import { isLive } from "../family/state.js";
@@ -9,6 +9,7 @@ import { checkPermission } from "./permissions.js";
 import { reconcileSeries } from "./series.js";
 import { checkMerged, checkReferences, checkRoomFor, cleanFields } from "./validation.js";
 
+const LONGEST_BACKDATING_MS = 30 * DAY_MS;
 const EXCEPTION_ID = /^(.+):(\d{4}-\d\d-\d\d)$/;
 const OVERRIDES = Object.keys(recordSchemas.exceptions.shape).filter(
   (name) => name !== "eventId" && name !== "date",
@@ -16,9 +17,10 @@ const OVERRIDES = Object.keys(recordSchemas.exceptions.shape).filter(
 
 // A client may send back the whole record that it was given.
 function withoutEcho(draft, { id, fields }) {
-  const { id: givenId = id, familyId = draft.data.family.id, ...rest } = fields;
+  const ownId = draft.before.family.id;
+  const { id: givenId = id, familyId = ownId, ...rest } = fields;
   if (givenId !== id) throw refusal("readOnly", "id");
-  if (familyId !== draft.data.family.id) throw refusal("readOnly", "familyId");
+  if (familyId !== ownId) throw refusal("readOnly", "familyId");
   return rest;
 }
 
@@ -53,7 +55,9 @@ function applyChange(draft, member, change) {
   checkReferences(draft, fields);
   if (!record.deleted && !isLive(row)) checkRoomFor(draft, collection);
   // Tuition is owed from the day that an academy was added.
-  if (collection === "academies") record.createdOn ??= koreanDate(change.at);
+  if (collection === "academies") {
+    record.createdOn ??= koreanDate(Math.max(change.at, draft.now - LONGEST_BACKDATING_MS));
+  }
   if (merged.applied) {
     const deletedAt = record.deleted ? (row.deletedAt ?? draft.now) : undefined;
     draft.setRow({ collection, id, record, writes: merged.writes, deletedAt });
