@@ -1,12 +1,14 @@
 const ES_MODULE_PACKAGES = ["@reduxjs", "immer", "react-redux", "d3-", "geolib"];
 
 function projectFor(platform) {
-  const [packages, ...rest] = require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns;
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [packages, ...rest] = preset.transformIgnorePatterns;
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/**/*.test.js"],
     setupFiles: ["./jest.setup.js"],
+    transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [
       packages.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
       ...rest,
