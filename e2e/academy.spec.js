@@ -36,7 +36,7 @@ test("a parent adds an academy and pins it on a map that asks for nothing", asyn
   await expect(mom.getByText("Enter a whole number from 1 to 28.")).toBeVisible();
   await mom.getByLabel("Due day").fill("25");
   await button(mom, "Save").click();
-  await expect(mom.getByText("₩150,000 a month · due on day 25")).toBeVisible();
+  await expect(mom.getByText("₩150,000 · due day 25")).toBeVisible();
   await expect
     .poll(() => family.dad.api.get("/academies"))
     .toContainEqual(

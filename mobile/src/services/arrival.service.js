@@ -75,7 +75,7 @@ export async function arriveByHand({ academyId, eventId }) {
   const unsent = withArrival({ academyId, rideId: eventId, at: Date.now() });
   await arrivalState.update({ unsent });
   if (!(await sendArrivals())) return "waiting";
-  return arrivalState.get().refused ? "refused" : "sent";
+  return arrivalState.get().refused?.id === unsent[unsent.length - 1].id ? "refused" : "sent";
 }
 
 /** While the app runs, sends again with backoff and as soon as the server is back. */

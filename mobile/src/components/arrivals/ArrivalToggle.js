@@ -62,6 +62,6 @@ export default function ArrivalToggle() {
 }
 
 const styles = StyleSheet.create({
-  point: { flexDirection: "row", alignItems: "center", gap: space.md },
+  point: { flexDirection: "row", alignItems: "center", gap: space.md, marginBottom: space.sm },
   pointText: { flex: 1 },
 });

@@ -1,4 +1,10 @@
-import { activeMembers, findRecord, formatDate, koreanDate, koreanTime } from "@family-planner/core";
+import {
+  activeMembers,
+  findRecord,
+  formatDate,
+  koreanDate,
+  koreanTime,
+} from "@family-planner/core";
 
 import RequestProblem from "@/components/RequestProblem";
 import { Banner, Button, Row, Section, Text } from "@/components/ui";
@@ -8,6 +14,7 @@ import useRequest from "@/hooks/useRequest";
 import { useText } from "@/i18n";
 import { explainRefusal } from "@/services/api";
 import { sendArrivals } from "@/services/arrivals/outbox";
+import { arrivalState } from "@/services/arrivals/state";
 import { newId } from "@/services/edits.service";
 import { send } from "@/services/notification.service";
 import { colors } from "@/theme";
@@ -73,7 +80,13 @@ export default function Deliveries() {
           tone="danger"
           title={t("arrivals.status.refused")}
           message={`${describe(refused)}\n${explain(refused.error)}`}
-        />
+        >
+          <Button
+            variant="plain"
+            title={t("common.close")}
+            onPress={() => arrivalState.update({ refused: null })}
+          />
+        </Banner>
       ) : null}
       <Row
         icon={lastSent ? "checkmark-done" : "time"}

@@ -20,7 +20,7 @@ async function deliver(arrival) {
   try {
     const body = { ...arrival, sentAt: new Date(Date.now()).toISOString() };
     await api.post("/arrivals", body, { timeout: SEND_MS });
-    return { lastSent: arrival, refused: null };
+    return { lastSent: arrival };
   } catch (failure) {
     const error = refusalOf(failure);
     const isFinal = error && FINAL_STATUSES.includes(failure.response.status) && !mayBeUnknown;

@@ -8,26 +8,31 @@ export default {
     what: "When you reach an academy that has a pin, your family gets one notice. If nothing is on there, it goes quietly to their inbox.",
     privacy: "Only the academy and the time are sent. Your position never leaves this phone.",
     phone: "This needs precise location, also while the app is closed. You will be asked next.",
-    browser: "In a browser this works only while the page is open. You will be asked for location next.",
+    browser:
+      "In a browser this works only while the page is open. You will be asked for location next.",
     continue: "Continue",
     always: {
       title: "One more step",
-      message: "To notice an arrival with the app closed, choose “Always” or “Allow all the time” next.",
+      message:
+        "To notice an arrival with the app closed, choose “Always” or “Allow all the time” next.",
       action: "Continue",
     },
   },
   problems: {
     denied: {
       title: "Location permission is off",
-      message: "Arrival alerts and “Use my location” need it. Allow it in Settings, then try again.",
+      message:
+        "Arrival alerts and “Use my location” need it. Allow it in Settings, then try again.",
     },
     notAlways: {
       title: "Location is allowed only while using the app",
-      message: "An arrival would be missed with the app closed. Set location to “Always”, then turn alerts on again.",
+      message:
+        "An arrival would be missed with the app closed. Set location to “Always”, then turn alerts on again.",
     },
     approximate: {
       title: "Precise location is off",
-      message: "An approximate location cannot tell 150 m. Turn on precise location, then try again.",
+      message:
+        "An approximate location cannot tell 150 m. Turn on precise location, then try again.",
     },
     locationOff: {
       title: "This phone's location is off",
@@ -39,11 +44,13 @@ export default {
     },
     insecure: {
       title: "This address cannot use location",
-      message: "A browser gives location only to an https address. “I've arrived” on a ride still works.",
+      message:
+        "A browser gives location only to an https address. “I've arrived” on a ride still works.",
     },
     expoGo: {
       title: "Expo Go cannot watch in the background",
-      message: "Arrival alerts need a development or release build. “I've arrived” on a ride still works.",
+      message:
+        "Arrival alerts need a development or release build. “I've arrived” on a ride still works.",
     },
     noFix: {
       title: "Your location could not be found",
@@ -72,7 +79,8 @@ export default {
     refused: "This arrival was not accepted",
     deletedAcademy: "A deleted academy",
     test: "Send a test alert",
-    lateHint: "Your family hears at once while their app is open. With it closed, the notice comes late or when they next open it, with the time you arrived.",
+    lateHint:
+      "Your family hears at once while their app is open. With it closed, the notice comes late or when they next open it, with the time you arrived.",
   },
   refusals: {
     futureArrival: "Its time is in the future. Check this phone's clock.",
@@ -96,7 +104,7 @@ export default {
     edit: "Edit academy",
     empty: "No academies yet",
     emptyHint: "An academy holds its fee, due day and the pin for arrival alerts.",
-    dues: "{{fee}} a month · due on day {{dueDay}}",
+    dues: "{{fee}} · due day {{dueDay}}",
     leftOn: "Left from {{date}}",
     noPin: "No pin",
     name: "Name",
@@ -104,13 +112,14 @@ export default {
     address: "Address",
     location: "Location",
     locationHint: "Arrival alerts use this pin.",
-    fee: "Monthly fee (₩)",
+    fee: "Monthly fee (won)",
     dueDay: "Due day (1–28)",
     color: "Colour",
     delete: "Delete academy",
     deleteTitle: "Delete {{name}}?",
     deleteEnds: "Its tuition and arrival alerts go with it.",
-    deleteKeeps: "Its classes ({{classes}}) and their rides stay on the clock. To end those too, leave the academy instead.",
+    deleteKeeps:
+      "Its classes ({{classes}}) and their rides stay on the clock. To end those too, leave the academy instead.",
     deleted: "Deleted {{name}}",
   },
   map: {
@@ -139,7 +148,8 @@ export default {
   licences: {
     title: "Licences",
     map: "Map",
-    mapNote: "The map is OpenStreetMap data, filtered and simplified, under the Open Database Licence. A build without map tiles takes town names from GeoNames.",
+    mapNote:
+      "The map is OpenStreetMap data, filtered and simplified, under the Open Database Licence. A build without map tiles takes town names from GeoNames.",
     school: "Timetables, meals and school calendars",
     scan: "Timetable scan",
     app: "App",
