@@ -1,5 +1,6 @@
 import AsyncLock from "async-lock";
 import { LRUCache } from "lru-cache";
+import { valuesOf } from "#core";
 import { refusal } from "../../utils/ApiError.js";
 import { writeFollowUpNotices } from "../notices/followUp.js";
 import { Draft } from "./draft.js";
@@ -14,6 +15,18 @@ const ROSTER_COLLECTIONS = ["family", "members"];
 // Within a process a family's writes queue up, so only another process can make one stale.
 const MAX_ATTEMPTS = 20;
 const NEW_HEAD = { rev: 0, wakeAt: Infinity };
+// What a job's `nextAt` is given. The timetable is left out, so most edits need not ask the jobs.
+const WAKE_COLLECTIONS = [
+  ...ROSTER_COLLECTIONS,
+  "settings",
+  "children",
+  "academies",
+  "payments",
+  "exams",
+  "schoolDays",
+  "arrivals",
+  "notifications",
+];
 // A job that is still due right after its run is waiting for something, such as the school service.
 export const RETRY_WAKE_MS = 5 * 60_000;
 
@@ -54,8 +67,10 @@ export function createFamilies({ store, now, jobs }) {
 
   function nextWake(draft, head, woken) {
     // A write must not put off a wake that is due and not yet served.
-    if (!woken && head.wakeAt <= draft.now) return head.wakeAt;
-    const times = jobs.map((job) => job.nextAt(draft.data, draft.now) ?? Infinity);
+    const stands = head.wakeAt <= draft.now || !draft.touches(WAKE_COLLECTIONS);
+    if (stands && !woken) return head.wakeAt;
+    const data = valuesOf(draft.data, WAKE_COLLECTIONS);
+    const times = jobs.map((job) => job.nextAt(data, draft.now) ?? Infinity);
     const retryAt = woken ? draft.now + RETRY_WAKE_MS : draft.now;
     return Math.min(...times.map((time) => (time > draft.now ? time : retryAt)));
   }
