@@ -165,3 +165,20 @@ test("mark all read clears the caller's inbox and no one else's", async (t) => {
   assert.deepEqual(await dad.post("/notifications/read-all"), { marked: 3 });
   assert.deepEqual([(await unread(dad)).length, (await unread(mom)).length], [0, 1]);
 });
+
+test("an inbox keeps its newest 100 notices", async (t) => {
+  const { server, id, mom, dad } = await setUp(t);
+  const params = { collection: "exams", name: "수학", by: "아빠", deleted: true };
+  const notice = { memberId: mom.member.id, type: "lostEdit", params };
+  await server.context.families.write(id, (draft) => draft.notify({ ...notice, id: "oldest" }));
+  await server.setTime("2027-03-10T14:01:00+09:00");
+  await server.context.families.write(id, (draft) => {
+    for (let count = 0; count < 100; count += 1) draft.notify(notice);
+    draft.notify({ ...notice, memberId: dad.member.id });
+  });
+
+  await server.setTime("2027-03-11T06:00:00+09:00");
+  const kept = await noticesOf(mom, "lostEdit");
+  assert.deepEqual([kept.length, kept.some((entry) => entry.id === "oldest")], [100, false]);
+  assert.equal((await noticesOf(dad, "lostEdit")).length, 1);
+});

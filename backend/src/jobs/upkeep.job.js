@@ -12,7 +12,7 @@ const UPKEEP_ID = "upkeep";
 const FIRST_RUN = "03:00";
 const SPREAD_MINUTES = 120;
 const DELETED_CONTENT_MS = 30 * DAY_MS;
-const NOTICE_MS = 30 * DAY_MS;
+const NOTICE_MS = 60 * DAY_MS;
 const NOTICES_PER_MEMBER = 100;
 // No phone can edit these back to life, so in time even their tombstones can go.
 const SHORT_LIVED = ["notifications", "arrivals", "schoolDays"];

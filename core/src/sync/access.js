@@ -17,7 +17,9 @@ const GUARDIAN_FIELDS = {
   exceptions: words("eventId date cancelled start end driverMemberId tripId doneAt"),
   breaks: words("title from to childId academyId eventId"),
   absences: words("childId eventId date status makeupEventId"),
-  schoolDays: words("childId date state periods meals calendarItems fetchedAt sample"),
+  schoolDays: words(
+    "childId date state periods meals calendarItems fetchedAt sample schoolNotFound",
+  ),
   arrivals: words("memberId academyId arrivedAt date eventIds quiet"),
 };
 
