@@ -1,3 +1,4 @@
+import { Asset } from "expo-asset";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Linking, Platform } from "react-native";
 
@@ -6,11 +7,7 @@ import { renderApp, TODAY } from "./support/renderApp";
 import * as geofence from "@/services/geofence.service";
 import { selectFamilyData, selectMe, store } from "@/store";
 
-jest.mock("expo-asset", () => ({
-  ...jest.requireActual("expo-asset"),
-  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: "file:///map.html" }) }) },
-}));
-jest.mock("../generated/map.html", () => 1, { virtual: true });
+jest.mock("../generated/map.html", () => "page", { virtual: true });
 jest.mock("react-native-webview", () => {
   const { Component, createElement } = require("react");
   class WebView extends Component {
@@ -40,7 +37,12 @@ async function turnOn() {
 
 test("an academy is pinned through the WebView and saved", async () => {
   const { WebView } = require("react-native-webview");
+  const { fromModule } = Asset;
   await renderApp("/academy/add");
+  const page = { downloadAsync: async () => ({ localUri: "file:///map.html" }) };
+  jest
+    .spyOn(Asset, "fromModule")
+    .mockImplementation((asset) => (asset === "page" ? page : fromModule(asset)));
   fireEvent.changeText(screen.getByLabelText("Name"), "Ballet");
   fireEvent.changeText(screen.getByLabelText("Monthly fee (won)"), "150,000원");
   await press(/Choose on the map/);
