@@ -55,3 +55,10 @@ test("a tap on a notice opens its day and marks it read", async ({ backend, fami
   await mom.getByTestId("notice").last().click();
   await expect(mom).toHaveURL("/?date=2027-03-12");
 });
+
+test("a tap on an overlap notice opens its fixes", async ({ sample, mom }) => {
+  await mom.goto("/inbox");
+  await mom.getByTestId("notice").filter({ hasText: "Overlap" }).first().click();
+  await expect(mom).toHaveURL(/\/overlap\?date=2027-03-1\d&pair=/);
+  await expect(mom.getByText(/엄마 has two rides/).last()).toBeVisible();
+});

@@ -8,6 +8,7 @@ import { useToday } from "@/hooks/useNow";
 import useRequest from "@/hooks/useRequest";
 import { useText } from "@/i18n";
 import { saveChanges } from "@/services/edits.service";
+import { openDay } from "@/services/notices/inApp";
 import { syncNow } from "@/services/sync.service";
 import { space } from "@/theme";
 import NoticeRow from "./NoticeRow";
@@ -21,7 +22,7 @@ function handleOpen(notice) {
   markRead([notice]);
   const { type, date, params } = notice;
   if (type === "overlap") router.push({ pathname: "/overlap", params: { date, pair: params.key } });
-  else router.dismissTo({ pathname: "/", params: { date } });
+  else openDay(date);
 }
 
 export default function InboxScreen() {
