@@ -37,16 +37,16 @@ export default [
     },
   },
   {
-    files: ["{backend,bench,e2e,scripts}/**", "*.js", "core/test/**", "mobile/{*.js,map/**}"],
+    files: ["{backend,bench,e2e,scripts}/**/*.js", "*.js", "core/test/**/*.js", "mobile/{*.js,map/*.js}"],
     languageOptions: { globals: globals.node },
   },
   {
     // Playwright's fixtures take a `use` callback and must destructure their first argument.
-    files: ["e2e/**"],
+    files: ["e2e/**/*.js"],
     rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },
   {
-    files: ["mobile/test/**", "mobile/jest.setup.js"],
+    files: ["mobile/test/**/*.js", "mobile/jest.setup.js"],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ];

@@ -2,6 +2,7 @@
 import os from "node:os";
 import dotenv from "dotenv";
 import { startServer } from "../backend/src/server.js";
+import { createLog } from "../backend/src/utils/log.js";
 import { expo } from "./lib/expo.js";
 
 dotenv.config({ quiet: true });
@@ -16,7 +17,7 @@ function addressOnThisNetwork() {
 
 const { url, close } = await startServer({
   env: { ...process.env, HOST: "0.0.0.0" },
-  log: console,
+  log: createLog({ requests: true }),
 });
 try {
   const apiUrl =
