@@ -9,6 +9,7 @@ import {
 } from "@family-planner/core";
 import { router, useLocalSearchParams } from "expo-router";
 import CappedList from "@/components/daily/CappedList";
+import useFirstPaint from "@/components/daily/useFirstPaint";
 import { useCheckedForm, useLeaveGuard } from "@/components/form";
 import { GoneScreen, Row, Screen, Section, Text } from "@/components/ui";
 import { useFamilyData, usePlanner, useRecord } from "@/hooks/useFamily";
@@ -30,6 +31,7 @@ function Choices({ absence, lesson }) {
     start: "",
     end: "",
   });
+  const isFirstPaint = useFirstPaint();
   const leave = useLeaveGuard(form.formState.isDirty);
 
   const handleBook = (slot) => {
@@ -54,7 +56,7 @@ function Choices({ absence, lesson }) {
         <CappedList items={slots} initial={6} renderItem={renderSlot} />
       </Section>
       <Section title={t("daily.makeups.typed")}>
-        <TypedTimeForm form={form} lesson={lesson} onBook={handleBook} />
+        {isFirstPaint ? null : <TypedTimeForm form={form} lesson={lesson} onBook={handleBook} />}
       </Section>
     </>
   );

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import CappedList from "@/components/daily/CappedList";
+import useFirstPaint from "@/components/daily/useFirstPaint";
 import SyncStatus from "@/components/SyncStatus";
 import { Badge, Card, EmptyState, IconButton, Screen, Text } from "@/components/ui";
 import { useFamilyData } from "@/hooks/useFamily";
@@ -11,6 +12,8 @@ import { useText } from "@/i18n";
 import { refreshAll } from "@/services/sync.service";
 import { space } from "@/theme";
 import AccountCard from "./AccountCard";
+
+const CARDS_ABOVE_FOLD = 4;
 
 const handleAdd = () => router.push("/academy/add");
 
@@ -43,6 +46,9 @@ export default function TuitionScreen() {
     () => tuitionOverview({ academies, payments }, today),
     [academies, payments, today],
   );
+  const accounts = useFirstPaint()
+    ? overview.accounts.slice(0, CARDS_ABOVE_FOLD)
+    : overview.accounts;
   const renderAccount = (account) => (
     <AccountCard key={account.academy.id} account={account} today={today} />
   );
@@ -65,7 +71,7 @@ export default function TuitionScreen() {
       ) : (
         <>
           <MonthTotal overview={overview} today={today} />
-          <CappedList items={overview.accounts} initial={12} renderItem={renderAccount} />
+          <CappedList items={accounts} initial={12} renderItem={renderAccount} />
         </>
       )}
     </Screen>
