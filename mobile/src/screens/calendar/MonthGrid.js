@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Text, Touchable } from "@/components/ui";
 import { usePlanner } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
-import { colors, radius, space, TOUCH_SIZE } from "@/theme";
-import { dayButtonProps, dayMarks, OUTLINES } from "./dayMarks";
+import { colors, outlines, radius, space, TOUCH_SIZE } from "@/theme";
+import { dayButtonProps, dayMarks } from "./dayMarks";
 
 // A hollow dot is a school day that the school service has not confirmed, and nothing else.
 const dotColors = ({ child, items }) => ({
@@ -20,7 +20,7 @@ function DayCell({ date, marks, selected, isToday, inMonth, t, language, onSelec
       style={[
         styles.cell,
         selected && styles.selected,
-        { borderColor: OUTLINES[marks.tone] ?? "transparent" },
+        { borderColor: outlines[marks.tone] ?? "transparent" },
       ]}
       onPress={() => onSelect(date)}
       {...dayButtonProps({ date, selected, marks, t, language })}

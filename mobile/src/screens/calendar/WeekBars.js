@@ -4,8 +4,8 @@ import { overlapTone } from "@/components/day";
 import { Card, Text, Touchable } from "@/components/ui";
 import { usePlanner } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
-import { colors, radius, space, tint, TOUCH_SIZE } from "@/theme";
-import { dayButtonProps, dayMarks, OUTLINES } from "./dayMarks";
+import { colors, outlines, radius, space, tint, TOUCH_SIZE } from "@/theme";
+import { dayButtonProps, dayMarks } from "./dayMarks";
 
 const USUAL_HOURS = { from: 7 * 60, to: 22 * 60 };
 const MARKED_HOURS = [9, 12, 15, 18, 21];
@@ -22,7 +22,7 @@ function scaleFor(days) {
 }
 
 function barStyle(item, child, day, scale) {
-  const outline = OUTLINES[overlapTone(day, item)];
+  const outline = outlines[overlapTone(day, item)];
   const strength = item.status === "unknown" ? 0.2 : item.kind === "school" ? 0.45 : 1;
   return [
     styles.bar,

@@ -2,11 +2,8 @@
 import { formatDate, takesTime } from "@family-planner/core";
 import { Platform } from "react-native";
 import { overlapTone } from "@/components/day";
-import { colors } from "@/theme";
 
 const SELECTED_STATE = Platform.OS === "web" ? "aria-pressed" : "aria-selected";
-
-export const OUTLINES = { danger: colors.alert, warning: colors.caution };
 
 /** Each shown child's items that take time, and the worst overlap tone among them. */
 export function dayMarks(day, shown) {
