@@ -12,7 +12,12 @@ const CLOCK_TIMES = Array.from(
   (_, minute) => `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`,
 );
 const MINUTE_OF = new Map(CLOCK_TIMES.map((time, minute) => [time, minute]));
-const utcDate = (ms) => new Date(ms).toISOString().slice(0, 10);
+
+// Several times quicker than toISOString, and every overlap check walks six weeks of dates.
+function utcDate(ms) {
+  const date = new Date(ms);
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
 
 export const toMinutes = (time) => MINUTE_OF.get(time);
 export const toClock = (minutes) => CLOCK_TIMES[minutes];
@@ -27,8 +32,12 @@ export const addDays = (date, days) => utcDate(Date.parse(date) + days * DAY_MS)
 /** Positive when `to` is later. */
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 /** Both ends included. */
-export const datesBetween = (from, to) =>
-  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+export function datesBetween(from, to) {
+  const dates = [];
+  for (let ms = Date.parse(from), last = Date.parse(to); ms <= last; ms += DAY_MS)
+    dates.push(utcDate(ms));
+  return dates;
+}
 /** 0 is Sunday. */
 export const weekdayOf = (date) => (Date.parse(date) / DAY_MS + 4) % 7;
 

@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     minHeight: 46,
     paddingHorizontal: space.md,
     borderRadius: radius.control,
+    outlineColor: colors.primary,
     fontSize: 16,
     color: colors.text,
   },

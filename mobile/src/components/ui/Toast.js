@@ -31,7 +31,7 @@ export const showToast = (message, options) =>
 /** For news that nobody asked for, which waits its turn so that it never covers an Undo. */
 export const queueToast = (message, options) => setToasts([...toasts, { message, ...options }]);
 
-const dismiss = () => setToasts(toasts.slice(1));
+export const dismissToast = () => setToasts(toasts.slice(1));
 
 export function ToastHost() {
   const toast = useSyncExternalStore(subscribe, () => toasts[0]);
@@ -40,13 +40,13 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismiss, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = setTimeout(dismissToast, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
   const handleAction = () => {
-    dismiss();
+    dismissToast();
     toast.onPress();
   };
   return (

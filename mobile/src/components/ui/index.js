@@ -15,4 +15,4 @@ export { default as Text } from "./Text";
 export { default as Touchable } from "./Touchable";
 export { default as Chip, Chips } from "./Chip";
 export { default as IconButton, IconTile } from "./IconButton";
-export { queueToast, showToast, ToastHost } from "./Toast";
+export { dismissToast, queueToast, showToast, ToastHost } from "./Toast";

@@ -15,6 +15,13 @@ export default {
     freeFor: "{{length}} free",
     nothing: "Nothing is planned for this day.",
     page: "{{name}} +{{number}}",
+    first: {
+      child: "Add your first child",
+      about: "School, academies and rides appear here on one clock.",
+      event: "Add a class or ride",
+      sibling: "Add another child",
+      invite: "Invite the other parent",
+    },
     centre: {
       until: "till {{time}}",
       freeUntil: "Free till {{time}}",
@@ -47,6 +54,13 @@ export default {
     freeFor: "빈 시간 {{length}}",
     nothing: "이날은 일정이 없어요.",
     page: "{{name}} 외 {{number}}명",
+    first: {
+      child: "첫 아이를 추가해 주세요",
+      about: "학교, 학원, 라이드를 시계 하나로 보여 드려요.",
+      event: "학원 수업이나 라이드 추가",
+      sibling: "아이 더 추가",
+      invite: "함께 볼 부모 초대",
+    },
     centre: {
       until: "{{time}}까지",
       freeUntil: "{{time}}까지 빈 시간",

@@ -1,9 +1,9 @@
 import { addEvents, isDate } from "@family-planner/core";
 import { useLocalSearchParams } from "expo-router";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { itemTitle } from "@/components/day";
 import { useCheckedForm, useLeaveGuard } from "@/components/form";
-import { Button, Screen } from "@/components/ui";
+import { Button, dismissToast, Screen } from "@/components/ui";
 import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
@@ -35,7 +35,7 @@ function NewEventForm({ initialValues, link, from, onAddAnother }) {
       const values = form.getValues();
       saveWithUndo(
         addEvents(planner, { childIds: values.childId, fields, link }, newId),
-        t("common.saved"),
+        t("event.saved", { title: fields.title }),
       );
       if (!link) remember(values);
       next({ ...values, title: "", academyId: null, location: null, start: fields.end, end: "" });
@@ -90,6 +90,9 @@ export default function EventAddScreen() {
         )
       : blankValues(params, { date, today }, data),
   }));
+
+  // The last event's Undo would cover this form's overlap warning.
+  useEffect(dismissToast, []);
 
   // A new key gives a fresh form, scrolled to the top.
   return (

@@ -1,12 +1,11 @@
 import { daysBetween, findRecord, formatDate, KOREA_OFFSET_MINUTES } from "@family-planner/core";
 import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState } from "react";
-import NoChildren from "@/components/daily/NoChildren";
 import { ChildChips } from "@/components/day";
 import { PickerButton } from "@/components/form";
 import NewSchoolYearBanner from "@/components/school/NewSchoolYearBanner";
 import SyncStatus from "@/components/SyncStatus";
-import { IconButton, Screen } from "@/components/ui";
+import { EmptyState, IconButton, Screen } from "@/components/ui";
 import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
 import { useUnreadCount } from "@/hooks/useInbox";
 import { useText } from "@/i18n";
@@ -15,6 +14,7 @@ import { colors } from "@/theme";
 import CachedSchoolData from "./CachedSchoolData";
 import ClockCard from "./ClockCard";
 import DayList from "./DayList";
+import FirstSteps from "./FirstSteps";
 import NextOverlap from "./NextOverlap";
 import SchoolQuestion from "./SchoolQuestion";
 import useShownDate from "./useShownDate";
@@ -87,7 +87,13 @@ export default function TodayScreen() {
     >
       <SyncStatus />
       {children.length === 0 ? (
-        <NoChildren />
+        <EmptyState
+          icon="people-outline"
+          title={text.t(isParent ? "today.first.child" : "daily.noChildren.title")}
+          message={text.t("today.first.about")}
+          action={isParent ? text.t("daily.noChildren.action") : undefined}
+          onPress={() => router.push("/child/add")}
+        />
       ) : (
         <>
           {children.length > 1 ? (
@@ -102,6 +108,7 @@ export default function TodayScreen() {
             shownChildren={shownChildren}
             onDateChange={setDate}
           />
+          {isParent ? <FirstSteps /> : null}
           <CachedSchoolData items={items} date={date} today={today} />
           {items
             .filter(({ status }) => status === "unknown" && isParent && date >= today)
