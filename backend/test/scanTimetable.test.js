@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import fc from "fast-check";
+import { field } from "#core";
 import { proposeEvents } from "../src/services/scan/timetable.js";
 
 /** Lays cells out as the reader would find them. "\n" makes two lines in a cell. */
@@ -88,5 +90,23 @@ test("dates, prices and phone numbers are not classes", () => {
   assert.deepEqual(
     eventsIn([["2027.03.10 ~ 2027.04.20 월"], ["수강료 150,000원 02-555-0142"]]),
     [],
+  );
+});
+
+test("any jumble of lines gives only events with a title and an end after their start", () => {
+  const words = "월 화 수~금 영어 11시 12:00 23:59 0:00 4:00~5:30 오전 오후 밤 PM 과목 ( ~".split(
+    " ",
+  );
+  const text = fc.array(fc.constantFrom(...words), { maxLength: 3 }).map((some) => some.join(" "));
+  const place = fc.integer({ min: 0, max: 4 }).map((step) => step * 100);
+  const line = fc.record({ text, left: place, top: place, width: place, height: fc.constant(30) });
+  fc.assert(
+    fc.property(fc.array(line, { maxLength: 25, size: "max" }), (lines) =>
+      proposeEvents(lines).every(
+        ({ title, start, end }) =>
+          title && start < end && [start, end].every((time) => field.time.safeParse(time).success),
+      ),
+    ),
+    { seed: 4, numRuns: 2000 },
   );
 });

@@ -27,6 +27,9 @@ export default {
       start: "Start",
       end: "End",
     },
+    photo: "The scanned photo",
+    doublesSchool:
+      "This child's school hours are filled in already. Keep only classes outside them.",
     noAcademy: "None",
     event: "Event {{number}}",
     remove: "Remove event {{number}}",
@@ -64,6 +67,8 @@ export default {
       start: "시작",
       end: "끝",
     },
+    photo: "스캔한 사진",
+    doublesSchool: "이 아이의 학교 수업은 이미 자동으로 채워져요. 방과 후 수업만 남겨 주세요.",
     noAcademy: "선택 안 함",
     event: "일정 {{number}}",
     remove: "일정 {{number}} 빼기",

@@ -1,7 +1,6 @@
 import { LIMITS } from "@family-planner/core";
 import { router } from "expo-router";
 import { useState } from "react";
-import ParentsOnly from "@/components/school/ParentsOnly";
 import { EmptyState, goBack, Screen } from "@/components/ui";
 import { useRecords } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
@@ -22,19 +21,15 @@ export default function AddChildScreen() {
     leave(siblings.length === 0 ? goToToday : goBack);
   };
 
-  return (
-    <ParentsOnly>
-      {siblings.length < LIMITS.children ? (
-        <ChildForm
-          title={t("school.add")}
-          initialValues={newChildValues(siblings)}
-          onSave={handleSave}
-        />
-      ) : (
-        <Screen back title={t("school.add")}>
-          <EmptyState icon="people" title={t("school.form.limit", { limit: LIMITS.children })} />
-        </Screen>
-      )}
-    </ParentsOnly>
+  return siblings.length < LIMITS.children ? (
+    <ChildForm
+      title={t("school.add")}
+      initialValues={newChildValues(siblings)}
+      onSave={handleSave}
+    />
+  ) : (
+    <Screen back title={t("school.add")}>
+      <EmptyState icon="people" title={t("school.form.limit", { limit: LIMITS.children })} />
+    </Screen>
   );
 }

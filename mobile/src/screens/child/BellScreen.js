@@ -11,7 +11,6 @@ import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import * as z from "zod";
 import { FieldPair, TextField, TimeField, useCheckedForm, useLeaveGuard } from "@/components/form";
-import ParentsOnly from "@/components/school/ParentsOnly";
 import { Banner, Button, Card, GoneScreen, Screen, Section, Text } from "@/components/ui";
 import { useRecord } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
@@ -130,14 +129,10 @@ export default function BellScreen() {
   const { t } = useText();
   const child = useRecord("children", useLocalSearchParams().childId);
   if (!child) return <GoneScreen title={t("school.bell.title")} />;
-  return (
-    <ParentsOnly>
-      <BellForm child={child} />
-    </ParentsOnly>
-  );
+  return <BellForm child={child} />;
 }
 
 const styles = StyleSheet.create({
   preview: { flexDirection: "row", flexWrap: "wrap", rowGap: space.sm },
-  period: { minWidth: "33%", paddingRight: space.md },
+  period: { width: "50%" },
 });

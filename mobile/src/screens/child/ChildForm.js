@@ -21,7 +21,8 @@ function ClassFields({ control, schoolKind, departments }) {
   const year = schoolYearOf(useToday());
   const grades = Array.from({ length: topGrade(schoolKind) }, (_, index) => ({
     value: index + 1,
-    title: t("school.grade", { grade: index + 1 }),
+    title: String(index + 1),
+    label: t("school.grade", { grade: index + 1 }),
   }));
   return (
     <>

@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from "expo-router";
-import ParentsOnly from "@/components/school/ParentsOnly";
 import { Button, confirm, GoneScreen, Row } from "@/components/ui";
 import { useFamilyData, useRecord } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
@@ -51,14 +50,12 @@ export default function EditChildScreen() {
   );
 
   return (
-    <ParentsOnly>
-      <ChildForm
-        title={t("school.edit")}
-        child={child}
-        initialValues={editedChildValues(child, today)}
-        renderExtras={renderExtras}
-        onSave={handleSave}
-      />
-    </ParentsOnly>
+    <ChildForm
+      title={t("school.edit")}
+      child={child}
+      initialValues={editedChildValues(child, today)}
+      renderExtras={renderExtras}
+      onSave={handleSave}
+    />
   );
 }

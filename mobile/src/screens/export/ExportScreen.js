@@ -1,61 +1,41 @@
-import { useState } from "react";
-import ParentsOnly from "@/components/school/ParentsOnly";
+import RequestProblem from "@/components/RequestProblem";
 import PlanNeeded from "@/components/school/PlanNeeded";
-import { Banner, Button, Row, Screen } from "@/components/ui";
+import { Button, Row, Screen } from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
+import useRequest from "@/hooks/useRequest";
 import { useText } from "@/i18n";
-import { apiErrorText } from "@/services/api";
 import { exportCalendar } from "@/services/calendarExport.service";
 
 const FACTS = { contents: "calendar", copy: "copy", howTo: "download" };
 
 export default function ExportScreen() {
-  const { t, language } = useText();
+  const { t } = useText();
   const { plus } = useMe();
-  const [status, setStatus] = useState({});
-
-  const handleExport = async () => {
-    setStatus({ busy: true });
-    try {
-      await exportCalendar();
-      setStatus({});
-    } catch (error) {
-      setStatus({ error });
-    }
-  };
+  const request = useRequest();
 
   const exportButton = (
     <Button
       icon="share-outline"
       title={t("school.export.action")}
-      busy={status.busy}
-      onPress={handleExport}
+      busy={request.busy}
+      onPress={() => request.run(exportCalendar)}
     />
   );
   return (
-    <ParentsOnly>
-      <Screen back title={t("school.export.title")} footer={plus ? exportButton : null}>
-        {status.error ? (
-          <Banner
-            role="alert"
-            tone="danger"
-            title={t("school.export.failed")}
-            message={apiErrorText(status.error, language)}
+    <Screen back title={t("school.export.title")} footer={plus ? exportButton : null}>
+      <RequestProblem request={request} />
+      {plus ? (
+        Object.entries(FACTS).map(([fact, icon]) => (
+          <Row
+            key={fact}
+            icon={icon}
+            title={t(`school.export.${fact}.title`)}
+            subtitle={t(`school.export.${fact}.text`)}
           />
-        ) : null}
-        {plus ? (
-          Object.entries(FACTS).map(([fact, icon]) => (
-            <Row
-              key={fact}
-              icon={icon}
-              title={t(`school.export.${fact}.title`)}
-              subtitle={t(`school.export.${fact}.text`)}
-            />
-          ))
-        ) : (
-          <PlanNeeded icon="calendar" message={t("school.export.offer")} />
-        )}
-      </Screen>
-    </ParentsOnly>
+        ))
+      ) : (
+        <PlanNeeded icon="calendar" message={t("school.export.offer")} />
+      )}
+    </Screen>
   );
 }

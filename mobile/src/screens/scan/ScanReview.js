@@ -1,7 +1,7 @@
-import { recordSchemas } from "@family-planner/core";
+import { findRecord, recordSchemas } from "@family-planner/core";
 import { router } from "expo-router";
 import { useFieldArray, useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { Image, StyleSheet, View } from "react-native";
 import * as z from "zod";
 import {
   ChoiceField,
@@ -12,12 +12,12 @@ import {
   useLeaveGuard,
   WeekdaysField,
 } from "@/components/form";
-import { Banner, Button, Card, IconButton, Screen } from "@/components/ui";
+import { Banner, Button, IconButton, Screen } from "@/components/ui";
 import { useRecords } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { newId, saveWithUndo } from "@/services/edits.service";
-import { space } from "@/theme";
+import { colors, radius, space } from "@/theme";
 
 const KINDS = ["academy", "school", "other"];
 const BLANK_EVENT = { title: "", weekdays: [], start: "", end: "" };
@@ -37,7 +37,7 @@ const reviewSchema = z.preprocess(
   z.object({ childId: z.string("noChild"), events: z.array(recordSchemas.events) }),
 );
 
-function EventCard({ control, index, onRemove }) {
+function EventFields({ control, index, onRemove }) {
   const { t } = useText();
   const fieldOf = (name) => ({
     control,
@@ -45,7 +45,7 @@ function EventCard({ control, index, onRemove }) {
     label: t(`scan.field.${name}`),
   });
   return (
-    <Card role="group" aria-label={t("scan.event", { number: index + 1 })} style={styles.card}>
+    <View role="group" aria-label={t("scan.event", { number: index + 1 })} style={styles.event}>
       <View style={styles.head}>
         <View style={styles.title}>
           <TextField {...fieldOf("title")} />
@@ -61,11 +61,11 @@ function EventCard({ control, index, onRemove }) {
         <TimeField {...fieldOf("start")} />
         <TimeField {...fieldOf("end")} />
       </FieldPair>
-    </Card>
+    </View>
   );
 }
 
-export default function ScanReview({ subtitle, events }) {
+export default function ScanReview({ subtitle, events, photo }) {
   const { t } = useText();
   const today = useToday();
   const children = useRecords("children");
@@ -77,7 +77,8 @@ export default function ScanReview({ subtitle, events }) {
     events,
   });
   const { fields: rows, append, remove } = useFieldArray({ control, name: "events" });
-  const kind = useWatch({ control, name: "kind" });
+  const [kind, childId] = useWatch({ control, name: ["kind", "childId"] });
+  const doublesSchool = kind === "school" && findRecord(children, childId)?.schoolCode;
   const leave = useLeaveGuard(true);
 
   const handleSave = handleSubmit((review) => {
@@ -109,6 +110,12 @@ export default function ScanReview({ subtitle, events }) {
   return (
     <Screen back title={t("scan.review")} subtitle={subtitle} footer={footer}>
       <Banner title={t("scan.check")} message={t("scan.repeats")} />
+      <Image
+        source={{ uri: photo.uri }}
+        alt={t("scan.photo")}
+        resizeMode="contain"
+        style={[styles.photo, { aspectRatio: photo.width / photo.height || 1 }]}
+      />
       <ChoiceField
         control={control}
         name="childId"
@@ -119,6 +126,7 @@ export default function ScanReview({ subtitle, events }) {
         control={control}
         name="kind"
         label={t("scan.field.kind")}
+        hint={doublesSchool ? t("scan.doublesSchool") : null}
         options={KINDS.map((value) => ({ value, title: t(`common.kind.${value}`) }))}
       />
       {kind === "academy" && academies.length > 0 ? (
@@ -130,7 +138,7 @@ export default function ScanReview({ subtitle, events }) {
         />
       ) : null}
       {rows.map((row, index) => (
-        <EventCard key={row.id} control={control} index={index} onRemove={() => remove(index)} />
+        <EventFields key={row.id} control={control} index={index} onRemove={() => remove(index)} />
       ))}
       <Button
         variant="secondary"
@@ -143,7 +151,13 @@ export default function ScanReview({ subtitle, events }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
+  photo: { width: "100%", maxHeight: 360, borderRadius: radius.card, backgroundColor: colors.fill },
+  event: {
+    gap: space.md,
+    paddingTop: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.borderStrong,
+  },
   head: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
   title: { flex: 1 },
 });

@@ -1,7 +1,6 @@
 import { formatDate, koreanDate, LIMITS } from "@family-planner/core";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import ParentsOnly from "@/components/school/ParentsOnly";
 import PlanNeeded from "@/components/school/PlanNeeded";
 import { Banner, Button, Card, EmptyState, Screen, Text } from "@/components/ui";
 import { useMe, useRecords } from "@/hooks/useFamily";
@@ -76,25 +75,23 @@ export default function ScanScreen() {
   const remaining = result?.remaining ?? Math.max(0, LIMITS.scansPerYear - (family.scansUsed ?? 0));
   const subtitle = plus ? t("scan.remaining", { remaining }) : null;
 
-  if (result) return <ScanReview subtitle={subtitle} events={result.events} />;
+  if (result) return <ScanReview subtitle={subtitle} events={result.events} photo={result.photo} />;
   return (
-    <ParentsOnly>
-      <Screen back title={t("scan.title")} subtitle={subtitle}>
-        {error ? (
-          <Banner
-            role="alert"
-            tone="danger"
-            title={apiErrorText(error, language)}
-            message={error.response ? t("scan.notCounted") : null}
-          />
-        ) : null}
-        {progress ? (
-          <Progress {...progress} onCancel={cancel} />
-        ) : (
-          <Start remaining={remaining} onPick={start} />
-        )}
-      </Screen>
-    </ParentsOnly>
+    <Screen back title={t("scan.title")} subtitle={subtitle}>
+      {error ? (
+        <Banner
+          role="alert"
+          tone="danger"
+          title={apiErrorText(error, language)}
+          message={error.response ? t("scan.notCounted") : null}
+        />
+      ) : null}
+      {progress ? (
+        <Progress {...progress} onCancel={cancel} />
+      ) : (
+        <Start remaining={remaining} onPick={start} />
+      )}
+    </Screen>
   );
 }
 

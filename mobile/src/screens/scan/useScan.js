@@ -24,7 +24,7 @@ export default function useScan() {
         signal,
         onProgress: (progress) => show({ progress }),
       });
-      show({ result });
+      show({ result: { ...result, photo } });
     } catch (error) {
       show({ error });
     }
