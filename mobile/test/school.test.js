@@ -8,6 +8,7 @@ import { Alert } from "react-native";
 import api from "@/services/api";
 import { selectFamilyData, store } from "@/store";
 
+jest.mock("@/services/serverAddress", () => ({ SERVER_ADDRESS: "http://127.0.0.1" }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
   ...jest.requireActual("expo-image-picker"),

@@ -4,6 +4,8 @@ import { findTimes, findWeekdays, titleFrom } from "./phrases.js";
 
 const FIRST_PERIOD = 8 * 60;
 const FIRST_ACADEMY_CLASS = 9 * 60;
+// Too wide for a list of weekdays to run across.
+const CELL_BREAK = "||||";
 const TITLE_HEADING = /^(과목|수업|강좌|프로그램|subject|class)(명|이름)?$/i;
 
 const hasTime = (line) => findTimes(line.text).start !== undefined;
@@ -94,11 +96,11 @@ function readRows(lines) {
       start,
       end,
       rest: untimed,
-    } = findTimes(row.map((line) => line.text).join("\t\t\t\t"), FIRST_ACADEMY_CLASS);
+    } = findTimes(row.map((line) => line.text).join(CELL_BREAK), FIRST_ACADEMY_CLASS);
     const { weekdays, rest } = findWeekdays(untimed);
     const titleCell = titleColumn && nearest(row, (line) => Math.abs(line.x - titleColumn.x));
-    const candidates = [titleCell?.text ?? "", ...rest.split("\t")];
-    const title = candidates.map(titleFrom).find((text) => text && rest.includes(text));
+    const headed = titleCell && rest.includes(titleCell.text) ? [titleCell.text] : [];
+    const title = [...headed, ...rest.split(CELL_BREAK)].map(titleFrom).find(Boolean);
     if (weekdays.length) above.weekdays = weekdays;
     if (end) classes.push({ title: title ?? above.title, weekdays: above.weekdays, start, end });
     else if (title) above.title = title;
