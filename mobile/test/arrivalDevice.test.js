@@ -168,3 +168,12 @@ test("an arrival that was two hours on its way goes to the inbox only", async ()
   expect(await told()).toEqual(["Piano 15:00"]);
   expect(arrivalBanners(await world.phoneOf(world.dad, HOME))).toEqual([]);
 });
+
+test("a registration that fails is shown, and tried again at the next opening", async () => {
+  const { mom } = await begin({ prepare: ({ location }) => Object.assign(location, { rejects: true }) });
+  expect([stateOf(mom).problem, hasFenceTask(mom)]).toEqual(["failed", false]);
+  mom.location.rejects = false;
+  await mom.background();
+  await mom.open();
+  expect([stateOf(mom).problem, hasFenceTask(mom)]).toEqual([null, true]);
+});

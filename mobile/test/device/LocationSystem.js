@@ -18,6 +18,8 @@ export default class LocationSystem {
   hasFix = true;
   /** Whether a registration or a process start replays each fence's state. */
   replays = true;
+  /** Whether registering rejects although every permission is given. */
+  rejects = false;
   /** The fences that the system is really watching, which can be fewer than were saved. */
   regions = [];
 
@@ -105,6 +107,7 @@ export default class LocationSystem {
   }
 
   #start(taskName, regions) {
+    if (this.rejects) throw new Error("Geofencing is not available on this device");
     if (regions.length === 0) throw new Error("Regions array cannot be empty.");
     if (!this.permission.background) throw new Error("Not authorized to use background location");
     this.#taskName = taskName;

@@ -57,7 +57,10 @@ async function watch(mayBeLost) {
   const next = watchPlaces(known, places, { at: Date.now(), fix });
   await arrivalState.update({ watching: true, problem: null, presence: next });
   if (places.length === 0) await geofence.stopFences();
-  else if (mustRegister && wantsAlerts()) await geofence.startFences(places);
+  else if (mustRegister && wantsAlerts()) {
+    // The next wake-up tries again. Until then the status screen must not say "Watching".
+    await geofence.startFences(places).catch(() => stopWatching("failed"));
+  }
 }
 
 /** The replay that would settle a new place can be absent, so a fix is asked for as well. */
@@ -76,7 +79,8 @@ export async function reconcileFences({ causes }) {
   if (!wantsAlerts()) {
     // The explanation stays for as long as its cause does.
     const problem = before.problem && (await geofence.fenceProblem());
-    if (before.watching || problem !== before.problem) await stopWatching(problem);
+    const isWatching = before.watching || (await geofence.hasFences());
+    if (isWatching || problem !== before.problem) await stopWatching(problem);
     return;
   }
 

@@ -6,7 +6,7 @@ export const arrivalState = createMemberValue("arrivals/state", {
   watching: false,
   /** The registered places, and which side of each the phone is on. */
   presence: [],
-  /** Why this phone cannot watch, as geofence.service names it. */
+  /** Why this phone cannot watch, as geofence.service names it, or "failed". */
   problem: null,
   /** `{ id, academyId, arrivedAt, rideId }`, oldest first. */
   unsent: [],

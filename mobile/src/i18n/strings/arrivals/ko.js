@@ -45,6 +45,7 @@ export default {
       title: "Expo Go에서는 도착을 감지할 수 없어요",
       message: "개발 빌드나 정식 빌드가 필요해요. 라이드의 ‘도착했어요’는 쓸 수 있어요.",
     },
+    failed: { title: "도착 감지를 시작하지 못했어요", message: "앱을 열 때마다 다시 시도해요." },
     noFix: {
       title: "현재 위치를 찾지 못했어요",
       message: "실외에서 다시 해 보거나 지도를 눌러 주세요.",
