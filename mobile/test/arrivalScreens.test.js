@@ -93,7 +93,8 @@ test("a refused permission is explained, with a way to the system settings", asy
   geofence.askForPosition.mockResolvedValueOnce("approximate");
   await renderApp("/arrivals", { as: "dad" });
   await turnOn();
-  expect(screen.getByLabelText("Arrival alerts").props.value).toBe(false);
+  const { props } = screen.getByLabelText("Arrival alerts");
+  expect(Platform.OS === "ios" ? props.value : props.on).toBe(false);
   expect(screen.getByText("Precise location is off")).toBeOnTheScreen();
   await press("Open Settings");
   expect(Linking.openSettings).toHaveBeenCalled();
