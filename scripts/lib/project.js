@@ -8,11 +8,14 @@ import path from "node:path";
 export const ROOT = path.resolve(import.meta.dirname, "../..");
 export const MOBILE = path.join(ROOT, "mobile");
 
+// A global install from a git URL runs the build too, and passes its own destination down.
+const LOCAL_NPM = { npm_config_global: undefined, npm_config_prefix: undefined };
+
 /** Runs a command to its end. Throws if it fails. */
 export async function run(command, args, { cwd = ROOT, env } = {}) {
   const child = spawn(command, args, {
     cwd,
-    env: { ...process.env, ...env },
+    env: { ...process.env, ...LOCAL_NPM, ...env },
     stdio: "inherit",
     // npm and npx are batch files on Windows.
     shell: process.platform === "win32",
