@@ -1,5 +1,6 @@
 // Every route, collection and the socket, as each kind of caller.
 import assert from "node:assert/strict";
+import { once } from "node:events";
 import { after, before, describe, test } from "node:test";
 import { FAMILY_COLLECTIONS } from "#core";
 import {
@@ -184,20 +185,21 @@ describe("access", () => {
       [...MEMBERS, IN],
     );
 
-    // Events arrive in order, so the counts are final once the server has closed each socket.
     const sockets = attempts.flatMap(({ value }) => value ?? []);
+    const [momSocket, ...others] = sockets;
     const heard = sockets.map(() => 0);
     sockets.forEach((socket, index) => socket.on("family:changed", () => (heard[index] += 1)));
-    await family.mom.patch(`/payments/${records.payments.id}`, { skipped: true });
-    await family.mom.patch(`/children/${records.children.id}`, { grade: 2 });
-    const closed = sockets.map(
-      (socket) => new Promise((resolve) => socket.on("disconnect", resolve)),
+    const hearing = (listeners, edit) =>
+      Promise.all([...listeners.map((socket) => once(socket, "family:changed")), edit()]);
+    const { mom } = family;
+    await hearing([momSocket], () =>
+      mom.patch(`/payments/${records.payments.id}`, { skipped: true }),
     );
-    for (const person of [...callers.slice(0, 2), stranger]) {
-      server.context.sockets.disconnectUser((await person.get("/auth/me")).user.id);
-    }
-    await Promise.all(closed);
-    assert.deepEqual(heard, [2, 1, 0]);
+    await hearing([momSocket, others[0]], () =>
+      mom.patch(`/children/${records.children.id}`, { grade: 2 }),
+    );
+    await hearing([others[1]], () => stranger.post("/children", { name: "다른 집 아이" }));
+    assert.deepEqual(heard, [2, 1, 1]);
   });
 
   for (const [route, expected] of Object.entries(ROUTES)) {

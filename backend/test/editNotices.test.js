@@ -182,3 +182,20 @@ test("an inbox keeps its newest 100 notices", async (t) => {
   assert.deepEqual([kept.length, kept.some((entry) => entry.id === "oldest")], [100, false]);
   assert.equal((await noticesOf(dad, "lostEdit")).length, 1);
 });
+
+test("a pickup that follows school clashes when dismissal moves", async (t) => {
+  const { server, mom, minjun, seoyeon, addRide } = await setUp(t);
+  const [{ address, ...school }] = (await mom.get("/schools?name=초등")).schools;
+  const child = `/children/${minjun.id}`;
+  await mom.patch(child, { ...school, grade: 3, classNo: 1, dismissalByWeekday: { 4: "13:00" } });
+  await server.setTime(server.now());
+  await addRide(minjun, mom, "13:00", "13:20", {
+    forEventId: `school:${minjun.id}`,
+    anchor: "end",
+  });
+  await addRide(seoyeon, mom, "17:00", "17:20");
+  assert.deepEqual(await overlapDates(mom), []);
+
+  await mom.patch(child, { dismissalByWeekday: { 4: "16:50" } });
+  assert.deepEqual(await overlapDates(mom), ["2027-03-11"]);
+});

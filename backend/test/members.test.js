@@ -127,6 +127,7 @@ test("a guardian loses access when the plan ends, and has it back on renewal", a
   const { guardianInviteCode, planExpiresAt } = (await mom.get("/family")).family;
   assert.equal(planExpiresAt, "2028-03-10T05:00:00.000Z");
   const socket = await openSocket(t, server, helper.token);
+  const closed = once(socket, "disconnect");
   let heard = 0;
   socket.on("family:changed", () => (heard += 1));
 
@@ -135,7 +136,6 @@ test("a guardian loses access when the plan ends, and has it back on renewal", a
   await assertRefused(join(await signUp(server), guardianInviteCode), 402, "guardianNeedsPlan");
   assert.equal((await mom.get("/family")).members.length, 4);
   await mom.post("/children", { name: "민준" });
-  const closed = once(socket, "disconnect");
   await helper.delete(`/members/${helper.member.id}`);
   await closed;
   assert.equal(heard, 0);

@@ -37,6 +37,11 @@ export class Draft {
     return this.#base.data;
   }
 
+  /** The family as it is stored once the transaction has committed. */
+  get state() {
+    return { rev: this.rev, tables: this.tables, data: this.data };
+  }
+
   get changedRows() {
     return [...this.#changed.values()];
   }

@@ -95,7 +95,7 @@ export function createFamilies({ store, now, jobs }) {
       states.delete(familyId);
       return;
     }
-    states.set(familyId, { rev: draft.rev, tables: draft.tables, data: draft.data });
+    states.set(familyId, draft.state);
     rosters.set(familyId, rosterOf(draft.rev, draft.data));
     const changes = draft.changedRows.filter((row) => row.collection !== INTERNAL).map(toChange);
     if (changes.length === 0) return;

@@ -1,16 +1,34 @@
+import { seriesIdOf } from "#core";
 import { notifyOverlaps } from "./overlapNotices.js";
 import { notifyRideChanges, updateUnseenRides } from "./rideNotices.js";
-import { isSameSchedule, RIDE_COLLECTIONS, rideScheduleOf } from "./rideSchedule.js";
+import { rideScheduleOf } from "./rideSchedule.js";
+
+// A change to one of these may move any ride. A change to one of the others names its series.
+const FAMILY_WIDE = ["family", "members", "children", "breaks", "schoolDays"];
+const PER_SERIES = ["events", "exceptions", "absences"];
+
+/** A test for the rides that the draft's changes can have moved. */
+function affectedBy(draft) {
+  if (draft.touches(FAMILY_WIDE)) return () => true;
+  const edited = new Set(
+    draft.changedRows
+      .filter(({ collection }) => PER_SERIES.includes(collection))
+      .map(({ record }) => record.eventId ?? seriesIdOf(record)),
+  );
+  return (ride) => edited.has(seriesIdOf(ride)) || edited.has(ride.forEventId);
+}
+
+function writeRideNotices(draft) {
+  const isAffected = affectedBy(draft);
+  const before = rideScheduleOf(draft.before, draft.now, isAffected);
+  const after = rideScheduleOf(draft.data, draft.now, isAffected);
+  if (before.data.events.length + after.data.events.length === 0) return;
+  if (draft.author) notifyRideChanges(draft, before, after);
+  notifyOverlaps(draft, rideScheduleOf(draft.data, draft.now));
+}
 
 /** Writes the notices that a transaction's changes call for, whoever made them, as part of it. */
 export function writeFollowUpNotices(draft) {
-  if (draft.touches(RIDE_COLLECTIONS)) {
-    const before = rideScheduleOf(draft.before, draft.now);
-    const after = rideScheduleOf(draft.data, draft.now);
-    if (!isSameSchedule(before, after)) {
-      if (draft.author) notifyRideChanges(draft, before, after);
-      notifyOverlaps(draft, after);
-    }
-  }
+  if (draft.touches([...FAMILY_WIDE, ...PER_SERIES])) writeRideNotices(draft);
   if (draft.touches(["notifications"])) updateUnseenRides(draft);
 }

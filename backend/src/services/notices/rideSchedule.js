@@ -1,20 +1,8 @@
-import { koreanDate, plannerFor, seriesIdOf, weekdayOf } from "#core";
+import { koreanDate, plannerFor, schoolEventId, seriesIdOf, weekdayOf } from "#core";
 
 // Pairs grow with the square of a day's rides. No family has this many, and one that made them up
 // must not hold up the server for the others.
 const MOST_RIDES_A_DAY = 100;
-
-/** The collections that decide who drives when. */
-export const RIDE_COLLECTIONS = [
-  "family",
-  "members",
-  "children",
-  "events",
-  "exceptions",
-  "breaks",
-  "absences",
-  "schoolDays",
-];
 
 function isCrowded(events) {
   const seriesByDay = new Map();
@@ -29,32 +17,30 @@ function isCrowded(events) {
   );
 }
 
-/** `{ data, planner }` for only the rides still to come, and the classes that they follow. */
-export function rideScheduleOf(data, nowMs) {
+/** `{ data, planner }` for only the wanted rides still to come, and the classes that they follow. */
+export function rideScheduleOf(data, nowMs, isWanted = () => true) {
   const today = koreanDate(nowMs);
   const isAhead = (event) => (event.date ?? event.endsOn ?? today) >= today;
-  const rides = data.events.filter((event) => event.kind === "ride" && isAhead(event));
+  const rides = data.events.filter(
+    (event) => event.kind === "ride" && isAhead(event) && isWanted(event),
+  );
   const seriesIds = new Set(rides.flatMap((ride) => [seriesIdOf(ride), ride.forEventId]));
   const events = data.events.filter((event) => seriesIds.has(seriesIdOf(event)));
   const concernsRides = (record) => record.date >= today && seriesIds.has(record.eventId);
+  const schoolRuns = new Set(
+    data.children.map(({ id }) => id).filter((id) => seriesIds.has(schoolEventId(id))),
+  );
 
   const rideData = {
     ...data,
+    // A child with no school has no school day to plan.
+    children: data.children.map((child) =>
+      schoolRuns.has(child.id) ? child : { id: child.id, name: child.name },
+    ),
     events: isCrowded(events.filter(isAhead)) ? [] : events,
     exceptions: data.exceptions.filter(concernsRides),
     absences: data.absences.filter(concernsRides),
-    schoolDays: data.schoolDays.filter((day) => day.date >= today),
+    schoolDays: data.schoolDays.filter((day) => schoolRuns.has(day.childId) && day.date >= today),
   };
   return { data: rideData, planner: plannerFor(rideData, nowMs) };
-}
-
-/** Records are replaced, never changed in place, so the same objects mean the same rides. */
-export function isSameSchedule(a, b) {
-  const isSameList = (name) =>
-    a.data[name].length === b.data[name].length &&
-    a.data[name].every((record, index) => record === b.data[name][index]);
-  return (
-    a.planner.plus === b.planner.plus &&
-    RIDE_COLLECTIONS.filter((name) => name !== "family").every(isSameList)
-  );
 }

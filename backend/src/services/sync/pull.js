@@ -30,8 +30,7 @@ function rowsBetween(state, member, afterRev) {
 }
 
 /** One page of what changed since the cursor, as far as the member may see it. */
-export async function pull({ families, now, store }, { familyId, member, cursor, position }) {
-  const state = await families.load(familyId);
+export function pull({ now, store }, { state, member, cursor, position }) {
   const floor = state.tables[INTERNAL].get(FLOOR_ID)?.record.rev ?? 0;
   const missedDeletions = position && position.rev < floor && position.floor !== floor;
   const holds = position && position.rev <= state.rev && !missedDeletions;

@@ -13,9 +13,9 @@ const changeSchema = z.object({
 
 /**
  * Applies a phone's queued changes in one transaction, each at most once, and gives a result for
- * each. `position` is the phone's cursor, if it holds.
+ * each, with the family's new `state`. `position` is the phone's cursor, if it holds.
  */
-export function push({ families, now }, { familyId, memberId, call, position }) {
+export async function push({ families, now }, { familyId, memberId, call, position }) {
   const { deviceId, cursor, changes } = call;
   const receivedAt = now();
   // Revisions from before a restore say nothing about what the phone has seen of this database.
@@ -37,7 +37,7 @@ export function push({ families, now }, { familyId, memberId, call, position }) 
 
   function applyAll(draft, receipts) {
     const known = new Map(receipts.map(({ id, result }) => [id, result]));
-    return editAs(draft, { memberId, deviceId, seenRev: position?.rev }, (apply) =>
+    const results = editAs(draft, { memberId, deviceId, seenRev: position?.rev }, (apply) =>
       changes.map((change) => {
         const receiptId = receiptIdOf(change);
         if (!known.has(receiptId)) {
@@ -48,7 +48,10 @@ export function push({ families, now }, { familyId, memberId, call, position }) 
         return { changeId: change.changeId, ...known.get(receiptId) };
       }),
     );
+    return { results, draft };
   }
 
-  return families.write(familyId, applyAll, { receiptIds: changes.map(receiptIdOf) });
+  const receiptIds = changes.map(receiptIdOf);
+  const { results, draft } = await families.write(familyId, applyAll, { receiptIds });
+  return { results, state: draft.state };
 }

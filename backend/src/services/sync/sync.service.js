@@ -13,7 +13,9 @@ export async function sync(context, { familyId, rev, member, call }) {
     return { results: [], records: [], cursor, more: false, reset: false };
   }
 
-  const batch = { familyId, memberId: member.id, call, position };
-  const results = changes.length > 0 ? await push(context, batch) : [];
-  return { results, ...(await pull(context, { familyId, member, cursor, position })) };
+  const { results, state } =
+    changes.length > 0
+      ? await push(context, { familyId, memberId: member.id, call, position })
+      : { results: [], state: await context.families.load(familyId) };
+  return { results, ...pull(context, { state, member, cursor, position }) };
 }
