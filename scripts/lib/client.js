@@ -2,22 +2,33 @@ import { randomUUID } from "node:crypto";
 
 const CHANGES_PER_CALL = 500;
 
-/** One account's side of the HTTP API. A call resolves to the reply's data, or throws its error. */
+/**
+ * Someone calling the API. `request` gives `{ status, headers, data, error, text }`; `get`, `post`,
+ * `patch` and `delete` give the `data`, and throw on a refusal.
+ */
 export function createClient(url, token) {
   const deviceId = randomUUID();
 
-  async function call(method, route, body) {
-    const response = await fetch(`${url}/api${route}`, {
+  async function request(method, path, body, headers) {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(`${url}/api${path}`, {
       method,
-      headers: { "content-type": "application/json", authorization: `Bearer ${token}` },
-      body: body && JSON.stringify(body),
+      body: isJson ? JSON.stringify(body) : body,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(isJson && { "Content-Type": "application/json" }),
+        ...headers,
+      },
     });
-    const { data, error } = await response.json();
-    if (!error) return data;
-    throw Object.assign(new Error(`${method} ${route}: ${response.status} ${error.message}`), {
-      status: response.status,
-      code: error.code,
-    });
+    const text = await response.text();
+    const json = response.headers.get("Content-Type")?.includes("json") ? JSON.parse(text) : {};
+    return { status: response.status, headers: response.headers, text, ...json };
+  }
+
+  async function call(method, path, body) {
+    const { success, status, data, text } = await request(method, path, body);
+    if (success) return data;
+    throw Object.assign(new Error(`${method} ${path} gave ${status}: ${text}`), { status });
   }
 
   function sync({ cursor = null, changes = [] } = {}) {
@@ -49,17 +60,18 @@ export function createClient(url, token) {
 
   return {
     token,
+    request,
     sync,
     save,
-    get: (route) => call("GET", route),
-    post: (route, body = {}) => call("POST", route, body),
-    patch: (route, body) => call("PATCH", route, body),
-    delete: (route) => call("DELETE", route),
+    get: (path) => call("GET", path),
+    post: (path, body) => call("POST", path, body),
+    patch: (path, body) => call("PATCH", path, body),
+    delete: (path, body) => call("DELETE", path, body),
   };
 }
 
-async function openAccount(url, route, credentials) {
-  const { token } = await createClient(url).post(route, credentials);
+async function openAccount(url, path, credentials) {
+  const { token } = await createClient(url).post(path, credentials);
   return { ...credentials, api: createClient(url, token) };
 }
 

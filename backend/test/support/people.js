@@ -1,44 +1,9 @@
-import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { createClient as createApiClient } from "../../../scripts/lib/client.js";
 
 export const PASSWORD = "correct horse";
 
-/**
- * Someone calling the API. `request` gives `{ status, headers, data, error, text }`; `get`, `post`,
- * `patch` and `delete` give the `data`, and fail the test on a refusal.
- */
-export function createClient(server, token) {
-  async function request(method, path, body, headers) {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(`${server.url}/api${path}`, {
-      method,
-      body: isJson ? JSON.stringify(body) : body,
-      headers: {
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...(isJson && { "Content-Type": "application/json" }),
-        ...headers,
-      },
-    });
-    const text = await response.text();
-    const json = response.headers.get("Content-Type")?.includes("json") ? JSON.parse(text) : {};
-    return { status: response.status, headers: response.headers, text, ...json };
-  }
-
-  const expectingSuccess = (method) => async (path, body) => {
-    const { success, status, data, text } = await request(method, path, body);
-    assert.ok(success, `${method} ${path} gave ${status}: ${text}`);
-    return data;
-  };
-
-  return {
-    token,
-    request,
-    get: expectingSuccess("GET"),
-    post: expectingSuccess("POST"),
-    patch: expectingSuccess("PATCH"),
-    delete: expectingSuccess("DELETE"),
-  };
-}
+export const createClient = (server, token) => createApiClient(server.url, token);
 
 export async function signUp(server, displayName = "엄마") {
   const email = `${randomUUID()}@example.com`;
