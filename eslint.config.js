@@ -37,7 +37,12 @@ export default [
     },
   },
   {
-    files: ["{backend,bench,e2e,scripts}/**/*.js", "*.js", "core/test/**/*.js", "mobile/{*.js,map/*.js}"],
+    files: [
+      "{backend,bench,e2e,scripts}/**/*.js",
+      "*.js",
+      "core/test/**/*.js",
+      "mobile/{*.js,map/*.js}",
+    ],
     languageOptions: { globals: globals.node },
   },
   {

@@ -6,12 +6,16 @@ import { NO_MONGOD, startMongod } from "./lib/mongod.js";
 import { findMongod, requireChromium } from "./lib/programs.js";
 import { filesUnder, MOBILE, ROOT, run } from "./lib/project.js";
 
+const HUNG_MS = 600_000;
+
 function runNodeTests(folders, env) {
   const files = folders
     .flatMap((folder) => filesUnder(path.join(ROOT, folder, "test")))
     .filter((file) => file.endsWith(".test.js"))
     .map((file) => path.relative(ROOT, file));
-  return run("node", ["--test", "--test-reporter=spec", ...files], { env });
+  return run("node", ["--test", "--test-reporter=spec", `--test-timeout=${HUNG_MS}`, ...files], {
+    env,
+  });
 }
 
 const CHECKS = {
