@@ -170,7 +170,9 @@ test("an arrival that was two hours on its way goes to the inbox only", async ()
 });
 
 test("a registration that fails is shown, and tried again at the next opening", async () => {
-  const { mom } = await begin({ prepare: ({ location }) => Object.assign(location, { rejects: true }) });
+  const { mom } = await begin({
+    prepare: ({ location }) => Object.assign(location, { rejects: true }),
+  });
   expect([stateOf(mom).problem, hasFenceTask(mom)]).toEqual(["failed", false]);
   mom.location.rejects = false;
   await mom.background();

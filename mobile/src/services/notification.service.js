@@ -5,7 +5,7 @@ import { i18n } from "@/i18n";
 import { openDay, showInApp } from "./notices/inApp";
 import { clearShown, loadShown, markShown, shownAt, unmarkShown } from "./notices/shownNotices";
 import { onSignOut } from "./session.service";
-import { isOnScreen } from "./wakeup.service";
+import { isOnScreen, isReady } from "./wakeup.service";
 
 export { send } from "./notices/inApp";
 
@@ -19,6 +19,8 @@ const createChannel = () =>
 
 async function handToSystem({ id, title, body, date }, trigger) {
   await createChannel();
+  // A sign-out cancels everything, and must not be followed by a chore that was under way.
+  if (!isReady()) return;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true, data: { date } },

@@ -2,7 +2,7 @@
 import { showInApp } from "./notices/inApp";
 import { clearShown, loadShown, markShown, shownAt } from "./notices/shownNotices";
 import { onSignOut } from "./session.service";
-import { isOnScreen } from "./wakeup.service";
+import { isOnScreen, isReady } from "./wakeup.service";
 
 export { send } from "./notices/inApp";
 
@@ -32,7 +32,7 @@ export async function cancel(id) {
 
 export async function schedule(at, body, { id, title, date }) {
   const delay = at - Date.now();
-  if (delay <= 0 || delay > LONGEST_TIMER_MS) return;
+  if (!isReady() || delay <= 0 || delay > LONGEST_TIMER_MS) return;
   function handleDue() {
     timers.delete(id);
     if (Date.now() - at <= LATEST_MS) showOnce({ id, title, body, date });

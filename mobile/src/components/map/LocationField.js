@@ -39,7 +39,11 @@ export default function LocationField({ value, onChange, label, hint, error, fen
           onPress={() => setPicking(true)}
         />
         {value ? (
-          <IconButton icon="close" label={t("arrivals.map.remove")} onPress={() => onChange(null)} />
+          <IconButton
+            icon="close"
+            label={t("arrivals.map.remove")}
+            onPress={() => onChange(null)}
+          />
         ) : null}
       </View>
       {picking ? (

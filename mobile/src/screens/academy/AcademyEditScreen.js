@@ -66,7 +66,9 @@ function DeleteButton({ academy, leave }) {
   const events = useRecords("events");
 
   async function handleDelete() {
-    const held = events.filter(({ academyId, kind }) => academyId === academy.id && kind !== "ride");
+    const held = events.filter(
+      ({ academyId, kind }) => academyId === academy.id && kind !== "ride",
+    );
     const classes = new Set(held.map(seriesIdOf)).size;
     const message = [
       t("arrivals.academy.deleteEnds"),

@@ -43,10 +43,11 @@ export function createMemberValue(key, empty) {
     get,
 
     /** Takes effect at once, and resolves when it is stored. `load` must have finished. */
-    update(fields) {
+    async update(fields) {
+      if (!currentMemberId()) return;
       keep({ version: VERSION, memberId: currentMemberId(), value: { ...get(), ...fields } });
       const text = JSON.stringify(kept);
-      return write(() => AsyncStorage.setItem(key, text));
+      await write(() => AsyncStorage.setItem(key, text));
     },
 
     async clear() {

@@ -52,7 +52,10 @@ export default {
       message:
         "Arrival alerts need a development or release build. “I've arrived” on a ride still works.",
     },
-    failed: { title: "This phone could not start watching", message: "It tries again whenever you open the app." },
+    failed: {
+      title: "This phone could not start watching",
+      message: "It tries again whenever you open the app.",
+    },
     noFix: {
       title: "Your location could not be found",
       message: "Try again outdoors, or tap the map.",

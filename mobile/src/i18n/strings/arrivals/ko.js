@@ -73,7 +73,8 @@ export default {
     refused: "이 도착은 전달되지 않았어요",
     deletedAcademy: "삭제된 학원",
     test: "테스트 알림 보내기",
-    lateHint: "가족이 앱을 열어 두었으면 바로 전해져요. 앱이 꺼져 있으면 늦게 오거나 다음에 열 때 도착 시각과 함께 보여요.",
+    lateHint:
+      "가족이 앱을 열어 두었으면 바로 전해져요. 앱이 꺼져 있으면 늦게 오거나 다음에 열 때 도착 시각과 함께 보여요.",
   },
   refusals: {
     futureArrival: "도착 시각이 미래로 되어 있어요. 휴대폰 시계를 확인해 주세요.",
@@ -111,7 +112,8 @@ export default {
     delete: "학원 삭제",
     deleteTitle: "‘{{name}}’ 삭제할까요?",
     deleteEnds: "학원비 내역과 도착 알림이 함께 사라져요.",
-    deleteKeeps: "수업 {{classes}}개와 라이드는 시간표에 남아요. 수업까지 끝내려면 학원 그만두기를 이용해 주세요.",
+    deleteKeeps:
+      "수업 {{classes}}개와 라이드는 시간표에 남아요. 수업까지 끝내려면 학원 그만두기를 이용해 주세요.",
     deleted: "‘{{name}}’ 삭제했어요",
   },
   map: {
@@ -140,7 +142,8 @@ export default {
   licences: {
     title: "라이선스",
     map: "지도",
-    mapNote: "지도는 OpenStreetMap 데이터를 간추린 것으로, Open Database License를 따라요. 지도 타일이 없는 빌드는 GeoNames의 지명을 써요.",
+    mapNote:
+      "지도는 OpenStreetMap 데이터를 간추린 것으로, Open Database License를 따라요. 지도 타일이 없는 빌드는 GeoNames의 지명을 써요.",
     school: "시간표 · 급식 · 학사일정",
     scan: "시간표 스캔",
     app: "앱",
