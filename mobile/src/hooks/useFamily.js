@@ -6,7 +6,8 @@ import { selectFamilyData, selectMe, selectPlanner } from "@/store";
 export const useFamilyData = () => useSelector(selectFamilyData);
 
 /** A collection's live records, oldest first. The list is shared: copy it before sorting. */
-export const useRecords = (collection) => useSelector((state) => selectFamilyData(state)[collection]);
+export const useRecords = (collection) =>
+  useSelector((state) => selectFamilyData(state)[collection]);
 
 /** Undefined once the record is deleted, which the other parent may do at any moment. */
 export const useRecord = (collection, id) =>
