@@ -22,7 +22,8 @@ function touchClock(minute, slide = 0) {
 
 test("a tap on the clock opens a ride, and a swipe changes the day", async () => {
   const view = await renderApp("/");
-  await press(/^김서연$/);
+  // The chip comes before the rows that name her.
+  fireEvent.press(screen.getAllByRole("button", { name: "김서연" })[0]);
   touchClock(600, -120);
   expect(screen.getByText("Tomorrow")).toBeTruthy();
   touchClock(600, 120);
