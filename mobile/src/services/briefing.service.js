@@ -11,6 +11,7 @@ import {
 
 import { i18n } from "@/i18n";
 import { selectFamilyData, selectMe, selectPlanner, store } from "@/store";
+import { loadShown, shownAt } from "./notices/shownNotices";
 import { cancel, canNotify, schedule, scheduledIds } from "./notification.service";
 import { isReady, onWakeUp } from "./wakeup.service";
 
@@ -27,8 +28,9 @@ function wantedNotices(state, now) {
   const data = selectFamilyData(state);
   const planner = selectPlanner(state);
   const synced = syncLine(state.copy.syncedAt);
+  // One that has already shown must not come again when its time is moved later.
   return noticesAhead(data, selectMe(state).member.id, now)
-    .filter(({ id }) => !findRecord(data.notifications, id))
+    .filter(({ id }) => !findRecord(data.notifications, id) && !(shownAt(id) <= now))
     .map(({ id, type, at, date, params }) => {
       const { title, body } = noticeText({ type, params: params(planner) }, i18n.language);
       // A newer sync time alone is worth redoing only the next day's.
@@ -38,7 +40,7 @@ function wantedNotices(state, now) {
 }
 
 async function scheduleAhead({ fresh }) {
-  const [allowed, pendingIds] = await Promise.all([canNotify(), scheduledIds()]);
+  const [allowed, pendingIds] = await Promise.all([canNotify(), scheduledIds(), loadShown()]);
   if (!allowed || !isReady()) return;
   const wanted = wantedNotices(store.getState(), Date.now());
   for (const id of pendingIds) if (!findRecord(wanted, id)) await cancel(id);
