@@ -1,13 +1,15 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { Cron } from "croner";
 import pLimit from "p-limit";
+import { NotLoaded } from "./services/family/state.js";
+import { isDue } from "./services/family/wakes.js";
 
 // Small batches share a disk flush, and leave the API a turn between them.
 const BATCH_SIZE = 10;
 const PARALLEL_REFRESHES = 4;
 const RECEIPT_LIFE_MS = 90 * 24 * 3_600_000;
 
-/** Wakes each family when one of its jobs is due. Jobs are idempotent, so every wake runs all. */
+/** Wakes each family when one of its jobs is due, and runs the jobs that are. */
 export function createScheduler(context, jobs) {
   const { families, log, now, store } = context;
   const limitRefreshes = pLimit(PARALLEL_REFRESHES);
@@ -16,29 +18,30 @@ export function createScheduler(context, jobs) {
   let ticking = Promise.resolve();
   let stopped = false;
 
-  async function refresh(familyId) {
-    for (const job of jobs) {
-      if (stopped) return;
-      await job.refresh?.(context, familyId).catch(log.error);
-    }
+  async function refresh(job, familyId) {
+    if (!stopped) await job.refresh(context, familyId).catch(log.error);
   }
 
   // Refreshes wait on other services, so they queue apart and hold up no one's briefing.
-  function queueRefresh(familyId) {
-    if (refreshes.has(familyId)) return;
-    const done = limitRefreshes(refresh, familyId).finally(() => refreshes.delete(familyId));
-    refreshes.set(familyId, done);
+  function queueRefresh(job, familyId) {
+    const key = `${job.name}/${familyId}`;
+    if (!job.refresh || refreshes.has(key)) return;
+    const done = limitRefreshes(refresh, job, familyId).finally(() => refreshes.delete(key));
+    refreshes.set(key, done);
   }
 
-  function runJobs(draft) {
-    for (const job of jobs) {
+  function runDueJobs(draft) {
+    const due = jobs.filter((job) => isDue(draft, job));
+    for (const job of due) {
       try {
-        job.run?.(draft, draft.now);
+        job.run?.(draft);
       } catch (error) {
+        if (error instanceof NotLoaded) throw error;
         // One job's fault must not silence the others, or leave the family due for ever.
         log.error(error);
       }
     }
+    return due;
   }
 
   async function wakeDueFamilies() {
@@ -46,8 +49,8 @@ export function createScheduler(context, jobs) {
 
     async function wake(familyId) {
       try {
-        await families.write(familyId, runJobs, { woken: true });
-        queueRefresh(familyId);
+        const due = await families.write(familyId, runDueJobs, { woken: true });
+        for (const job of due) queueRefresh(job, familyId);
       } catch (error) {
         failed.add(familyId);
         log.error(error);

@@ -66,7 +66,7 @@ const ROUTES = {
 describe("access", () => {
   let server, family, records, stranger, callers;
 
-  const snapshot = async () => (await server.context.families.load(family.id)).rev;
+  const snapshot = async () => (await server.context.store.readHead(family.id)).rev;
 
   before(async () => {
     server = await startTestServer(undefined, { time: "2026-03-01T00:00:00Z" });

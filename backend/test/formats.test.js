@@ -7,6 +7,8 @@ import { gunzipSync } from "node:zlib";
 import Database from "libsql";
 import { FAMILY_COLLECTIONS } from "#core";
 import { createClient, signIn } from "../../scripts/lib/client.js";
+import { connectMongo } from "../src/db/mongoModels.js";
+import { addOneOfEach, createFamily } from "./support/index.js";
 import { temporaryFolder } from "./support/processes.js";
 import { startTestServer } from "./support/server.js";
 import { onMongo } from "./support/storage.js";
@@ -57,4 +59,22 @@ test("today's format is saved, and a newer one is refused", options, async () =>
   db.exec(`PRAGMA user_version = ${format + 1}`);
   db.close();
   await assert.rejects(startTestServer(null, { env }), /Upgrade the server/);
+});
+
+test("a MongoDB of format 1 opens whole", { skip: !onMongo && "needs MongoDB" }, async (t) => {
+  const env = { DATA_DIR: temporaryFolder() };
+  const first = await startTestServer(null, { env });
+  const { mom } = await createFamily(first);
+  await addOneOfEach(mom);
+  const { records } = await mom.sync();
+  await first.close();
+
+  // Format 1 kept a row's revision only inside its JSON text.
+  const { connection, models } = await connectMongo(first.context.config.mongodbUri);
+  await models.Record.updateMany({}, { $unset: { rev: "" } });
+  await models.Meta.updateOne({}, { format: 1 });
+  await connection.close();
+
+  const { url } = await startTestServer(t, { env });
+  assert.deepEqual((await createClient(url, mom.token).sync()).records, records);
 });

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import { createScheduler } from "../src/scheduler.js";
-import { createFamilies, RETRY_WAKE_MS } from "../src/services/family/families.service.js";
+import { createFamilies } from "../src/services/family/families.service.js";
+import { RETRY_WAKE_MS } from "../src/services/family/wakes.js";
 import { createFamily } from "../src/services/family/members.service.js";
 import { openStore } from "../src/db/index.js";
 import { readConfig } from "../src/config/env.js";
@@ -9,7 +10,12 @@ import { mongoSettings } from "./support/storage.js";
 
 const HOUR_MS = 3_600_000;
 
-const hourly = (run) => ({ nextAt: (data, now) => now - (now % HOUR_MS) + HOUR_MS, run });
+const hourly = (run, name = "hourly") => ({
+  name,
+  watches: ["family"],
+  nextAt: ({ now }) => now - (now % HOUR_MS) + HOUR_MS,
+  run,
+});
 
 /** A scheduler with only the given jobs, over `count` families. */
 async function setUp(t, jobs, count = 1) {
@@ -51,7 +57,7 @@ test("an edit just after the hour does not put off that hour's run", async (t) =
 
 test("a job that stays due is tried again after a pause", async (t) => {
   const refresh = t.mock.fn(async () => Promise.reject(new Error("down")));
-  const { clock, scheduler, errors } = await setUp(t, [{ nextAt: () => 0, refresh }]);
+  const { clock, scheduler, errors } = await setUp(t, [{ ...hourly(), nextAt: () => 0, refresh }]);
   await scheduler.tick();
   clock.ms += RETRY_WAKE_MS - 1;
   await scheduler.tick();
@@ -66,7 +72,7 @@ test("a failing job and a hanging refresh hold up no other job or family", async
   let left = count;
   let release;
   const allRan = new Promise((resolve) => (release = resolve));
-  const failing = hourly(() => assert.fail("broken"));
+  const failing = hourly(() => assert.fail("broken"), "failing");
   const counting = { ...hourly(() => (left -= 1) === 0 && release()), refresh: () => allRan };
   const { clock, scheduler, errors } = await setUp(t, [failing, counting], count);
   clock.ms += HOUR_MS;

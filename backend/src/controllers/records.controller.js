@@ -27,7 +27,7 @@ export default function createRecordsController(context, collection) {
     },
 
     async list(req, res) {
-      const data = await context.families.read(req.family.id);
+      const data = await context.families.read(req.family.id, [collection]);
       reply(
         res,
         data[collection].map((record) => present(req, data, record)),
@@ -35,7 +35,7 @@ export default function createRecordsController(context, collection) {
     },
 
     async show(req, res) {
-      const data = await context.families.read(req.family.id);
+      const data = await context.families.read(req.family.id, [collection]);
       const record = findRecord(data[collection], req.params.id);
       if (!record) throw refusal("notFound");
       reply(res, present(req, data, record));

@@ -45,7 +45,7 @@ export default function createSchoolsController(context) {
     async listDays(req, res) {
       const query = parseInput(daysSchema, req.query);
       const child = findRecord(
-        (await context.families.read(req.family.id)).children,
+        (await context.families.read(req.family.id, [])).children,
         query.childId,
       );
       if (!child) throw refusal("notFound", "childId");

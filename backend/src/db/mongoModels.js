@@ -21,8 +21,8 @@ const SCHEMAS = {
     ],
   },
   Record: {
-    fields: { familyId: String, kind: String, key: String, body: String },
-    indexes: [[{ familyId: 1, kind: 1, key: 1 }, { unique: true }]],
+    fields: { familyId: String, kind: String, key: String, rev: Number, body: String },
+    indexes: [[{ familyId: 1, kind: 1, key: 1 }, { unique: true }], [{ familyId: 1, rev: 1 }]],
   },
   Receipt: {
     fields: { familyId: String, key: String, at: Number, result: String },

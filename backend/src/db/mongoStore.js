@@ -1,11 +1,22 @@
-import { randomUUID } from "node:crypto";
 import { createAdapter } from "@socket.io/mongo-adapter";
+import { migrate } from "./mongoMigrations.js";
 import { connectMongo } from "./mongoModels.js";
 
-const FORMAT = 1;
 const DUPLICATE_KEY = 11000;
 
 function familyMethods(connection, { Family, Record, Receipt }) {
+  // One snapshot, or another process's commit could be seen in part.
+  async function findRows(filter, options) {
+    const records = await connection.transaction(
+      (session) =>
+        Record.find(filter, "-_id body", { ...options, session })
+          .lean()
+          .exec(),
+      { readConcern: "snapshot" },
+    );
+    return records.map(({ body }) => JSON.parse(body));
+  }
+
   async function swapHead({ familyId, baseRev, rev, wakeAt, links }, session) {
     const { matchedCount, upsertedCount } = await Family.updateOne(
       { _id: familyId, rev: baseRev },
@@ -21,7 +32,11 @@ function familyMethods(connection, { Family, Record, Receipt }) {
     const filterFor = ({ collection, id }) => ({ familyId, kind: collection, key: id });
     const operations = [
       ...rows.map((row) => ({
-        updateOne: { filter: filterFor(row), update: { body: JSON.stringify(row) }, upsert: true },
+        updateOne: {
+          filter: filterFor(row),
+          update: { rev: row.rev, body: JSON.stringify(row) },
+          upsert: true,
+        },
       })),
       ...dropped.map((row) => ({ deleteOne: { filter: filterFor(row) } })),
     ];
@@ -41,15 +56,16 @@ function familyMethods(connection, { Family, Record, Receipt }) {
   return {
     readHead: (familyId) => Family.findById(familyId, "-_id rev wakeAt").lean().exec(),
 
-    async readRows(familyId, collections) {
-      const filter = { familyId, ...(collections && { kind: { $in: collections } }) };
-      // One snapshot, or another process's commit could be seen in part.
-      const records = await connection.transaction(
-        (session) => Record.find(filter, "-_id body", { session }).lean().exec(),
-        { readConcern: "snapshot" },
-      );
-      return records.map(({ body }) => JSON.parse(body));
+    readRows: (familyId, collections) =>
+      findRows({ familyId, ...(collections && { kind: { $in: collections } }) }),
+
+    async readRow(familyId, kind, key) {
+      const record = await Record.findOne({ familyId, kind, key }).lean();
+      return record && JSON.parse(record.body);
     },
+
+    readRowsAfter: (familyId, rev, limit) =>
+      findRows({ familyId, rev: { $gt: rev } }, { sort: { rev: 1 }, limit }),
 
     async findReceipts(familyId, ids) {
       const receipts = await Receipt.find({ familyId, key: { $in: ids } }).lean();
@@ -125,16 +141,11 @@ function accountMethods({ Family, Session, User }) {
 /** The store of ./README.md in a MongoDB replica set, which several processes can share. */
 export async function openMongoStore({ mongodbUri }) {
   const { connection, models } = await connectMongo(mongodbUri);
-  const { Cache, Meta, Receipt, SocketEvent } = models;
-  const { epoch, format } = await Meta.findByIdAndUpdate(
-    "database",
-    { $setOnInsert: { epoch: randomUUID(), format: FORMAT } },
-    { upsert: true, returnDocument: "after" },
-  );
-  if (format > FORMAT) {
+  const { Cache, Receipt, SocketEvent } = models;
+  const { epoch } = await migrate(models).catch(async (error) => {
     await connection.close();
-    throw new Error(`The database has the newer format ${format}. Upgrade the server.`);
-  }
+    throw error;
+  });
 
   return {
     epoch,

@@ -32,6 +32,7 @@ const MIGRATIONS = [
     `);
     db.prepare("INSERT INTO meta VALUES ('epoch', ?)").run(randomUUID());
   },
+  (db) => db.exec("CREATE INDEX records_by_rev ON records (family_id, body ->> 'rev')"),
 ];
 
 /** Brings the database up to this version's format, one transaction a step. */

@@ -59,6 +59,23 @@ function familyMethods({ get, list, run, write }) {
         : list(all, familyId);
     },
 
+    readRow: async (familyId, collection, id) =>
+      list(
+        "SELECT body AS json FROM records WHERE family_id = ? AND collection = ? AND id = ?",
+        familyId,
+        collection,
+        id,
+      )[0] ?? null,
+
+    readRowsAfter: async (familyId, rev, limit) =>
+      list(
+        `SELECT body AS json FROM records WHERE family_id = ? AND body ->> 'rev' > ?
+         ORDER BY body ->> 'rev' LIMIT ?`,
+        familyId,
+        rev,
+        limit,
+      ).sort((a, b) => a.rev - b.rev),
+
     findReceipts: async (familyId, ids) =>
       list(
         `SELECT json_object('id', id, 'result', json(result)) AS json

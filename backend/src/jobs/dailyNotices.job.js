@@ -1,18 +1,35 @@
 // Morning briefings, evening radars, and tuition and exam reminders.
-import { findRecord, nextNoticeAt, noticesDue, plannerFor } from "#core";
+import { DAY_MS, findRecord, nextNoticeAt, noticesDue } from "#core";
+import { INTERNAL, ROSTER } from "../services/family/state.js";
+import { plannerFrom } from "../services/school/outline.js";
 
-// Ids are derived, so a restart or a second process finds a notice already written.
-const unwritten = (data, nowMs) =>
-  noticesDue(data, nowMs).filter(({ id }) => !findRecord(data.notifications, id));
+// Notice ids are derived, and this note lists the recent ones that are written. It is saved in the
+// same transaction, so a restart or a second process writes none again.
+const WRITTEN_ID = "dailyNotices";
+// Longer than any notice stays due.
+const REMEMBERED_MS = 3 * DAY_MS;
+
+const writtenOf = (draft) => draft.get(INTERNAL, WRITTEN_ID)?.written ?? [];
+
+const unwritten = (draft) =>
+  noticesDue(draft.data, draft.now).filter(({ id }) => !findRecord(writtenOf(draft), id));
 
 export default {
-  // An edit can make a notice due at once, as when an exam is added the day before it.
-  nextAt: (data, nowMs) => (unwritten(data, nowMs).length > 0 ? nowMs : nextNoticeAt(data, nowMs)),
+  name: "dailyNotices",
+  watches: [...ROSTER, "settings", "children", "academies", "payments", "exams"],
 
-  run(draft, nowMs) {
-    const due = unwritten(draft.data, nowMs);
+  // An edit can make a notice due at once, as when an exam is added the day before it.
+  nextAt: (draft) =>
+    unwritten(draft).length > 0 ? draft.now : nextNoticeAt(draft.data, draft.now),
+
+  run(draft) {
+    const due = unwritten(draft);
     if (due.length === 0) return;
-    const planner = plannerFor(draft.data, nowMs);
+    const planner = plannerFrom(draft, due.map(({ date }) => date).sort()[0]);
     for (const { params, ...notice } of due) draft.notify({ ...notice, params: params(planner) });
+    const written = [...writtenOf(draft), ...due.map(({ id, at }) => ({ id, at }))];
+    draft.put(INTERNAL, WRITTEN_ID, {
+      written: written.filter(({ at }) => at > draft.now - REMEMBERED_MS),
+    });
   },
 };

@@ -3,13 +3,16 @@ import { refreshSchoolDays } from "../services/school/schoolDays.service.js";
 
 // Saving a child with a new school or class makes the family due at once.
 export default {
-  nextAt(data, nowMs) {
-    if (obsoleteDays(data, nowMs).length > 0) return nowMs;
-    return Math.min(...data.children.map((child) => dueAt(data, child, nowMs)));
+  name: "school",
+  watches: ["children", "schoolDays"],
+
+  nextAt({ data, now }) {
+    if (obsoleteDays(data, now).length > 0) return now;
+    return Math.min(...data.children.map((child) => dueAt(data, child, now)));
   },
 
-  run(draft, nowMs) {
-    for (const { id } of obsoleteDays(draft.data, nowMs)) draft.remove("schoolDays", id);
+  run(draft) {
+    for (const { id } of obsoleteDays(draft.data, draft.now)) draft.remove("schoolDays", id);
   },
 
   refresh: refreshSchoolDays,

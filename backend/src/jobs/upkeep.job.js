@@ -1,13 +1,13 @@
 // Once a day: overlaps that have come within six weeks, and what is too old to keep.
 import { crc32 } from "node:zlib";
 import { addDays, DAY_MS, instantOf, koreanDate, MINUTE_MS } from "#core";
+import { ARRIVAL_LIFE_MS } from "../services/arrivals.service.js";
 import { INTERNAL } from "../services/family/state.js";
 import { inboxOf } from "../services/notices/inbox.service.js";
 import { notifyOverlaps } from "../services/notices/overlapNotices.js";
 import { rideScheduleOf } from "../services/notices/rideSchedule.js";
 import { FLOOR_ID } from "../services/sync/pull.js";
 
-const UPKEEP_ID = "upkeep";
 // Families are spread over the two hours after this, so they do not all wake at once.
 const FIRST_RUN = "03:00";
 const SPREAD_MINUTES = 120;
@@ -24,6 +24,13 @@ function pruneNotices(draft, nowMs) {
       const isOld = Date.parse(notice.createdAt) < nowMs - NOTICE_MS;
       if (isOld || place >= NOTICES_PER_MEMBER) draft.remove("notifications", notice.id);
     });
+  }
+}
+
+// A family's comings and goings are nothing to keep.
+function pruneArrivals(draft, nowMs) {
+  for (const { id, arrivedAt } of draft.data.arrivals) {
+    if (Date.parse(arrivedAt) < nowMs - ARRIVAL_LIFE_MS) draft.remove("arrivals", id);
   }
 }
 
@@ -44,19 +51,21 @@ function purgeDeleted(draft, nowMs) {
 }
 
 export default {
-  nextAt({ family }, nowMs) {
-    const delay = (crc32(family.id) % SPREAD_MINUTES) * MINUTE_MS;
+  name: "upkeep",
+  watches: [],
+
+  nextAt({ data, now: nowMs }) {
+    const delay = (crc32(data.family.id) % SPREAD_MINUTES) * MINUTE_MS;
     const runOn = (date) => instantOf(date, FIRST_RUN) + delay;
     const today = koreanDate(nowMs);
     return runOn(today) > nowMs ? runOn(today) : runOn(addDays(today, 1));
   },
 
-  run(draft, nowMs) {
-    const date = koreanDate(nowMs);
-    if (draft.get(INTERNAL, UPKEEP_ID)?.date === date) return;
-    draft.put(INTERNAL, UPKEEP_ID, { date });
+  run(draft) {
+    const nowMs = draft.now;
     purgeDeleted(draft, nowMs);
     pruneNotices(draft, nowMs);
+    pruneArrivals(draft, nowMs);
     // It is night, and these are weeks away.
     notifyOverlaps(draft, rideScheduleOf(draft.data, nowMs), { quiet: true });
   },

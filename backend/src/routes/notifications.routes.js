@@ -6,7 +6,8 @@ import { inboxOf, markAllRead } from "../services/notices/inbox.service.js";
 export default function notificationRoutes(context) {
   async function handleList(req, res) {
     const present = presenterFor(req.member, req.family, context.now());
-    const inbox = inboxOf(await context.families.read(req.family.id), req.member.id);
+    const data = await context.families.read(req.family.id, ["notifications"]);
+    const inbox = inboxOf(data, req.member.id);
     reply(
       res,
       inbox.map((notice) => present("notifications", notice)),

@@ -21,9 +21,9 @@ export default function syncRoutes(context) {
     if (Array.isArray(changes) && changes.length > LIMITS.changesPerCall) {
       throw refusal("tooManyChanges", "changes");
     }
-    const { familyId, rev } = req.session;
+    const { family, member, session } = req;
     const call = parseInput(callSchema, req.body);
-    reply(res, await sync(context, { familyId, rev, member: req.member, call }));
+    reply(res, await sync(context, { family, rev: session.rev, member, call }));
   }
 
   return Router().post("/sync", requireMember, handleSync);

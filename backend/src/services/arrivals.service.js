@@ -1,6 +1,7 @@
-import { activeMembers, DAY_MS, isPlusActive, MINUTE_MS, plannerFor, planRelay } from "#core";
+import { activeMembers, DAY_MS, isPlusActive, koreanDate, MINUTE_MS, planRelay } from "#core";
 import { ApiError, refusal } from "../utils/ApiError.js";
 import { actingMember } from "./family/members.service.js";
+import { plannerFrom } from "./school/outline.js";
 
 /** Arrivals are kept this long. An older one could not be told from one that was already relayed. */
 export const ARRIVAL_LIFE_MS = 60 * DAY_MS;
@@ -40,7 +41,8 @@ export const relayArrival = ({ families }, familyId, memberId, input) =>
     checkOwnership(draft, member, input);
     const { id, academyId, rideId = null } = input;
     const entry = { id, academyId, rideId, arrivedAt: onServerClock(input, draft.now) };
-    const plan = planRelay(draft.data, plannerFor(draft.data, draft.now), member, entry);
+    const planner = plannerFrom(draft, koreanDate(Date.parse(entry.arrivedAt) - DAY_MS));
+    const plan = planRelay(draft.data, planner, member, entry);
     const record = draft.put("arrivals", plan.id, plan.fields);
     if (!plan.notice) return record;
 
@@ -60,6 +62,7 @@ export const sendTestAlert = ({ families }, familyId, senderId, { id, memberId, 
     if (!membersWithAccess(draft).some((member) => member.id === memberId)) {
       throw refusal("unknownReference", "memberId");
     }
-    const params = { test: true, who: sender.displayName };
-    draft.notify({ id: `test:${id}:${memberId}`, memberId, type, params });
+    const notice = { id: `test:${id}:${memberId}`, memberId, type };
+    if (draft.row("notifications", notice.id)) return;
+    draft.notify({ ...notice, params: { test: true, who: sender.displayName } });
   });

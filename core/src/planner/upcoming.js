@@ -40,7 +40,7 @@ export function overlapsOn(planner, date) {
     const key = items.map(unit).sort().join("|");
     const known = byKey.get(key);
     if (!known || (known.type === "travel" && overlap.type === "driver")) {
-      byKey.set(key, { ...overlap, key, date, items });
+      byKey.set(key, Object.assign({ key, date, items }, overlap));
     }
   }
   const rank = ({ type, estimated }) => Number(type === "child") + Number(Boolean(estimated));

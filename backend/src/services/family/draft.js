@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import { koreanDate, noticeText } from "#core";
-import { isLive, refreshData } from "./state.js";
+import { isLive, isLoaded, refreshData } from "./state.js";
 
 /** One transaction's working copy of a family. The state that it starts from stays untouched. */
 export class Draft {
   #base;
   #data;
+  #touched = new Set();
   #stale = new Set();
   #changed = new Map();
   #liveCounts = new Map();
@@ -47,7 +48,7 @@ export class Draft {
   }
 
   touches(collections) {
-    return collections.some((name) => this.tables[name] !== this.#base.tables[name]);
+    return collections.some((name) => this.#touched.has(name));
   }
 
   /** The stored row, deleted or not. */
@@ -81,8 +82,11 @@ export class Draft {
     }
     this.rev += 1;
     const stored = { collection, id, rev: this.rev, record, writes, deletedAt };
-    this.#ownTable(collection).set(id, stored);
     this.#changed.set(`${collection}/${id}`, stored);
+    this.#touched.add(collection);
+    // Adding to a collection does not load it. A later read does, and then the edit runs again.
+    if (!isLoaded(this, collection)) return;
+    this.#ownTable(collection).set(id, stored);
     this.#stale.add(collection);
   }
 
@@ -110,11 +114,11 @@ export class Draft {
     this.dropped.push({ collection, id });
   }
 
-  /** Puts a notice in a member's inbox. An id that was used before writes nothing. */
+  /** Puts a notice in a member's inbox. One with the same id is replaced. */
   notify({ id = randomUUID(), memberId, type, params, date, quiet = false }) {
-    if (this.row("notifications", id)) return undefined;
     const { body } = noticeText({ type, params }, this.get("settings", memberId)?.language ?? "ko");
-    return this.put("notifications", id, {
+    const record = {
+      id,
       memberId,
       type,
       params,
@@ -123,7 +127,8 @@ export class Draft {
       quiet,
       createdAt: new Date(this.now).toISOString(),
       read: false,
-    });
+    };
+    this.setRow({ collection: "notifications", id, record });
   }
 
   /** Keeps a change's result, for when the change is sent again. */
@@ -139,7 +144,8 @@ export class Draft {
   }
 
   #ownTable(collection) {
-    if (!this.touches([collection])) this.tables[collection] = new Map(this.tables[collection]);
+    const table = this.tables[collection];
+    if (table === this.#base.tables[collection]) this.tables[collection] = new Map(table);
     return this.tables[collection];
   }
 }

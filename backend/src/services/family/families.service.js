@@ -1,41 +1,36 @@
 import AsyncLock from "async-lock";
 import { LRUCache } from "lru-cache";
-import { valuesOf } from "#core";
 import { refusal } from "../../utils/ApiError.js";
 import { writeFollowUpNotices } from "../notices/followUp.js";
+import { updateOutline } from "../school/outline.js";
 import { Draft } from "./draft.js";
-import { countRows, createState, INTERNAL } from "./state.js";
+import {
+  ALWAYS_LOADED,
+  COLLECTIONS,
+  countRows,
+  emptyState,
+  INTERNAL,
+  isLoaded,
+  NotLoaded,
+  ROSTER,
+  withRows,
+} from "./state.js";
+import { planWakes } from "./wakes.js";
 
-// Enough for an edit and the pulls that follow it. Families that are kept longer outlive the young
-// heap, and then pile up in the old one between collections.
+// Enough for a burst of edits. Families that are kept longer outlive the young heap, and then pile
+// up in the old one between collections.
 const CACHED_FAMILIES = 16;
 const CACHED_ROWS = 40_000;
 const CACHED_ROSTERS = 5000;
-const ROSTER_COLLECTIONS = ["family", "members"];
 // Within a process a family's writes queue up, so only another process can make one stale.
 const MAX_ATTEMPTS = 20;
-const NEW_HEAD = { rev: 0, wakeAt: Infinity };
-// What a job's `nextAt` is given. The timetable is left out, so most edits need not ask the jobs.
-const WAKE_COLLECTIONS = [
-  ...ROSTER_COLLECTIONS,
-  "settings",
-  "children",
-  "academies",
-  "payments",
-  "exams",
-  "schoolDays",
-  "arrivals",
-  "notifications",
-];
-// A job that is still due right after its run is waiting for something, such as the school service.
-export const RETRY_WAKE_MS = 5 * 60_000;
 
 const linksOf = ({ family, members }) => ({
   userIds: members.map((member) => member.userId),
   codes: [family.inviteCode, family.guardianInviteCode],
 });
 
-const rosterOf = (rev, { family, members }) => ({ rev, family, members });
+const rosterOf = ({ rev, data: { family, members } }) => ({ rev, family, members });
 
 const toChange = ({ collection, id, record }) => ({ collection, id, fields: record });
 
@@ -50,43 +45,50 @@ export function createFamilies({ store, now, jobs }) {
   const lock = new AsyncLock({ maxPending: Infinity });
   const listeners = [];
 
-  async function headOf(familyId) {
-    const head = await store.readHead(familyId);
-    if (!head) throw refusal("noFamily");
-    return head;
+  async function extend(familyId, state, collections) {
+    const missing = collections.filter((name) => !isLoaded(state, name));
+    if (missing.length === 0) return state;
+    return withRows(state, missing, await store.readRows(familyId, missing));
   }
 
-  async function stateAt(familyId, rev) {
+  async function load(familyId, collections) {
+    const head = await store.readHead(familyId);
+    if (!head) throw refusal("noFamily");
     const cached = states.get(familyId);
-    if (cached?.rev === rev) return cached;
-    const state = createState(rev, await store.readRows(familyId));
+    const known = cached?.rev === head.rev ? cached : emptyState(head.rev);
+    const state = await extend(familyId, known, collections);
     if (!state.data.family) throw refusal("noFamily");
     states.set(familyId, state);
     return state;
   }
 
-  function nextWake(draft, head, woken) {
-    // A write must not put off a wake that is due and not yet served.
-    const stands = head.wakeAt <= draft.now || !draft.touches(WAKE_COLLECTIONS);
-    if (stands && !woken) return head.wakeAt;
-    const data = valuesOf(draft.data, WAKE_COLLECTIONS);
-    const times = jobs.map((job) => job.nextAt(data, draft.now) ?? Infinity);
-    const retryAt = woken ? draft.now + RETRY_WAKE_MS : draft.now;
-    return Math.min(...times.map((time) => (time > draft.now ? time : retryAt)));
+  /** Runs the edit and what follows from it, again for each collection that it turns out to need. */
+  async function prepare(familyId, state, edit, woken) {
+    try {
+      const draft = new Draft(state, now());
+      const result = edit(draft);
+      if (draft.erased) return { draft, result };
+      if (draft.rev === state.rev && !woken) return { result };
+      if (draft.touches(["schoolDays"])) updateOutline(draft);
+      writeFollowUpNotices(draft);
+      return { draft, result, wakeAt: planWakes(draft, jobs, woken) };
+    } catch (error) {
+      if (!(error instanceof NotLoaded)) throw error;
+      return prepare(familyId, await extend(familyId, state, [error.collection]), edit, woken);
+    }
   }
 
-  async function commit(familyId, head, draft, woken) {
-    if (draft.erased) return store.eraseFamily(familyId, head.rev);
-    writeFollowUpNotices(draft);
+  function commit(familyId, baseRev, draft, wakeAt) {
+    if (draft.erased) return store.eraseFamily(familyId, baseRev);
     return store.commit({
       familyId,
-      baseRev: head.rev,
+      baseRev,
       rev: draft.rev,
-      wakeAt: nextWake(draft, head, woken),
+      wakeAt,
       rows: draft.changedRows,
       dropped: draft.dropped,
       receipts: draft.receipts,
-      links: draft.touches(ROSTER_COLLECTIONS) ? linksOf(draft.data) : undefined,
+      links: draft.touches(ROSTER) ? linksOf(draft.data) : undefined,
     });
   }
 
@@ -96,22 +98,23 @@ export function createFamilies({ store, now, jobs }) {
       return;
     }
     states.set(familyId, draft.state);
-    rosters.set(familyId, rosterOf(draft.rev, draft.data));
+    rosters.set(familyId, rosterOf(draft));
     const changes = draft.changedRows.filter((row) => row.collection !== INTERNAL).map(toChange);
     if (changes.length === 0) return;
-    for (const listener of listeners) listener(familyId, changes, draft.data);
+    for (const listener of listeners) listener(familyId, changes, rosterOf(draft));
   }
 
   async function transact(familyId, edit, { isNew = false, woken = false, receiptIds = [] }) {
     for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt += 1) {
-      const head = isNew ? NEW_HEAD : await headOf(familyId);
-      const state = isNew ? createState(0, []) : await stateAt(familyId, head.rev);
+      const state = isNew
+        ? withRows(emptyState(0), COLLECTIONS, [])
+        : await load(familyId, ALWAYS_LOADED);
       const receipts = receiptIds.length > 0 ? await store.findReceipts(familyId, receiptIds) : [];
-      const draft = new Draft(state, now());
-      const result = edit(draft, receipts);
-      if (draft.rev === head.rev && !draft.erased && !woken) return result;
+      const run = (draft) => edit(draft, receipts);
+      const { draft, result, wakeAt } = await prepare(familyId, state, run, woken);
+      if (!draft) return result;
 
-      const outcome = await commit(familyId, head, draft, woken);
+      const outcome = await commit(familyId, state.rev, draft, wakeAt);
       if (outcome === "taken") throw refusal("alreadyInFamily");
       if (outcome === "saved") {
         publish(familyId, draft);
@@ -121,34 +124,31 @@ export function createFamilies({ store, now, jobs }) {
     throw refusal("busy");
   }
 
-  const load = async (familyId) => stateAt(familyId, (await headOf(familyId)).rev);
-
   return {
-    /** The whole stored family, tombstones included. */
-    load,
-
-    read: async (familyId) => (await load(familyId)).data,
+    /** The live records: all of them, or those of the usual collections and of `extra`. */
+    read: async (familyId, extra = COLLECTIONS) =>
+      (await load(familyId, [...new Set([...ALWAYS_LOADED, ...extra])])).data,
 
     /** `{ family, members }` at `rev`: enough to authorise a request without loading the rest. */
     async roster(familyId, rev) {
       let roster = rosters.get(familyId);
       if (roster?.rev !== rev) {
-        const { data } = createState(rev, await store.readRows(familyId, ROSTER_COLLECTIONS));
-        roster = rosterOf(rev, data);
+        roster = rosterOf(await extend(familyId, emptyState(rev), ROSTER));
         rosters.set(familyId, roster);
       }
       return roster;
     },
 
     /**
-     * The family's one transaction. `edit(draft, receipts)` is synchronous, and runs again if
-     * another process wrote first. Options: `isNew` makes the family, `receiptIds` are looked up
-     * for `edit`, and `woken` is the scheduler's run.
+     * The family's one transaction. `edit(draft, receipts)` is synchronous and only writes to the
+     * draft: it runs again if it reads a collection that is not loaded yet, or if another process
+     * wrote first. Options: `isNew` makes the family, `receiptIds` are looked up for `edit`, and
+     * `woken` is the scheduler's run.
      */
     write: (familyId, edit, options = {}) =>
       lock.acquire(familyId, () => transact(familyId, edit, options)),
 
-    /** `listener(familyId, changes, data)` runs after each commit of this process. */
+    /** `listener(familyId, changes, { family, members })` runs after each commit of this process. */
     onWritten: (listener) => listeners.push(listener),
   };
 }

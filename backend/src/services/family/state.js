@@ -1,25 +1,42 @@
 // A family as stored. A row is `{ collection, id, rev, record, writes?, deletedAt? }`: `record` is
 // the flat record, and `writes` is what merging needs. States are shared, so nothing mutates one.
+import { FAMILY_COLLECTIONS } from "#core";
 
 /** Rows that are the server's own notes about a family. They never reach a phone. */
 export const INTERNAL = "internal";
 
-const LISTS = [
-  "members",
+export const ROSTER = ["family", "members"];
+export const COLLECTIONS = [
+  ...ROSTER,
   "settings",
-  "children",
-  "academies",
-  "events",
-  "exceptions",
-  "breaks",
-  "absences",
-  "payments",
-  "exams",
+  ...FAMILY_COLLECTIONS,
   "schoolDays",
   "arrivals",
   "notifications",
+  INTERNAL,
 ];
-const COLLECTIONS = ["family", ...LISTS, INTERNAL];
+/** Most of a family's bytes, which most edits never look at. */
+const LOADED_ON_DEMAND = ["payments", "schoolDays", "arrivals", "notifications"];
+export const ALWAYS_LOADED = COLLECTIONS.filter((name) => !LOADED_ON_DEMAND.includes(name));
+
+/** Thrown by any use of a collection that is not loaded, so that none passes for empty. */
+export class NotLoaded extends Error {
+  constructor(collection) {
+    super(`The family's ${collection} are not loaded.`);
+    this.collection = collection;
+  }
+}
+
+function placeholderFor(collection) {
+  const refuse = () => {
+    throw new NotLoaded(collection);
+  };
+  return new Proxy([], { get: refuse, has: refuse, ownKeys: refuse });
+}
+
+const PLACEHOLDERS = Object.fromEntries(COLLECTIONS.map((name) => [name, placeholderFor(name)]));
+
+export const isLoaded = ({ tables }, collection) => tables[collection] !== PLACEHOLDERS[collection];
 
 export const isLive = (row) => row !== undefined && row.deletedAt === undefined;
 
@@ -33,7 +50,6 @@ function liveRecords(table) {
 export function refreshData(data, tables, collections) {
   const next = { ...data };
   for (const collection of collections) {
-    if (collection === INTERNAL) continue;
     const records = liveRecords(tables[collection]);
     next[collection] = collection === "family" ? records[0] : records;
   }
@@ -41,11 +57,15 @@ export function refreshData(data, tables, collections) {
 }
 
 /** `{ rev, tables, data }`: the rows by collection and id, and the live records as FamilyData. */
-export function createState(rev, rows) {
-  const tables = Object.fromEntries(COLLECTIONS.map((collection) => [collection, new Map()]));
+export const emptyState = (rev) => ({ rev, tables: PLACEHOLDERS, data: PLACEHOLDERS });
+
+/** The state with these collections loaded, given all of their rows. */
+export function withRows(state, collections, rows) {
+  const tables = { ...state.tables };
+  for (const collection of collections) tables[collection] = new Map();
   for (const row of rows) tables[row.collection].set(row.id, row);
-  return { rev, tables, data: refreshData({}, tables, COLLECTIONS) };
+  return { rev: state.rev, tables, data: refreshData(state.data, tables, collections) };
 }
 
-export const countRows = ({ tables }) =>
-  Object.values(tables).reduce((sum, table) => sum + table.size, 0);
+export const countRows = (state) =>
+  COLLECTIONS.reduce((sum, name) => sum + (isLoaded(state, name) ? state.tables[name].size : 0), 0);

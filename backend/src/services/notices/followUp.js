@@ -27,8 +27,11 @@ function writeRideNotices(draft) {
   notifyOverlaps(draft, rideScheduleOf(draft.data, draft.now));
 }
 
+const mayBeRideNotice = ({ collection, record }) =>
+  collection === "notifications" && (record.type === "ride" || record.deleted);
+
 /** Writes the notices that a transaction's changes call for, whoever made them, as part of it. */
 export function writeFollowUpNotices(draft) {
   if (draft.touches([...FAMILY_WIDE, ...PER_SERIES])) writeRideNotices(draft);
-  if (draft.touches(["notifications"])) updateUnseenRides(draft);
+  if (draft.changedRows.some(mayBeRideNotice)) updateUnseenRides(draft);
 }

@@ -1,4 +1,5 @@
 import { koreanDate, plannerFor, schoolEventId, seriesIdOf, weekdayOf } from "#core";
+import { outlinedSchoolDays } from "../school/outline.js";
 
 // Pairs grow with the square of a day's rides. No family has this many, and one that made them up
 // must not hold up the server for the others.
@@ -27,20 +28,20 @@ export function rideScheduleOf(data, nowMs, isWanted = () => true) {
   const seriesIds = new Set(rides.flatMap((ride) => [seriesIdOf(ride), ride.forEventId]));
   const events = data.events.filter((event) => seriesIds.has(seriesIdOf(event)));
   const concernsRides = (record) => record.date >= today && seriesIds.has(record.eventId);
-  const schoolRuns = new Set(
-    data.children.map(({ id }) => id).filter((id) => seriesIds.has(schoolEventId(id))),
-  );
+  const schoolRuns = data.children
+    .map(({ id }) => id)
+    .filter((id) => seriesIds.has(schoolEventId(id)));
 
   const rideData = {
     ...data,
     // A child with no school has no school day to plan.
     children: data.children.map((child) =>
-      schoolRuns.has(child.id) ? child : { id: child.id, name: child.name },
+      schoolRuns.includes(child.id) ? child : { id: child.id, name: child.name },
     ),
     events: isCrowded(events.filter(isAhead)) ? [] : events,
     exceptions: data.exceptions.filter(concernsRides),
     absences: data.absences.filter(concernsRides),
-    schoolDays: data.schoolDays.filter((day) => schoolRuns.has(day.childId) && day.date >= today),
+    schoolDays: outlinedSchoolDays(data, schoolRuns, today),
   };
   return { data: rideData, planner: plannerFor(rideData, nowMs) };
 }

@@ -22,7 +22,7 @@ export function createScanner({ families, now }) {
 
   async function read(familyId, bytes, status, signal) {
     signal.throwIfAborted();
-    checkScansLeft((await families.read(familyId)).family, now());
+    checkScansLeft((await families.read(familyId, [])).family, now());
     status.step = "reading";
     const onProgress = (progress) => Object.assign(status, { progress });
     const result = await readPhoto(bytes, { signal, onProgress });

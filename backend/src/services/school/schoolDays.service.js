@@ -35,7 +35,7 @@ export async function refreshSchoolDays(context, familyId, { maxAgeMs } = {}) {
 
   // Looks again after each round, for a child saved in the meantime.
   for (;;) {
-    const data = await families.read(familyId);
+    const data = await families.read(familyId, ["schoolDays"]);
     const today = koreanDate(now());
     const attemptOf = (child) => child.id + sourceOf(child, today);
     const isWanted = (child) =>
@@ -52,7 +52,7 @@ export async function refreshSchoolDays(context, familyId, { maxAgeMs } = {}) {
 /** `{ days, failed }` for any range. Dates that the family does not keep are fetched, not stored. */
 export async function schoolDaysBetween(context, familyId, child, range) {
   let failed = await refreshSchoolDays(context, familyId);
-  const { schoolDays } = await context.families.read(familyId);
+  const { schoolDays } = await context.families.read(familyId, ["schoolDays"]);
   const byDate = new Map(
     schoolDays.filter(({ childId }) => childId === child.id).map((day) => [day.date, day]),
   );

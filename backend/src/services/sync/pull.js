@@ -1,5 +1,6 @@
 import { isPlusActive, isVisibleTo, visibleFields } from "#core";
-import { INTERNAL } from "../family/state.js";
+import { refusal } from "../../utils/ApiError.js";
+import { INTERNAL, isLive } from "../family/state.js";
 
 const PAGE_SIZE = 500;
 
@@ -18,33 +19,37 @@ export function readCursor(store, member, cursor) {
   return scope === scopeOf(store, member) ? { floor: Number(floor), rev: Number(rev) } : null;
 }
 
-function rowsBetween(state, member, afterRev) {
-  const rows = [];
-  for (const table of Object.values(state.tables)) {
-    for (const row of table.values()) {
-      const isNew = afterRev < row.rev && row.rev <= state.rev;
-      if (isNew && isVisibleTo(member, row.collection, row.record)) rows.push(row);
-    }
-  }
-  return rows.sort((a, b) => a.rev - b.rev);
+/** `{ rows, floor, holds }`: the rows after `position` if that holds, or else from the start. */
+async function readPage(store, familyId, position) {
+  const rows = await store.readRowsAfter(familyId, position?.rev ?? 0, PAGE_SIZE);
+  // Read second, so that it covers every tombstone that the rows lack.
+  const floor = (await store.readRow(familyId, INTERNAL, FLOOR_ID))?.record.rev ?? 0;
+  const missedDeletions = position && position.rev < floor && position.floor !== floor;
+  if (missedDeletions) return readPage(store, familyId, null);
+  return { rows, floor, holds: position !== null };
 }
 
 /** One page of what changed since the cursor, as far as the member may see it. */
-export function pull({ now, store }, { state, member, cursor, position }) {
-  const floor = state.tables[INTERNAL].get(FLOOR_ID)?.record.rev ?? 0;
-  const missedDeletions = position && position.rev < floor && position.floor !== floor;
-  const holds = position && position.rev <= state.rev && !missedDeletions;
+export async function pull({ now, store }, { family, rev, member, cursor, position }) {
+  const start = position?.rev <= rev ? position : null;
+  const { rows, floor, holds } = await readPage(store, family.id, start);
+  // Removed since the request was let in: the rows now hold the new invite codes.
+  if (rows.some((row) => row.collection === "members" && row.id === member.id && !isLive(row))) {
+    throw refusal("noFamily");
+  }
 
-  const rows = rowsBetween(state, member, holds ? position.rev : 0);
-  const page = rows.slice(0, PAGE_SIZE);
-  const more = rows.length > page.length;
-  const plus = isPlusActive(state.data.family, now());
+  const more = rows.length === PAGE_SIZE;
+  const lastRev = rows.at(-1)?.rev ?? 0;
+  const latest = rows.find((row) => row.collection === "family")?.record ?? family;
+  const plus = isPlusActive(latest, now());
   return {
-    records: page.map(({ collection, id, rev, record }) => {
-      const { id: sameId, ...fields } = visibleFields(member, collection, record, plus);
-      return { collection, id, rev, fields };
-    }),
-    cursor: `${scopeOf(store, member)}.${floor}.${more ? page.at(-1).rev : state.rev}`,
+    records: rows
+      .filter((row) => isVisibleTo(member, row.collection, row.record))
+      .map((row) => {
+        const { id, ...fields } = visibleFields(member, row.collection, row.record, plus);
+        return { collection: row.collection, id: row.id, rev: row.rev, fields };
+      }),
+    cursor: `${scopeOf(store, member)}.${floor}.${more ? lastRev : Math.max(lastRev, rev)}`,
     more,
     reset: Boolean(cursor) && !holds,
   };

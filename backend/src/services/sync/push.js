@@ -13,7 +13,7 @@ const changeSchema = z.object({
 
 /**
  * Applies a phone's queued changes in one transaction, each at most once, and gives a result for
- * each, with the family's new `state`. `position` is the phone's cursor, if it holds.
+ * each, with the family's new `rev`. `position` is the phone's cursor, if it holds.
  */
 export async function push({ families, now }, { familyId, memberId, call, position }) {
   const { deviceId, cursor, changes } = call;
@@ -53,5 +53,5 @@ export async function push({ families, now }, { familyId, memberId, call, positi
 
   const receiptIds = changes.map(receiptIdOf);
   const { results, draft } = await families.write(familyId, applyAll, { receiptIds });
-  return { results, state: draft.state };
+  return { results, rev: draft.rev };
 }

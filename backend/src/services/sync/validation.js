@@ -64,6 +64,8 @@ export function checkRoomFor(draft, collection) {
   if (collection in COLLECTION_LIMITS && draft.countLive(collection) >= LIMITS[collection]) {
     throw refusal(COLLECTION_LIMITS[collection]);
   }
+  // Each record has taken a revision, so a young family need not be loaded and counted.
+  if (draft.rev < LIMITS.records) return;
   const total = FAMILY_COLLECTIONS.reduce((sum, name) => sum + draft.countLive(name), 0);
   if (total >= LIMITS.records) throw refusal("tooManyRecords");
 }

@@ -1,0 +1,40 @@
+// SQLite blocks its thread until the disk has flushed, so a file's writes get a thread and a
+// connection of their own. Readers see a write only once it is committed.
+import { Piscina } from "piscina";
+
+const WRITES = [
+  "commit",
+  "eraseFamily",
+  "createUser",
+  "setPasswordHash",
+  "deleteUser",
+  "createSession",
+  "deleteSession",
+  "deleteSessions",
+  "cacheSet",
+  "dropExpired",
+];
+
+/** The same store, with its writes made by ./sqliteWriter.worker.js. */
+export function withWriterThread(store, { dataDir }) {
+  const thread = new Piscina({
+    filename: new URL("./sqliteWriter.worker.js", import.meta.url).href,
+    workerData: { dataDir },
+    minThreads: 1,
+    maxThreads: 1,
+    // Writes that wait together share one flush, and the thread's event loop must turn to start it.
+    concurrentTasksPerWorker: 1000,
+    atomics: "disabled",
+    recordTiming: false,
+  });
+  const inThread = (method) => [method, (...args) => thread.run({ method, args })];
+
+  return {
+    ...store,
+    ...Object.fromEntries(WRITES.map(inThread)),
+    async close() {
+      await thread.close();
+      await store.close();
+    },
+  };
+}

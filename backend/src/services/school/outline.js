@@ -1,0 +1,58 @@
+// Planning a day needs a few facts of each school day, and not its subjects and dishes, which are
+// most of a family's bytes. One note holds those facts, so that a write need not load the days.
+// It is text, which costs next to nothing to load until a day of it is wanted.
+import { findRecord, plannerFor } from "#core";
+import { INTERNAL } from "../family/state.js";
+
+const OUTLINE_ID = "schoolOutline";
+
+function pack({ date, state, periods, meals, sample }) {
+  const lastPeriod = Math.max(0, ...periods.map(({ period }) => period));
+  return [date, state, lastPeriod, meals.length, sample ? "sample" : ""].join(" ");
+}
+
+function unpack(childId, line) {
+  const [date, state, lastPeriod, meals, sample] = line.split(" ");
+  return {
+    childId,
+    date,
+    state,
+    periods: [{ period: Number(lastPeriod) }],
+    meals: meals === "0" ? [] : [""],
+    sample: Boolean(sample),
+  };
+}
+
+/** Belongs in every transaction that writes school days. */
+export function updateOutline(draft) {
+  const { schoolDays } = draft.data;
+  const children = [...new Set(schoolDays.map(({ childId }) => childId))].map((id) => ({
+    id,
+    days: schoolDays
+      .filter(({ childId }) => childId === id)
+      .map(pack)
+      .join("\n"),
+  }));
+  draft.put(INTERNAL, OUTLINE_ID, { children });
+}
+
+/** These children's school days from a date on, giving the planner the stored ones' hours. */
+export function outlinedSchoolDays(data, childIds, from) {
+  if (childIds.length === 0) return [];
+  const outline = findRecord(data[INTERNAL], OUTLINE_ID);
+  if (!outline) return data.schoolDays;
+  return outline.children
+    .filter(({ id }) => childIds.includes(id))
+    .flatMap(({ id, days }) =>
+      days
+        .split("\n")
+        .filter((line) => line >= from)
+        .map((line) => unpack(id, line)),
+    );
+}
+
+/** A planner of the whole family for the dates from `from` on. */
+export function plannerFrom({ data, now }, from) {
+  const childIds = data.children.filter((child) => child.schoolCode).map(({ id }) => id);
+  return plannerFor({ ...data, schoolDays: outlinedSchoolDays(data, childIds, from) }, now);
+}
