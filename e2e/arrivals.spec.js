@@ -10,7 +10,7 @@ const PIANO_NOTICE = "엄마 arrived at Piano, 15:26 (Seoyeon, 15:30)";
 
 const position = (longitude) => ({ latitude: ROAD, longitude, accuracy: 15 });
 const toggle = (page) => page.getByRole("switch", { name: "Arrival alerts" });
-const toast = (page) => page.getByTestId("toast");
+const toast = (page) => page.getByTestId("news");
 
 const arrivalsOf = async ({ api }) =>
   (await api.get("/notifications"))

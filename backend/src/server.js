@@ -6,6 +6,7 @@ import { readConfig } from "./config/env.js";
 import { loadTokenKey } from "./config/tokenKey.js";
 import { openStore } from "./db/index.js";
 import { createScheduler } from "./scheduler.js";
+import { createTokens } from "./services/auth/tokens.js";
 import { createFamilies } from "./services/family/families.service.js";
 import { createSockets } from "./socket.js";
 import { loadModules } from "./utils/loadModules.js";
@@ -22,11 +23,11 @@ function urlOf({ address, family, port }) {
 export async function startServer({ env = process.env, now = Date.now, log = createLog() } = {}) {
   const config = readConfig(env);
   if (config.dataDir) mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
-  const tokenKey = loadTokenKey(config);
+  const tokens = createTokens(loadTokenKey(config));
   const jobs = await loadModules(new URL("./jobs/", import.meta.url), ".job.js");
   const store = await openStore(config);
   const families = createFamilies({ store, now, jobs });
-  const context = { config, now, store, families, log, tokenKey };
+  const context = { config, now, store, families, log, tokens };
 
   const httpServer = createServer(await createApp(context));
   context.sockets = createSockets(httpServer, context);

@@ -56,6 +56,19 @@ test("billing starts at feesFrom, else when the academy was added, else this mon
   assert.equal(firstDue({ feesFrom: null }), "2027-03-25");
 });
 
+test("a bill due before the academy was added is asked about, and never overdue", () => {
+  for (const createdOn of [TODAY, null]) {
+    const data = withAcademy({ feesFrom: null, createdOn, dueDay: 5 });
+    const { next, overdue } = accountOf(data);
+    assert.deepEqual([next.state, overdue], ["unconfirmed", []]);
+    assert.equal(tuitionOverview(data, TODAY).total, 150_000);
+    assert.equal(accountOf(pay(data)).next.dueDate, "2027-04-05");
+  }
+  const unanswered = withAcademy({ feesFrom: null, createdOn: TODAY, dueDay: 5 });
+  assert.equal(accountOf(unanswered, "2027-04-01").next.dueDate, "2027-04-05");
+  assert.equal(tuitionOverview(unanswered, "2027-04-06").arrears, 0);
+});
+
 test("a fee change leaves past payments alone", () => {
   const data = withAcademy({ monthlyFee: 180_000, dueDay: 5 }, pay(familyWith()));
   const { lastSettled, next } = accountOf(data);

@@ -23,7 +23,8 @@ export const paymentsOf = (data, academy) =>
 
 /**
  * A month's `{ academyId, periodMonth, dueDate, amount, paidAt, state }`, or null if nothing is
- * charged. `state` is "paid", "skipped", "overdue" or "due". A stored payment keeps its own amount.
+ * charged. `state` is "paid", "skipped", "overdue", "due" or "unconfirmed". A stored payment keeps
+ * its own amount.
  */
 export function billFor(academy, payments, periodMonth, today) {
   const payment = payments.get(periodMonth);
@@ -33,10 +34,14 @@ export function billFor(academy, payments, periodMonth, today) {
   if (isSettled(payment)) return { ...bill, state: payment.skipped ? "skipped" : "paid" };
   const isCharged = amount > 0 && periodMonth >= firstMonthOf(academy, today);
   if (!isCharged || hasLeftBy(academy, dueDate)) return null;
-  return { ...bill, state: dueDate < today ? "overdue" : "due" };
+  if (dueDate >= today) return { ...bill, state: "due" };
+  // Due before the academy was added, and so most likely paid: it is asked about for that month.
+  const predates = !payment && !academy.feesFrom && dueDate < (academy.createdOn ?? today);
+  if (!predates) return { ...bill, state: "overdue" };
+  return periodMonth === monthOf(today) ? { ...bill, state: "unconfirmed" } : null;
 }
 
-const isOpen = (bill) => bill?.state === "due" || bill?.state === "overdue";
+const isOpen = (bill) => ["due", "overdue", "unconfirmed"].includes(bill?.state);
 
 // Last month's routine payment is history, but arrears that were paid just now may be a slip.
 const isWorthUndoing = ({ periodMonth, paidAt }, today) =>

@@ -3,6 +3,7 @@ import { seriesIdOf } from "../planner/recordIndex.js";
 import { tripOf } from "../planner/upcoming.js";
 import { derivedId, findRecord } from "../records/records.js";
 import { NONE } from "../records/schemas.js";
+import { isSameValue } from "../sync/merge.js";
 import { toMinutes, weekdayOf } from "../time/dates.js";
 import { changeDay, swapDriver } from "./dayEdits.js";
 import { changeAll, changeFrom, changeOnly, rideIdsFor, segmentOn } from "./seriesEdits.js";
@@ -16,11 +17,10 @@ const pick = (fields, keep) =>
   Object.fromEntries(Object.entries(fields).filter(([name]) => keep(name)));
 const hasAny = (fields, names) => names.some((name) => name in fields);
 const isEmpty = (fields) => Object.keys(fields).length === 0;
-const same = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 
 /** Only what the person changed, so that the other parent's edits to other fields survive. */
 export function changedFields(before, after) {
-  const fields = pick(after, (name) => !same(before[name], after[name]));
+  const fields = pick(after, (name) => !isSameValue(before[name], after[name]));
   return hasAny(fields, ["start", "end"])
     ? { ...fields, start: after.start, end: after.end }
     : fields;
@@ -89,7 +89,8 @@ function changeTripDriver(data, planner, item, date, fields, change) {
 function moveRidesAlong(data, item, date, fields, change) {
   return rideIdsFor(data, item.eventId).flatMap((rideId) => {
     const ride = segmentOn(data, rideId, date);
-    const follows = (name) => RIDE_FOLLOWS.includes(name) && same(ride[name], item.event[name]);
+    const follows = (name) =>
+      RIDE_FOLLOWS.includes(name) && isSameValue(ride[name], item.event[name]);
     const moved = pick(fields, follows);
     // A ride on some of the class's weekdays keeps those that remain.
     const remaining = ride.weekdays?.filter((weekday) => fields.weekdays?.includes(weekday));

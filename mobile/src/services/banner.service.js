@@ -4,6 +4,7 @@ import { MINUTE_MS, noticeText } from "@family-planner/core";
 import { i18n } from "@/i18n";
 import { selectFamilyData, store } from "@/store";
 import { createMemberValue } from "./background/memberValue";
+import { linkOf } from "./notices/inApp";
 import { askToNotify, showOnce } from "./notification.service";
 import { isOnScreen, isReady, onWakeUp, runChores } from "./wakeup.service";
 
@@ -23,7 +24,7 @@ async function showNewNotices() {
     .sort((a, b) => happenedAt(a) - happenedAt(b));
   for (const notice of notices) {
     const text = noticeText(notice, i18n.language);
-    if (isReady()) await showOnce({ id: notice.id, date: notice.date, ...text });
+    if (isReady()) await showOnce({ id: notice.id, link: linkOf(notice), ...text });
   }
 }
 

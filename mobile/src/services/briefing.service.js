@@ -11,6 +11,7 @@ import {
 
 import { i18n } from "@/i18n";
 import { selectFamilyData, selectMe, selectPlanner, store } from "@/store";
+import { linkOf } from "./notices/inApp";
 import { loadShown, shownAt } from "./notices/shownNotices";
 import { cancel, canNotify, schedule, scheduledIds } from "./notification.service";
 import { isReady, onWakeUp } from "./wakeup.service";
@@ -35,7 +36,7 @@ function wantedNotices(state, now) {
       const { title, body } = noticeText({ type, params: params(planner) }, i18n.language);
       // A newer sync time alone is worth redoing only the next day's.
       const version = JSON.stringify([at, title, body, at - now < DAY_MS && synced]);
-      return { id, at, date, title, body: `${body}\n${synced}`, version };
+      return { id, at, link: linkOf({ type, date }), title, body: `${body}\n${synced}`, version };
     });
 }
 

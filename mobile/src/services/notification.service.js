@@ -2,7 +2,7 @@
 import * as Notifications from "expo-notifications";
 
 import { i18n } from "@/i18n";
-import { openDay, showInApp } from "./notices/inApp";
+import { openLink, showInApp } from "./notices/inApp";
 import { clearShown, loadShown, markShown, shownAt, unmarkShown } from "./notices/shownNotices";
 import { onSignOut } from "./session.service";
 import { isOnScreen, isReady } from "./wakeup.service";
@@ -17,13 +17,13 @@ const createChannel = () =>
     importance: Notifications.AndroidImportance.HIGH,
   });
 
-async function handToSystem({ id, title, body, date }, trigger) {
+async function handToSystem({ id, title, body, link }, trigger) {
   await createChannel();
   // A sign-out cancels everything, and must not be followed by a chore that was under way.
   if (!isReady()) return;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: { date } },
+    content: { title, body, sound: true, data: link },
     trigger: { ...trigger, channelId: CHANNEL_ID },
   });
 }
@@ -45,11 +45,11 @@ export async function askToNotify() {
  * Shows `body` at the instant `at`, app closed or not. The same id replaces it. Give it the id of
  * the server's notice, which then gets no second banner.
  */
-export async function schedule(at, body, { id, title, date }) {
+export async function schedule(at, body, { id, title, link }) {
   const [allowed] = await Promise.all([canNotify(), loadShown()]);
   if (!allowed || at <= Date.now() || shownAt(id) <= Date.now()) return;
   const trigger = { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at };
-  await handToSystem({ id, title, body, date }, trigger);
+  await handToSystem({ id, title, body, link }, trigger);
   await markShown(id, at);
 }
 
@@ -64,7 +64,7 @@ export async function scheduledIds() {
   return ids.filter((id) => !(shownAt(id) <= Date.now()));
 }
 
-/** Shows `{ id, title, body, date }` now, unless it has been shown. Hidden and refused, it waits. */
+/** Shows `{ id, title, body, link }` now, unless it has been shown. Hidden and refused, it waits. */
 export async function showOnce(notice) {
   const [allowed, pending] = await Promise.all([canNotify(), pendingIds(), loadShown()]);
   const isPending = pending.includes(notice.id);
@@ -75,12 +75,12 @@ export async function showOnce(notice) {
   await markShown(notice.id, Date.now());
 }
 
-/** Opens the day of a tapped notification, also of one that started the app. Returns how to stop. */
+/** Follows a tapped notification, also one that started the app. Returns how to stop. */
 export function followTaps() {
   function handleTap(response) {
     if (!response) return;
     Notifications.clearLastNotificationResponse();
-    openDay(response.notification.request.content.data.date);
+    openLink(response.notification.request.content.data);
   }
   handleTap(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(handleTap);

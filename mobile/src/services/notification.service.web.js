@@ -30,12 +30,12 @@ export async function cancel(id) {
   timers.delete(id);
 }
 
-export async function schedule(at, body, { id, title, date }) {
+export async function schedule(at, body, { id, title, link }) {
   const delay = at - Date.now();
   if (!isReady() || delay <= 0 || delay > LONGEST_TIMER_MS) return;
   function handleDue() {
     timers.delete(id);
-    if (Date.now() - at <= LATEST_MS) showOnce({ id, title, body, date });
+    if (Date.now() - at <= LATEST_MS) showOnce({ id, title, body, link });
   }
   clearTimeout(timers.get(id));
   timers.set(id, setTimeout(handleDue, delay));

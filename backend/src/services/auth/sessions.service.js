@@ -1,32 +1,17 @@
 import { randomUUID } from "node:crypto";
-import jwt from "jsonwebtoken";
 import { hasAccess } from "#core";
 import { refusal } from "../../utils/ApiError.js";
 
-const ALGORITHM = "HS256";
-
-function sessionIdOf(token, tokenKey) {
-  try {
-    return jwt.verify(token, tokenKey, { algorithms: [ALGORITHM] }).jti;
-  } catch {
-    throw refusal("signedOut");
-  }
-}
-
-/**
- * A token names a stored session and holds until that ends. It has no expiry, because a phone
- * that sat in a pocket for weeks must still be able to report an arrival.
- */
-export async function openSession({ store, tokenKey }, userId) {
+export async function openSession({ store, tokens }, userId) {
   const id = randomUUID();
   await store.createSession({ id, userId });
-  return { id, token: jwt.sign({ jti: id }, tokenKey, { algorithm: ALGORITHM }) };
+  return { id, token: tokens.sign(id) };
 }
 
 /** The token's session: `{ id, userId, familyId, rev }`. */
-export async function authenticate({ store, tokenKey }, token) {
-  const id = sessionIdOf(token, tokenKey);
-  const session = await store.findSession(id);
+export async function authenticate({ store, tokens }, token) {
+  const id = tokens.sessionIdOf(token);
+  const session = id && (await store.findSession(id));
   if (!session) throw refusal("signedOut");
   return { id, ...session };
 }

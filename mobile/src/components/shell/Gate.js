@@ -9,7 +9,8 @@ import { selectFamilyData, selectMe, store } from "@/store";
 
 const TABS = { name: "(tabs)" };
 const ENTRY_ROUTES = { signedOut: "sign-in", noFamily: "family" };
-const PARENT_ROUTES = /^(makeup\/|exam\/|child\/\[id\]$|scan$|export$)|\/(add|edit|bell)$/;
+const PARENT_ROUTES =
+  /^(makeup\/|exam\/|(child|academy)\/\[id\]$|(arrivals|scan|export)$)|\/(add|edit|bell)$/;
 
 /** The link that the app was opened with while signed out, until it has been followed. */
 let openedWith;

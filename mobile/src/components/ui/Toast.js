@@ -10,8 +10,8 @@ const SHOWN_WITH_ACTION_MS = 7000;
 // Clears the tab bar and a form's Save button.
 const BOTTOM_CLEARANCE = 76;
 
-// The first is the one showing.
-let toasts = [];
+// `reply` answers what the person just did. `news` is a queue, whose first is showing.
+let toasts = { reply: null, news: [] };
 const listeners = new Set();
 
 function subscribe(listener) {
@@ -19,56 +19,68 @@ function subscribe(listener) {
   return () => listeners.delete(listener);
 }
 
-function setToasts(next) {
-  toasts = next;
+function setToasts(changes) {
+  toasts = { ...toasts, ...changes };
   listeners.forEach((listener) => listener());
 }
 
-/** Replaces the toast that is showing. `action` is the title of a button that calls `onPress`. */
-export const showToast = (message, options) =>
-  setToasts([{ message, ...options }, ...toasts.slice(1)]);
+/** Replaces the last reply. `action` is the title of a button that calls `onPress`. */
+export const showToast = (message, options) => setToasts({ reply: { message, ...options } });
 
-/** For news that nobody asked for, which waits its turn so that it never covers an Undo. */
-export const queueToast = (message, options) => setToasts([...toasts, { message, ...options }]);
+export const dismissToast = () => setToasts({ reply: null });
 
-export const dismissToast = () => setToasts(toasts.slice(1));
+/** For news that nobody asked for. It shows above a reply, so it neither waits nor covers an Undo. */
+export const queueToast = (message, options) =>
+  setToasts({ news: [...toasts.news, { message, ...options }] });
 
-export function ToastHost() {
-  const toast = useSyncExternalStore(subscribe, () => toasts[0]);
-  const insets = useSafeAreaInsets();
+const dismissNews = () => setToasts({ news: toasts.news.slice(1) });
 
+function Toast({ toast, testID, onDismiss }) {
   useEffect(() => {
-    if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismissToast, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = setTimeout(onDismiss, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, onDismiss]);
 
-  if (!toast) return null;
   const handleAction = () => {
-    dismissToast();
+    onDismiss();
     toast.onPress();
   };
   return (
+    <View role="status" testID={testID} style={styles.toast}>
+      <Text color={colors.onSolid} style={styles.message}>
+        {toast.message}
+      </Text>
+      {toast.action ? (
+        <Touchable style={styles.action} onPress={handleAction}>
+          <Text variant="heading" color={colors.primaryTint}>
+            {toast.action}
+          </Text>
+        </Touchable>
+      ) : null}
+    </View>
+  );
+}
+
+export function ToastHost() {
+  const { reply, news } = useSyncExternalStore(subscribe, () => toasts);
+  const insets = useSafeAreaInsets();
+  return (
     <View style={[styles.host, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}>
-      <View role="status" testID="toast" style={styles.toast}>
-        <Text color={colors.onSolid} style={styles.message}>
-          {toast.message}
-        </Text>
-        {toast.action ? (
-          <Touchable style={styles.action} onPress={handleAction}>
-            <Text variant="heading" color={colors.primaryTint}>
-              {toast.action}
-            </Text>
-          </Touchable>
-        ) : null}
-      </View>
+      {news.length > 0 ? <Toast testID="news" toast={news[0]} onDismiss={dismissNews} /> : null}
+      {reply ? <Toast testID="toast" toast={reply} onDismiss={dismissToast} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { position: "absolute", left: space.md, right: space.md, pointerEvents: "box-none" },
+  host: {
+    position: "absolute",
+    left: space.md,
+    right: space.md,
+    gap: space.sm,
+    pointerEvents: "box-none",
+  },
   toast: {
     width: "100%",
     maxWidth: CONTENT_WIDTH,

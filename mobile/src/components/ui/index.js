@@ -1,6 +1,8 @@
 export { default as Badge } from "./Badge";
 export { default as Banner } from "./Banner";
 export { default as Button } from "./Button";
+export { default as ButtonPair } from "./ButtonPair";
+export { default as CappedList } from "./CappedList";
 export { default as Card } from "./Card";
 export { default as confirm } from "./confirm";
 export { default as EmptyState } from "./EmptyState";

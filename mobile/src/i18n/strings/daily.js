@@ -8,7 +8,8 @@ export default {
     syncedAt: "Last synced {{when}}",
     noChildren: {
       title: "No children yet",
-      message: "Schedules show here once a child has been added.",
+      addFirst: "Add your first child",
+      message: "School, academies and rides appear together once a child is added.",
       action: "Add a child",
     },
     calendar: {
@@ -69,6 +70,7 @@ export default {
         skipped: "Skipped this month",
         due: "Not paid yet",
         overdue: "Overdue",
+        unconfirmed: "Paid already?",
       },
       last: { paid: "{{month}}: paid {{amount}}", skipped: "{{month}}: skipped" },
       pay: { action: "Mark paid", toast: "{{academy}}: {{month}} is paid" },
@@ -123,7 +125,8 @@ export default {
     syncedAt: "{{when}} 동기화 기준",
     noChildren: {
       title: "아직 등록된 아이가 없어요",
-      message: "아이를 추가하면 여기에 일정이 보여요.",
+      addFirst: "첫 아이를 추가해 주세요",
+      message: "아이를 추가하면 학교, 학원, 라이드를 한눈에 보여 드려요.",
       action: "아이 추가",
     },
     calendar: {
@@ -184,6 +187,7 @@ export default {
         skipped: "이번 달 건너뜀",
         due: "납부 예정",
         overdue: "납부일 지남",
+        unconfirmed: "이미 내셨나요?",
       },
       last: { paid: "{{month}} {{amount}} 납부", skipped: "{{month}} 건너뜀" },
       pay: { action: "납부 처리", toast: "{{academy}} {{month}}분을 냈어요" },

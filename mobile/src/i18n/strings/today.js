@@ -16,8 +16,6 @@ export default {
     nothing: "Nothing is planned for this day.",
     page: "{{name}} +{{number}}",
     first: {
-      child: "Add your first child",
-      about: "School, academies and rides appear here on one clock.",
       event: "Add a class or ride",
       sibling: "Add another child",
       invite: "Invite the other parent",
@@ -55,8 +53,6 @@ export default {
     nothing: "이날은 일정이 없어요.",
     page: "{{name}} 외 {{number}}명",
     first: {
-      child: "첫 아이를 추가해 주세요",
-      about: "학교, 학원, 라이드를 시계 하나로 보여 드려요.",
       event: "학원 수업이나 라이드 추가",
       sibling: "아이 더 추가",
       invite: "함께 볼 부모 초대",

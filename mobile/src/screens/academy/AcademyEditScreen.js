@@ -2,6 +2,7 @@ import {
   findRecord,
   hasPin,
   LIMITS,
+  monthOf,
   parseNumber,
   RECORD_COLORS,
   recordSchemas,
@@ -13,12 +14,12 @@ import { useController } from "react-hook-form";
 
 import { ColorField, FieldPair, TextField, useCheckedForm, useLeaveGuard } from "@/components/form";
 import LocationField from "@/components/map/LocationField";
-import ParentsOnly from "@/components/school/ParentsOnly";
-import LeaveAcademy from "@/components/tuition/LeaveAcademy";
 import { Banner, Button, confirm, GoneScreen, Screen, showToast } from "@/components/ui";
 import { useRecords } from "@/hooks/useFamily";
+import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { newId, saveChanges, saveWithUndo } from "@/services/edits.service";
+import LeaveAcademy from "./LeaveAcademy";
 
 function tidyFee(typed) {
   const amount = parseNumber(typed);
@@ -91,6 +92,7 @@ function DeleteButton({ academy, leave }) {
 
 function AcademyForm({ academy, academies }) {
   const { t, language } = useText();
+  const today = useToday();
   const form = useCheckedForm(recordSchemas.academies, formValues(academy, academies));
   const { control, formState } = form;
   const { isDirty, dirtyFields } = formState;
@@ -101,6 +103,8 @@ function AcademyForm({ academy, academies }) {
     // An untouched field may have been changed by the other parent since the form opened.
     const touched = Object.entries(values).filter(([name]) => !academy || dirtyFields[name]);
     const fields = Object.fromEntries(touched);
+    // A fee that is filled in later is not owed for the months before.
+    if (academy && !academy.monthlyFee && fields.monthlyFee) fields.feesFrom = monthOf(today);
     saveChanges([{ collection: "academies", id: academy?.id ?? newId(), fields }]);
     showToast(t("common.saved"));
     leave();
@@ -151,9 +155,5 @@ export default function AcademyEditScreen() {
   const academies = useRecords("academies");
   const academy = findRecord(academies, id);
   if (id && !academy) return <GoneScreen title={t("arrivals.academy.edit")} />;
-  return (
-    <ParentsOnly>
-      <AcademyForm academy={academy} academies={academies} />
-    </ParentsOnly>
-  );
+  return <AcademyForm academy={academy} academies={academies} />;
 }

@@ -1,6 +1,5 @@
 import ArrivalToggle from "@/components/arrivals/ArrivalToggle";
 import NotificationsOffBanner from "@/components/arrivals/NotificationsOffBanner";
-import ParentsOnly from "@/components/school/ParentsOnly";
 import { Screen } from "@/components/ui";
 import { useText } from "@/i18n";
 import Deliveries from "./Deliveries";
@@ -9,13 +8,11 @@ import WatchList from "./WatchList";
 export default function ArrivalsScreen() {
   const { t } = useText();
   return (
-    <ParentsOnly>
-      <Screen back title={t("arrivals.title")}>
-        <ArrivalToggle />
-        <NotificationsOffBanner />
-        <Deliveries />
-        <WatchList />
-      </Screen>
-    </ParentsOnly>
+    <Screen back title={t("arrivals.title")}>
+      <ArrivalToggle />
+      <NotificationsOffBanner />
+      <Deliveries />
+      <WatchList />
+    </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { addDays, addMonths, findRecord, formatDate, monthOf, weekOf } from "@fa
 import { router } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import NoChildren from "@/components/daily/NoChildren";
+import NoChildren from "@/components/NoChildren";
 import { ChildChips } from "@/components/day";
 import SyncStatus from "@/components/SyncStatus";
 import { Chip, IconButton, Screen, Text } from "@/components/ui";

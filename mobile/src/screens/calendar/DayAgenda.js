@@ -1,5 +1,5 @@
 import { formatDate, koreanDate } from "@family-planner/core";
-import useFirstPaint from "@/components/daily/useFirstPaint";
+import useFirstPaint from "@/hooks/useFirstPaint";
 import { ItemRow, listedItems } from "@/components/day";
 import { Badge, IconButton, Row, Section, Text } from "@/components/ui";
 import { usePlanner, useRecords } from "@/hooks/useFamily";

@@ -1,6 +1,6 @@
-import { recordSchemas, removeRecord } from "@family-planner/core";
+import { changedFields, recordSchemas, removeRecord } from "@family-planner/core";
 import { useLocalSearchParams } from "expo-router";
-import NoChildren from "@/components/daily/NoChildren";
+import NoChildren from "@/components/NoChildren";
 import {
   ChoiceField,
   DateField,
@@ -24,9 +24,7 @@ function ExamForm({ exam, title, childOptions }) {
   const leave = useLeaveGuard(isDirty);
 
   const handleSave = (values) => {
-    // Only what this parent changed is sent, so that the other's edits to the rest stand.
-    const changed = Object.entries(values).filter(([name, value]) => value !== defaultValues[name]);
-    const fields = exam ? Object.fromEntries(changed) : values;
+    const fields = exam ? changedFields(defaultValues, values) : values;
     if (Object.keys(fields).length > 0) {
       saveWithUndo([{ collection: "exams", id: exam?.id ?? newId(), fields }], t("common.saved"));
     }

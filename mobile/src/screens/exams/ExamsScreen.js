@@ -1,8 +1,7 @@
 import { countdownLabel, examCountdown, findRecord, formatDate } from "@family-planner/core";
 import { router } from "expo-router";
-import CappedList from "@/components/daily/CappedList";
-import NoChildren from "@/components/daily/NoChildren";
-import { EmptyState, IconButton, Row, Screen, Text } from "@/components/ui";
+import NoChildren from "@/components/NoChildren";
+import { CappedList, EmptyState, IconButton, Row, Screen, Text } from "@/components/ui";
 import { useRecords } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";

@@ -1,5 +1,5 @@
 import RequestProblem from "@/components/RequestProblem";
-import PlanNeeded from "@/components/school/PlanNeeded";
+import PlanNeeded from "@/components/PlanNeeded";
 import { Button, Row, Screen } from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
 import useRequest from "@/hooks/useRequest";

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -8,7 +7,7 @@ import { useToday } from "@/hooks/useNow";
 import useRequest from "@/hooks/useRequest";
 import { useText } from "@/i18n";
 import { saveChanges } from "@/services/edits.service";
-import { openDay } from "@/services/notices/inApp";
+import { linkOf, openLink } from "@/services/notices/inApp";
 import { syncNow } from "@/services/sync.service";
 import { space } from "@/theme";
 import NoticeRow from "./NoticeRow";
@@ -20,9 +19,7 @@ const markRead = (notices) =>
 
 function handleOpen(notice) {
   markRead([notice]);
-  const { type, date, params } = notice;
-  if (type === "overlap") router.push({ pathname: "/overlap", params: { date, pair: params.key } });
-  else openDay(date);
+  openLink(linkOf(notice));
 }
 
 export default function InboxScreen() {

@@ -2,9 +2,8 @@ import { formatDate, formatDuration, formatSpan, setAbsenceStatus } from "@famil
 import { router } from "expo-router";
 import { useCallback } from "react";
 import { View } from "react-native";
-import ButtonPair from "@/components/daily/ButtonPair";
 import { itemLink } from "@/components/day";
-import { Badge, Button, Card, Row, Text } from "@/components/ui";
+import { Badge, Button, ButtonPair, Card, Row, Text } from "@/components/ui";
 import { useRecord } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { saveWithUndo } from "@/services/edits.service";

@@ -1,9 +1,8 @@
 import { makeupPocket } from "@family-planner/core";
 import { router } from "expo-router";
 import { useMemo } from "react";
-import CappedList from "@/components/daily/CappedList";
 import SyncStatus from "@/components/SyncStatus";
-import { Badge, EmptyState, Screen, Section } from "@/components/ui";
+import { Badge, CappedList, EmptyState, Screen, Section } from "@/components/ui";
 import { useFamilyData } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";

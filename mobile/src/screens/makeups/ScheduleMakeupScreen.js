@@ -8,10 +8,9 @@ import {
   makeupTimeSchema,
 } from "@family-planner/core";
 import { router, useLocalSearchParams } from "expo-router";
-import CappedList from "@/components/daily/CappedList";
-import useFirstPaint from "@/components/daily/useFirstPaint";
+import useFirstPaint from "@/hooks/useFirstPaint";
 import { useCheckedForm, useLeaveGuard } from "@/components/form";
-import { GoneScreen, Row, Screen, Section, Text } from "@/components/ui";
+import { CappedList, GoneScreen, Row, Screen, Section, Text } from "@/components/ui";
 import { useFamilyData, usePlanner, useRecord } from "@/hooks/useFamily";
 import { useNow } from "@/hooks/useNow";
 import { useText } from "@/i18n";

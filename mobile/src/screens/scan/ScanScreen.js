@@ -1,7 +1,7 @@
 import { formatDate, koreanDate, LIMITS } from "@family-planner/core";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import PlanNeeded from "@/components/school/PlanNeeded";
+import PlanNeeded from "@/components/PlanNeeded";
 import { Banner, Button, Card, EmptyState, Screen, Text } from "@/components/ui";
 import { useMe, useRecords } from "@/hooks/useFamily";
 import { useText } from "@/i18n";

@@ -1,7 +1,7 @@
 import { sharedSchedule, weekOf } from "@family-planner/core";
 import { useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import NoChildren from "@/components/daily/NoChildren";
+import NoChildren from "@/components/NoChildren";
 import { Field, SwitchRow } from "@/components/form";
 import { Button, Card, Chip, Chips, Screen, Section, showToast, Text } from "@/components/ui";
 import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";

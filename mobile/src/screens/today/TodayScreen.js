@@ -3,9 +3,9 @@ import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState } from "react";
 import { ChildChips } from "@/components/day";
 import { PickerButton } from "@/components/form";
-import NewSchoolYearBanner from "@/components/school/NewSchoolYearBanner";
+import NoChildren from "@/components/NoChildren";
 import SyncStatus from "@/components/SyncStatus";
-import { EmptyState, IconButton, Screen } from "@/components/ui";
+import { IconButton, Screen } from "@/components/ui";
 import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
 import { useUnreadCount } from "@/hooks/useInbox";
 import { useText } from "@/i18n";
@@ -15,6 +15,7 @@ import CachedSchoolData from "./CachedSchoolData";
 import ClockCard from "./ClockCard";
 import DayList from "./DayList";
 import FirstSteps from "./FirstSteps";
+import NewSchoolYearBanner from "./NewSchoolYearBanner";
 import NextOverlap from "./NextOverlap";
 import SchoolQuestion from "./SchoolQuestion";
 import useShownDate from "./useShownDate";
@@ -87,13 +88,7 @@ export default function TodayScreen() {
     >
       <SyncStatus />
       {children.length === 0 ? (
-        <EmptyState
-          icon="people-outline"
-          title={text.t(isParent ? "today.first.child" : "daily.noChildren.title")}
-          message={text.t("today.first.about")}
-          action={isParent ? text.t("daily.noChildren.action") : undefined}
-          onPress={() => router.push("/child/add")}
-        />
+        <NoChildren />
       ) : (
         <>
           {children.length > 1 ? (

@@ -1,13 +1,12 @@
 import { formatDate, formatWon, payBill, reopenBill, skipBill } from "@family-planner/core";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import ButtonPair from "@/components/daily/ButtonPair";
-import { Badge, Button, Card, Icon, IconTile, Text, Touchable } from "@/components/ui";
+import { Badge, Button, ButtonPair, Card, Icon, IconTile, Text, Touchable } from "@/components/ui";
 import { useText } from "@/i18n";
 import { saveWithUndo } from "@/services/edits.service";
 import { colors, space, tint, TOUCH_SIZE } from "@/theme";
 
-const TONES = { paid: "success", skipped: "neutral", due: "warning" };
+const TONES = { paid: "success", skipped: "neutral", due: "warning", unconfirmed: "info" };
 
 const payNow = (bill) => payBill(bill, Date.now());
 

@@ -5,14 +5,19 @@ import { queueToast } from "@/components/ui";
 import { i18n } from "@/i18n";
 import api from "../api";
 
-export function openDay(date) {
-  const today = { pathname: "/", params: { date } };
-  if (router.canDismiss()) router.dismissTo(today);
-  else router.navigate(today);
+/** What a tap on a notice needs. It is plain data, which the system keeps with a notification. */
+export const linkOf = ({ type, date, params }) =>
+  type === "overlap" ? { type, date, pair: params.key } : { type, date };
+
+export function openLink({ type, date, pair }) {
+  if (type === "overlap") return router.push({ pathname: "/overlap", params: { date, pair } });
+  if (type === "exam") return router.push("/exam");
+  const tab = type === "tuition" ? "/tuition" : { pathname: "/", params: { date } };
+  return router.canDismiss() ? router.dismissTo(tab) : router.navigate(tab);
 }
 
-export const showInApp = ({ body, date }) =>
-  queueToast(body, { action: i18n.t("arrivals.notices.view"), onPress: () => openDay(date) });
+export const showInApp = ({ body, link }) =>
+  queueToast(body, { action: i18n.t("arrivals.notices.view"), onPress: () => openLink(link) });
 
 /** Has the backend put `{ id, type }` in a member's inbox, worded as a test from this member. */
 export const send = (memberId, notification) =>

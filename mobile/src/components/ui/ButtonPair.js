@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/ui";
 import { space } from "@/theme";
+import Button from "./Button";
 
 /** A card's quiet choice and its main one, each given as Button props. */
 export default function ButtonPair({ quiet, main }) {

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { Button } from "@/components/ui";
 import { useText } from "@/i18n";
+import Button from "./Button";
 
 const PAGE_SIZE = 20;
 

@@ -9,7 +9,7 @@ export default function NoChildren() {
   return (
     <EmptyState
       icon="people-outline"
-      title={t("daily.noChildren.title")}
+      title={t(isParent ? "daily.noChildren.addFirst" : "daily.noChildren.title")}
       message={t("daily.noChildren.message")}
       action={isParent ? t("daily.noChildren.action") : undefined}
       onPress={() => router.push("/child/add")}

@@ -1,6 +1,0 @@
-import { Redirect } from "expo-router";
-import { useMe } from "@/hooks/useFamily";
-
-export default function ParentsOnly({ children }) {
-  return useMe().isParent ? children : <Redirect href="/" />;
-}
