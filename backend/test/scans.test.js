@@ -52,6 +52,18 @@ test(
   },
 );
 
+test(
+  "a photo that lies on its side or head with no EXIF tag reads the same",
+  needsFont,
+  async (t) => {
+    const { scan } = await setUp(t);
+    for (const degrees of [90, 180, 270]) {
+      const { data } = await scan(await sharp(table).rotate(degrees).jpeg().toBuffer());
+      assert.deepEqual(data?.events, ACADEMY_TABLE.events, `turned by ${degrees}°`);
+    }
+  },
+);
+
 test("two at once cannot pass the limit, and renewal resets it", needsFont, async (t) => {
   const { family, scan, used } = await setUp(t, LIMITS.scansPerYear - 1);
   const answers = await Promise.all([scan(table), scan(table, family.dad)]);

@@ -42,7 +42,7 @@ export const SCHOOL_REFUSALS = {
   },
   unreadablePhoto: {
     status: 422,
-    en: "No classes with times could be read. Try a sharper, upright photo that shows the times.",
+    en: "No classes with times could be read. Try a sharper, straight-on photo that shows the times.",
     ko: "시간이 적힌 수업을 읽지 못했어요. 시간이 또렷하게 나온 반듯한 사진으로 다시 해 주세요.",
   },
 };

@@ -7,7 +7,7 @@ export default {
     renews: "They reset when the plan is renewed. This plan year ends on {{date}}.",
     needsChild: "Add a child first",
     intro: "Turn a photo into events",
-    tips: "Choose an upright, sharp photo that shows the weekdays and times. You check the events before they are saved, and the photo is not kept.",
+    tips: "Choose a sharp, straight-on photo that shows the weekdays and times. You check the events before they are saved, and the photo is not kept.",
     pick: "Choose a photo",
     notCounted: "This did not use up a scan.",
     step: {

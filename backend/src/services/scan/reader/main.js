@@ -7,7 +7,7 @@ import { openPaddle } from "./paddle.js";
 import { cutLine, openPhoto } from "./picture.js";
 import { readLine } from "./readLine.js";
 import { openTesseract } from "./tesseract.js";
-import { findTextBoxes } from "./textBoxes.js";
+import { findUprightText } from "./upright.js";
 
 const MAX_LINES = 300;
 const FOUND_TEXT_PROGRESS = 0.4;
@@ -35,7 +35,7 @@ async function read(bytes) {
 
   const [paddle, tesseract] = await Promise.all([openPaddle(), openTesseract()]);
   process.send({ progress: 0.15 });
-  const { picture, boxes } = await findTextBoxes(photo, await paddle.textMap(photo));
+  const { picture, boxes } = await findUprightText(photo, { paddle, tesseract });
   if (boxes.length > MAX_LINES) return { refusal: "tooMuchText" };
 
   const lines = [];
