@@ -69,6 +69,25 @@ test("tuition rolls when paid, skips a month, undoes, and goes overdue", async (
   await expect(total).toContainText("₩180,000 overdue from earlier months");
 });
 
+test("nothing is overdue from before an academy or its fee was entered", async ({
+  family,
+  mom,
+  setTime,
+}) => {
+  await family.mom.api.save([
+    record("academies", "art", { name: "Art House", monthlyFee: 90_000, dueDay: 5 }),
+    record("academies", "judo", { name: "Judo Hall", dueDay: 20 }),
+  ]);
+  await openTab(mom, "Tuition");
+  await expect(mom.getByTestId("tuition-art")).toContainText("Paid already?");
+
+  await setTime("2027-05-02T12:00:00+09:00");
+  await button(mom, /^Judo Hall/).click();
+  await textbox(mom, /^Monthly fee/).fill("120,000원");
+  await button(mom, "Save").click();
+  await expect(mom.getByTestId("tuition-judo")).toContainText("₩120,000 · due 20 May");
+});
+
 test("leaving an academy ends its classes and dues", async ({ family, mom }) => {
   await openTab(mom, "Tuition");
   await button(mom, /^Keys Academy/).click();

@@ -6,8 +6,8 @@ async function sendNotices({ context, now }, family, count) {
     await context.families.write(family.id, (draft) => {
       const { id } = draft.notify({
         memberId: family.mom.member.id,
-        type: "exam",
-        params: { title: `Quiz ${number}`, name: "민준", date: "2027-03-12", daysLeft: 2 },
+        type: "lostEdit",
+        params: { name: `Quiz ${number}`, by: "아빠", deleted: true },
         date: "2027-03-12",
         quiet: true,
       });
@@ -54,6 +54,13 @@ test("a tap on a notice opens its day and marks it read", async ({ backend, fami
   await expect(mom.getByText("1 unread")).toBeVisible();
   await mom.getByTestId("notice").last().click();
   await expect(mom).toHaveURL("/?date=2027-03-12");
+});
+
+test("a tap on a tuition reminder opens Tuition", async ({ backend, sample, mom }) => {
+  await backend.context.scheduler.tick();
+  await mom.goto("/inbox");
+  await mom.getByTestId("notice").filter({ hasText: "Tuition due soon" }).click();
+  await expect(mom.getByTestId("tuition-total")).toBeVisible();
 });
 
 test("a tap on an overlap notice opens its fixes", async ({ sample, mom }) => {

@@ -72,11 +72,11 @@ test("the masked picture goes to the share sheet, and a failure is shown", async
 });
 
 test.each([
-  ["/calendar", "No children yet"],
+  ["/calendar", "Add your first child"],
   ["/makeups", "Nothing to make up"],
   ["/tuition", "No tuition to track"],
-  ["/exam", "No children yet"],
-  ["/share", "No children yet"],
+  ["/exam", "Add your first child"],
+  ["/share", "Add your first child"],
   ["/makeup/unknown", "This is no longer here"],
   ["/exam/unknown", "This is no longer here"],
 ])("%s says what to do in a family with no records", async (url, text) => {

@@ -1,6 +1,6 @@
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
-import { useTranslation } from "react-i18next";
+import { useSyncExternalStore } from "react";
 import account from "./strings/account";
 import arrivals from "./strings/arrivals";
 import common from "./strings/common";
@@ -37,7 +37,22 @@ export function setLanguage(language) {
   if (next !== i18n.language) i18n.changeLanguage(next);
 }
 
-export function useText() {
-  const { t } = useTranslation(undefined, { i18n, useSuspense: false });
-  return { t, language: i18n.language };
+function textIn(language) {
+  const translate = i18n.getFixedT(language);
+  // Most texts have nothing to fill in, and looking one up is many times quicker than translating.
+  const t = (key, values) =>
+    (!values && i18n.getResource(language, "translation", key)) || translate(key, values);
+  return { t, language };
 }
+
+const TEXTS = { en: textIn("en"), ko: textIn("ko") };
+
+const currentText = () => TEXTS[i18n.language];
+
+function subscribe(onChange) {
+  i18n.on("languageChanged", onChange);
+  return () => i18n.off("languageChanged", onChange);
+}
+
+/** `{ t, language }`. Most components call it, so it is far lighter than react-i18next's hook. */
+export const useText = () => useSyncExternalStore(subscribe, currentText);

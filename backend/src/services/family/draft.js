@@ -129,6 +129,7 @@ export class Draft {
       read: false,
     };
     this.setRow({ collection: "notifications", id, record });
+    return record;
   }
 
   /** Keeps a change's result, for when the change is sent again. */

@@ -7,16 +7,17 @@ export default function Text({ variant = "body", color, style, ...props }) {
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={2}
-      style={[styles.wholeWords, type[variant], color && { color }, style]}
+      style={[variants[variant], color && { color }, style]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  // Korean otherwise breaks between any two letters.
-  wholeWords: Platform.select({
-    web: { wordBreak: "keep-all", overflowWrap: "anywhere" },
-    default: {},
-  }),
-});
+// In a browser, Korean otherwise breaks between any two letters.
+const wholeWords = Platform.select({ web: { wordBreak: "keep-all", overflowWrap: "anywhere" } });
+
+const variants = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(type).map(([name, font]) => [name, { ...font, ...wholeWords }]),
+  ),
+);

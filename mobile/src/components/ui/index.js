@@ -1,3 +1,4 @@
+export { default as AfterFirstPaint } from "./AfterFirstPaint";
 export { default as Badge } from "./Badge";
 export { default as Banner } from "./Banner";
 export { default as Button } from "./Button";

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import NoChildren from "@/components/NoChildren";
 import { ChildChips } from "@/components/day";
 import SyncStatus from "@/components/SyncStatus";
-import { Chip, IconButton, Screen, Text } from "@/components/ui";
+import { AfterFirstPaint, Chip, IconButton, Screen, Text } from "@/components/ui";
 import { useMe, useRecords } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
@@ -97,7 +97,9 @@ export default function CalendarScreen() {
         />
       </View>
       <Days selected={date} today={today} shown={shown} onSelect={handleSelect} />
-      <DayAgenda date={date} shown={shown} onAdd={isParent ? handleAdd : undefined} />
+      <AfterFirstPaint>
+        <DayAgenda date={date} shown={shown} onAdd={isParent ? handleAdd : undefined} />
+      </AfterFirstPaint>
     </Screen>
   );
 }

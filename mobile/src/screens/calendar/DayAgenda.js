@@ -1,11 +1,8 @@
 import { formatDate, koreanDate } from "@family-planner/core";
-import useFirstPaint from "@/hooks/useFirstPaint";
 import { ItemRow, listedItems } from "@/components/day";
 import { Badge, IconButton, Row, Section, Text } from "@/components/ui";
 import { usePlanner, useRecords } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
-
-const ROWS_ABOVE_FOLD = 3;
 
 function SchoolNews({ child, schoolDay }) {
   const { t, language } = useText();
@@ -32,7 +29,6 @@ function SchoolNews({ child, schoolDay }) {
 /** The chosen day's items, meals and school calendar, for the `shown` children. */
 export default function DayAgenda({ date, shown, onAdd }) {
   const { t, language } = useText();
-  const isFirstPaint = useFirstPaint();
   const isShown = ({ childId }) => shown.some(({ id }) => id === childId);
   const items = listedItems(usePlanner().day(date)).filter(isShown);
   const schoolDays = useRecords("schoolDays").filter(
@@ -51,11 +47,11 @@ export default function DayAgenda({ date, shown, onAdd }) {
         right={onAdd && <IconButton icon="add" label={t("daily.calendar.add")} onPress={onAdd} />}
       >
         {items.length === 0 ? <Text>{t("daily.nothingOn")}</Text> : null}
-        {(isFirstPaint ? items.slice(0, ROWS_ABOVE_FOLD) : items).map((item) => (
+        {items.map((item) => (
           <ItemRow key={item.eventId} item={item} date={date} />
         ))}
       </Section>
-      {news.length > 0 && !isFirstPaint ? (
+      {news.length > 0 ? (
         <Section title={t("daily.calendar.fromSchool")}>
           {news.map((entry) => (
             <SchoolNews key={entry.child.id} {...entry} />

@@ -8,26 +8,20 @@ import { colors, outlines, radius, space, TOUCH_SIZE } from "@/theme";
 import { dayButtonProps, dayMarks } from "./dayMarks";
 
 // A hollow dot is a school day that the school service has not confirmed, and nothing else.
-const dotColors = ({ child, items }) => ({
-  borderColor: child.color,
-  backgroundColor: items.some(({ status }) => status === "on") ? child.color : colors.surface,
-});
+const dotColors = ({ child, items }) =>
+  items.some(({ status }) => status === "on")
+    ? { backgroundColor: child.color }
+    : { borderWidth: 1.5, borderColor: child.color };
 
 function DayCell({ date, marks, selected, isToday, inMonth, t, language, onSelect }) {
-  const color = isToday ? colors.onSolid : inMonth ? colors.text : colors.textMuted;
   return (
     <Touchable
-      style={[
-        styles.cell,
-        selected && styles.selected,
-        { borderColor: outlines[marks.tone] ?? "transparent" },
-      ]}
+      style={[styles.cell, selected && styles.selected, marks.tone && styles[marks.tone]]}
       onPress={() => onSelect(date)}
       {...dayButtonProps({ date, selected, marks, t, language })}
     >
       <Text
         variant={inMonth ? "label" : "caption"}
-        color={color}
         maxFontSizeMultiplier={1.3}
         style={[styles.number, isToday && styles.today]}
       >
@@ -105,10 +99,18 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radius.banner,
     borderWidth: 1.5,
+    borderColor: "transparent",
   },
+  danger: { borderColor: outlines.danger },
+  warning: { borderColor: outlines.warning },
   selected: { backgroundColor: colors.primaryTint },
   number: { minWidth: 26, lineHeight: 22, textAlign: "center" },
-  today: { overflow: "hidden", borderRadius: 11, backgroundColor: colors.primary },
+  today: {
+    color: colors.onSolid,
+    overflow: "hidden",
+    borderRadius: 11,
+    backgroundColor: colors.primary,
+  },
   dots: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 2 },
-  dot: { width: 7, height: 7, borderRadius: 4, borderWidth: 1.5 },
+  dot: { width: 7, height: 7, borderRadius: 4 },
 });

@@ -11,7 +11,16 @@ import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import * as z from "zod";
 import { FieldPair, TextField, TimeField, useCheckedForm, useLeaveGuard } from "@/components/form";
-import { Banner, Button, Card, GoneScreen, Screen, Section, Text } from "@/components/ui";
+import {
+  Banner,
+  AfterFirstPaint,
+  Button,
+  Card,
+  GoneScreen,
+  Screen,
+  Section,
+  Text,
+} from "@/components/ui";
 import { useRecord } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { saveWithUndo } from "@/services/edits.service";
@@ -108,12 +117,14 @@ function BellForm({ child }) {
         </FieldPair>
         <PeriodPreview control={control} child={child} />
       </Section>
-      <Section title={t("school.bell.dismissal")}>
-        <Text variant="caption">{t("school.bell.dismissalHint")}</Text>
-        <FieldPair>{[dismissalField(1), dismissalField(2)]}</FieldPair>
-        <FieldPair>{[dismissalField(3), dismissalField(4)]}</FieldPair>
-        <FieldPair>{[dismissalField(5), null]}</FieldPair>
-      </Section>
+      <AfterFirstPaint>
+        <Section title={t("school.bell.dismissal")}>
+          <Text variant="caption">{t("school.bell.dismissalHint")}</Text>
+          <FieldPair>{[dismissalField(1), dismissalField(2)]}</FieldPair>
+          <FieldPair>{[dismissalField(3), dismissalField(4)]}</FieldPair>
+          <FieldPair>{[dismissalField(5), null]}</FieldPair>
+        </Section>
+      </AfterFirstPaint>
       {child.bell ? (
         <Button
           variant="plain"

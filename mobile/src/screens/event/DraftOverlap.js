@@ -32,9 +32,10 @@ export default function DraftOverlap({ control, changesFor, eventId, from }) {
   const { t, language } = useText();
   const data = useFamilyData();
   const { plus } = useMe();
-  const values = useDeferredValue(useWatch({ control }));
+  const values = useDeferredValue(useWatch({ control }), null);
 
   const overlap = useMemo(() => {
+    if (!values) return null;
     const title = values.title.trim() || t(`common.kind.${values.kind}`);
     const { data: fields } = eventFormSchema.safeParse({ ...values, title });
     return (

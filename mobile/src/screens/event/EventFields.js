@@ -4,7 +4,7 @@ import { useEffect, useRef } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { ChoiceField, TextField } from "@/components/form";
 import LocationField from "@/components/map/LocationField";
-import { Card, Chip } from "@/components/ui";
+import { AfterFirstPaint, Card, Chip } from "@/components/ui";
 import { useRecords } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
@@ -115,8 +115,10 @@ export default function EventFields({ form, isNew, followed, ...when }) {
         note={followed && t("event.follows", { title: followed })}
         {...when}
       />
-      {kind === "ride" ? <RideFields control={control} /> : null}
-      <Location control={control} />
+      <AfterFirstPaint>
+        {kind === "ride" ? <RideFields control={control} /> : null}
+        <Location control={control} />
+      </AfterFirstPaint>
     </>
   );
 }

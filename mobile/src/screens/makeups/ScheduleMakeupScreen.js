@@ -8,9 +8,16 @@ import {
   makeupTimeSchema,
 } from "@family-planner/core";
 import { router, useLocalSearchParams } from "expo-router";
-import useFirstPaint from "@/hooks/useFirstPaint";
 import { useCheckedForm, useLeaveGuard } from "@/components/form";
-import { CappedList, GoneScreen, Row, Screen, Section, Text } from "@/components/ui";
+import {
+  AfterFirstPaint,
+  CappedList,
+  GoneScreen,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from "@/components/ui";
 import { useFamilyData, usePlanner, useRecord } from "@/hooks/useFamily";
 import { useNow } from "@/hooks/useNow";
 import { useText } from "@/i18n";
@@ -30,7 +37,6 @@ function Choices({ absence, lesson }) {
     start: "",
     end: "",
   });
-  const isFirstPaint = useFirstPaint();
   const leave = useLeaveGuard(form.formState.isDirty);
 
   const handleBook = (slot) => {
@@ -55,7 +61,9 @@ function Choices({ absence, lesson }) {
         <CappedList items={slots} initial={6} renderItem={renderSlot} />
       </Section>
       <Section title={t("daily.makeups.typed")}>
-        {isFirstPaint ? null : <TypedTimeForm form={form} lesson={lesson} onBook={handleBook} />}
+        <AfterFirstPaint>
+          <TypedTimeForm form={form} lesson={lesson} onBook={handleBook} />
+        </AfterFirstPaint>
       </Section>
     </>
   );

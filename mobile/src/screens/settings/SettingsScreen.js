@@ -4,7 +4,16 @@ import ArrivalToggle from "@/components/arrivals/ArrivalToggle";
 import NotificationsOffBanner from "@/components/arrivals/NotificationsOffBanner";
 import { SwitchRow, TimeField, useCheckedForm, useLeaveGuard } from "@/components/form";
 import LinkRow from "@/components/LinkRow";
-import { Button, Card, Chip, Chips, Screen, Section, showToast } from "@/components/ui";
+import {
+  AfterFirstPaint,
+  Button,
+  Card,
+  Chip,
+  Chips,
+  Screen,
+  Section,
+  showToast,
+} from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
 import { useSession } from "@/hooks/useSession";
 import { useText } from "@/i18n";
@@ -104,11 +113,13 @@ export default function SettingsScreen() {
         </>
       ) : null}
       <LanguageChoice />
-      <Section title={t("account.more.family")}>
-        <LinkRow to="members" />
-        {isParent ? <LinkRow to="plan" subtitle={t("account.settings.planHint")} /> : null}
-        <LinkRow to="account" />
-      </Section>
+      <AfterFirstPaint>
+        <Section title={t("account.more.family")}>
+          <LinkRow to="members" />
+          {isParent ? <LinkRow to="plan" subtitle={t("account.settings.planHint")} /> : null}
+          <LinkRow to="account" />
+        </Section>
+      </AfterFirstPaint>
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import DayClock from "@/components/clock/DayClock";
 import { MOST_RINGS } from "@/components/clock/dialLayout";
 import Legend from "@/components/clock/Legend";
 import { itemLink } from "@/components/day";
-import { Button, Card, Chip, Chips, IconButton } from "@/components/ui";
+import { AfterFirstPaint, Button, Card, Chip, Chips, IconButton } from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { colors, space } from "@/theme";
@@ -72,10 +72,12 @@ export default function ClockCard({ date, today, day, shownChildren, onDateChang
           onPress={() => onDateChange(today)}
         />
       )}
-      <Legend
-        kinds={[...new Set(kinds)].sort().join()}
-        color={page.length === 1 ? page[0].color : colors.primary}
-      />
+      <AfterFirstPaint>
+        <Legend
+          kinds={[...new Set(kinds)].sort().join()}
+          color={page.length === 1 ? page[0].color : colors.primary}
+        />
+      </AfterFirstPaint>
       {pages.length > 1 ? (
         <View style={styles.pages}>
           <Chips>

@@ -7,9 +7,13 @@ import { useFamilyData, usePlanner } from "@/hooks/useFamily";
 export default function NextOverlap({ date, today }) {
   const data = useFamilyData();
   const planner = usePlanner();
-  const upcoming = useMemo(() => upcomingOverlaps(data, planner, today), [data, planner, today]);
   const onDay = overlapsOn(planner, date);
-  const overlaps = onDay.length ? onDay : upcoming;
+  const isClear = onDay.length === 0;
+  const upcoming = useMemo(
+    () => isClear && upcomingOverlaps(data, planner, today),
+    [isClear, data, planner, today],
+  );
+  const overlaps = upcoming || onDay;
   if (overlaps.length === 0) return null;
   return <OverlapBanner overlap={overlaps[0]} shownDate={date} moreCount={overlaps.length - 1} />;
 }

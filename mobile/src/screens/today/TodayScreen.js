@@ -5,7 +5,7 @@ import { ChildChips } from "@/components/day";
 import { PickerButton } from "@/components/form";
 import NoChildren from "@/components/NoChildren";
 import SyncStatus from "@/components/SyncStatus";
-import { IconButton, Screen } from "@/components/ui";
+import { AfterFirstPaint, IconButton, Screen } from "@/components/ui";
 import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
 import { useUnreadCount } from "@/hooks/useInbox";
 import { useText } from "@/i18n";
@@ -110,7 +110,9 @@ export default function TodayScreen() {
             .map((item) => (
               <SchoolQuestion key={item.eventId} item={item} date={date} />
             ))}
-          <DayList date={listDate} childId={listChildId} />
+          <AfterFirstPaint>
+            <DayList date={listDate} childId={listChildId} />
+          </AfterFirstPaint>
         </>
       )}
     </Screen>

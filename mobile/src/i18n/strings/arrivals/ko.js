@@ -87,9 +87,9 @@ export default {
     muted: "내 도착은 알리지 않아요",
     noPin: "핀이 없어요. 눌러서 놓아 주세요.",
     overLimit: "이 휴대폰은 {{limit}}곳까지 감지해요. 수업이 가까워지면 감지해요.",
-    mute: "끄기",
-    unmute: "켜기",
-    muteHint: "집이나 직장 옆 학원은 꺼 두세요. 내 도착에만 적용돼요.",
+    mute: "제외",
+    unmute: "제외 해제",
+    muteHint: "집이나 직장 옆 학원은 제외해 두세요. 내 도착에만 적용돼요.",
     emptyHint: "학원을 추가하고 지도에 핀을 놓아 주세요.",
   },
   academy: {
