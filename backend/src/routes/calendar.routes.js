@@ -1,13 +1,11 @@
 import { Router } from "express";
-import { DEFAULT_SETTINGS, findRecord } from "#core";
 import { createLimiter, requireParent, requirePlan } from "../middleware/index.js";
-import { calendarFile } from "../services/calendarExport/calendarFile.js";
+import { exportCalendar } from "../services/calendarExport/export.service.js";
 
 export default function calendarRoutes(context) {
   const limiter = createLimiter(context, { limit: 30, minutes: 15 });
   return Router().get("/calendar.ics", requireParent, requirePlan, limiter, async (req, res) => {
-    const data = await context.families.read(req.family.id, ["schoolDays"]);
-    const { language } = findRecord(data.settings, req.member.id) ?? DEFAULT_SETTINGS;
-    res.attachment("family-planner.ics").send(calendarFile(data, context.now(), language));
+    const file = await exportCalendar(context, req.family.id, req.member.id);
+    res.attachment("family-planner.ics").send(file);
   });
 }
