@@ -1,4 +1,5 @@
 import { RECORD_COLORS, weekdayName } from "@family-planner/core";
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { Chip, Chips, Icon, Touchable } from "@/components/ui";
@@ -42,7 +43,7 @@ export function ChoiceField({ control, name, label, hint, options, multiple, onC
   );
 }
 
-export function WeekdaysField(props) {
+export const WeekdaysField = memo(function WeekdaysField(props) {
   const { language } = useText();
   const options = MONDAY_FIRST.map((value) => ({
     value,
@@ -51,9 +52,9 @@ export function WeekdaysField(props) {
     style: styles.weekday,
   }));
   return <ChoiceField multiple options={options} {...props} />;
-}
+});
 
-export function ColorField({ control, name, label }) {
+export const ColorField = memo(function ColorField({ control, name, label }) {
   const { t } = useText();
   const { field, fieldState } = useController({ control, name });
   return (
@@ -78,7 +79,7 @@ export function ColorField({ control, name, label }) {
       </View>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // All seven stay on one line, even on the narrowest phone.

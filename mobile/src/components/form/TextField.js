@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, TextInput, View } from "react-native";
 import { colors, radius, space } from "@/theme";
@@ -24,7 +25,15 @@ export function Input({ label, invalid, accessory, ...props }) {
  * `tidy` rewrites the text when the field is left, and `renderAccessory(field)` adds a button
  * inside the box. Other props go to TextInput.
  */
-export default function TextField({ control, name, label, hint, tidy, renderAccessory, ...props }) {
+export default memo(function TextField({
+  control,
+  name,
+  label,
+  hint,
+  tidy,
+  renderAccessory,
+  ...props
+}) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const handleBlur = () => {
@@ -45,7 +54,7 @@ export default function TextField({ control, name, label, hint, tidy, renderAcce
       />
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: {

@@ -1,4 +1,5 @@
 import { isDate, koreanDate, parseDate, parseTime, toMinutes } from "@family-planner/core";
+import { memo } from "react";
 import { useText } from "@/i18n";
 import PickerButton from "./PickerButton";
 import TextField from "./TextField";
@@ -28,7 +29,7 @@ function PickedField({ mode, tidy, pickerValue, label, ...props }) {
   );
 }
 
-export function TimeField(props) {
+export const TimeField = memo(function TimeField(props) {
   const pickerValue = (time) => (toMinutes(time) < 1440 ? time : AFTER_SCHOOL);
   return (
     <PickedField
@@ -39,9 +40,9 @@ export function TimeField(props) {
       {...props}
     />
   );
-}
+});
 
-export function DateField(props) {
+export const DateField = memo(function DateField(props) {
   const pickerValue = (date) => (isDate(date) ? date : koreanDate(Date.now()));
   return (
     <PickedField
@@ -52,4 +53,4 @@ export function DateField(props) {
       {...props}
     />
   );
-}
+});

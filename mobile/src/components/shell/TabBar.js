@@ -1,47 +1,57 @@
 import { Tabs } from "expo-router/js-tabs";
-import { StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/ui";
+import { Icon, Text, Touchable } from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { colors } from "@/theme";
 
 const BAR_HEIGHT = 56;
-const TABS = [
-  { name: "index", icon: "time" },
-  { name: "calendar", icon: "calendar" },
-  { name: "makeups", icon: "file-tray", parentsOnly: true },
-  { name: "tuition", icon: "wallet", parentsOnly: true },
-  { name: "more", icon: "grid" },
-];
+const TABS = {
+  index: { icon: "time" },
+  calendar: { icon: "calendar" },
+  makeups: { icon: "file-tray", parentsOnly: true },
+  tuition: { icon: "wallet", parentsOnly: true },
+  more: { icon: "grid" },
+};
+const SCREEN_OPTIONS = { headerShown: false };
 
-const iconOf = (name) =>
-  function TabIcon({ color, focused }) {
-    return <Icon name={focused ? name : `${name}-outline`} size={24} color={color} />;
-  };
+const Tab = memo(function Tab({ name, selected, navigate }) {
+  const { t } = useText();
+  const { icon } = TABS[name];
+  const color = selected ? colors.primary : colors.textMuted;
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      style={styles.tab}
+      onPress={() => navigate(name)}
+    >
+      <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
+      <Text color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+        {t(`account.tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
+
+// The navigator renders its bar three times for each change of tab, and its own redraws every item.
+const renderBar = ({ state, navigation, insets }) => (
+  <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    {state.routes.map(({ name }, index) => (
+      <Tab key={name} name={name} selected={index === state.index} navigate={navigation.navigate} />
+    ))}
+  </View>
+);
 
 export default function TabBar() {
-  const { t } = useText();
   const { isParent } = useMe();
-  const insets = useSafeAreaInsets();
   return (
-    <Tabs
-      screenOptions={{
-        headerShown: false,
-        tabBarActiveTintColor: colors.primary,
-        tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: styles.label,
-        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + insets.bottom }],
-      }}
-    >
-      {TABS.map(({ name, icon, parentsOnly }) => (
+    <Tabs screenOptions={SCREEN_OPTIONS} tabBar={renderBar}>
+      {Object.entries(TABS).map(([name, { parentsOnly }]) => (
         <Tabs.Protected key={name} guard={isParent || !parentsOnly}>
-          <Tabs.Screen
-            name={name}
-            options={{ title: t(`account.tabs.${name}`), tabBarIcon: iconOf(icon) }}
-          />
+          <Tabs.Screen name={name} />
         </Tabs.Protected>
       ))}
     </Tabs>
@@ -49,13 +59,12 @@ export default function TabBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { backgroundColor: colors.surface, borderTopColor: colors.border },
-  // The label takes the item's padding too, or "Make-ups" is cut on a narrow phone.
-  label: {
-    fontSize: 11,
-    lineHeight: 16,
-    fontWeight: "600",
-    marginHorizontal: -5,
-    maxWidth: "120%",
+  bar: {
+    flexDirection: "row",
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
+  tab: { flex: 1, minHeight: BAR_HEIGHT, alignItems: "center", justifyContent: "center" },
+  label: { fontSize: 11, lineHeight: 16, fontWeight: "600" },
 });

@@ -115,7 +115,9 @@ function BellForm({ child }) {
           {numberField("lunchAfter")}
           {numberField("lunchMinutes")}
         </FieldPair>
-        <PeriodPreview control={control} child={child} />
+        <AfterFirstPaint>
+          <PeriodPreview control={control} child={child} />
+        </AfterFirstPaint>
       </Section>
       <AfterFirstPaint>
         <Section title={t("school.bell.dismissal")}>

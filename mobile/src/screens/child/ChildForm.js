@@ -1,5 +1,5 @@
 import { needsNewClass, recordSchemas, schoolYearOf } from "@family-planner/core";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import {
   ChoiceField,
@@ -9,14 +9,14 @@ import {
   useCheckedForm,
   useLeaveGuard,
 } from "@/components/form";
-import { Banner, Button, IconButton, Row, Screen } from "@/components/ui";
+import { AfterFirstPaint, Banner, Button, IconButton, Row, Screen } from "@/components/ui";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { fieldsToSave, losesHours, schoolFields, topGrade } from "./childEdits";
 import SchoolBadges, { useSchoolStatus } from "./SchoolBadges";
 import SchoolSearch from "./SchoolSearch";
 
-function ClassFields({ control, schoolKind, departments }) {
+const ClassFields = memo(function ClassFields({ control, schoolKind, departments }) {
   const { t } = useText();
   const year = schoolYearOf(useToday());
   const grades = Array.from({ length: topGrade(schoolKind) }, (_, index) => ({
@@ -50,7 +50,7 @@ function ClassFields({ control, schoolKind, departments }) {
       ) : null}
     </>
   );
-}
+});
 
 /**
  * Adds a child, or edits `child`. `onSave(fields, leave)` gets only the fields that changed, and
@@ -120,7 +120,7 @@ export default function ChildForm({ title, child, initialValues, onSave, renderE
         <Banner tone="warning" title={t("school.form.losesHours")} />
       ) : null}
       <ColorField control={control} name="color" label={t("school.form.color")} />
-      {renderExtras?.(leave)}
+      <AfterFirstPaint>{renderExtras?.(leave)}</AfterFirstPaint>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { findRecord } from "@family-planner/core";
 import { router } from "expo-router";
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { ChoiceField, TextField } from "@/components/form";
 import LocationField from "@/components/map/LocationField";
@@ -73,7 +73,7 @@ function Location({ control }) {
 }
 
 /** `followed` names the class that a ride belongs to. Other props go to WhenCard. */
-export default function EventFields({ form, isNew, followed, ...when }) {
+export default memo(function EventFields({ form, isNew, followed, ...when }) {
   const { t } = useText();
   const { control } = form;
   const children = useRecords("children");
@@ -121,4 +121,4 @@ export default function EventFields({ form, isNew, followed, ...when }) {
       </AfterFirstPaint>
     </>
   );
-}
+});

@@ -11,7 +11,16 @@ import {
 import { router, useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 import { ItemRow, OverlapBanner } from "@/components/day";
-import { Banner, Button, EmptyState, goBack, Screen, Section, Text } from "@/components/ui";
+import {
+  AfterFirstPaint,
+  Banner,
+  Button,
+  EmptyState,
+  goBack,
+  Screen,
+  Section,
+  Text,
+} from "@/components/ui";
 import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
@@ -91,9 +100,11 @@ export default function OverlapScreen() {
             <ItemRow key={item.eventId} item={item} date={overlap.date} />
           ))}
           {isParent ? <Fixes overlap={overlap} /> : null}
-          <Section title={t("overlap.whoIsWhere")}>
-            <WhoIsWhere overlap={overlap} />
-          </Section>
+          <AfterFirstPaint>
+            <Section title={t("overlap.whoIsWhere")}>
+              <WhoIsWhere overlap={overlap} />
+            </Section>
+          </AfterFirstPaint>
         </>
       ) : (
         <EmptyState
@@ -104,11 +115,13 @@ export default function OverlapScreen() {
         />
       )}
       {others.length ? (
-        <Section title={t("overlap.others")}>
-          {others.slice(0, MOST_LISTED).map((other) => (
-            <OverlapBanner key={`${other.type}:${other.key}`} overlap={other} />
-          ))}
-        </Section>
+        <AfterFirstPaint>
+          <Section title={t("overlap.others")}>
+            {others.slice(0, MOST_LISTED).map((other) => (
+              <OverlapBanner key={`${other.type}:${other.key}`} overlap={other} />
+            ))}
+          </Section>
+        </AfterFirstPaint>
       ) : null}
     </Screen>
   );
