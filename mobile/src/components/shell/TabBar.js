@@ -9,7 +9,8 @@ import { colors } from "@/theme";
 
 const BAR_HEIGHT = 56;
 const TABS = {
-  index: { icon: "time" },
+  // Home is ready to return to, even when a link opened another tab.
+  index: { icon: "time", options: { lazy: false } },
   calendar: { icon: "calendar" },
   makeups: { icon: "file-tray", parentsOnly: true },
   tuition: { icon: "wallet", parentsOnly: true },
@@ -49,9 +50,9 @@ export default function TabBar() {
   const { isParent } = useMe();
   return (
     <Tabs screenOptions={SCREEN_OPTIONS} tabBar={renderBar}>
-      {Object.entries(TABS).map(([name, { parentsOnly }]) => (
+      {Object.entries(TABS).map(([name, { parentsOnly, options }]) => (
         <Tabs.Protected key={name} guard={isParent || !parentsOnly}>
-          <Tabs.Screen name={name} />
+          <Tabs.Screen name={name} options={options} />
         </Tabs.Protected>
       ))}
     </Tabs>

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { itemTitle } from "@/components/day";
 import { useCheckedForm, useLeaveGuard } from "@/components/form";
-import { Button, dismissToast, Screen } from "@/components/ui";
+import { AfterFirstPaint, Button, dismissToast, Screen } from "@/components/ui";
 import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
@@ -58,11 +58,13 @@ function NewEventForm({ initialValues, link, from, onAddAnother }) {
     >
       <EventFields isNew form={form} followed={link && itemTitle(link.lesson, t)} />
       {link ? null : (
-        <Button
-          variant="secondary"
-          title={t("common.saveAndAdd")}
-          onPress={saveThen(onAddAnother)}
-        />
+        <AfterFirstPaint>
+          <Button
+            variant="secondary"
+            title={t("common.saveAndAdd")}
+            onPress={saveThen(onAddAnother)}
+          />
+        </AfterFirstPaint>
       )}
     </Screen>
   );

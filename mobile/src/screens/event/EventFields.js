@@ -110,12 +110,12 @@ export default memo(function EventFields({ form, isNew, followed, ...when }) {
           placeholder={t(`event.example.${kind}`)}
         />
       </Card>
-      <WhenCard
-        control={control}
-        note={followed && t("event.follows", { title: followed })}
-        {...when}
-      />
       <AfterFirstPaint>
+        <WhenCard
+          control={control}
+          note={followed && t("event.follows", { title: followed })}
+          {...when}
+        />
         {kind === "ride" ? <RideFields control={control} /> : null}
         <Location control={control} />
       </AfterFirstPaint>

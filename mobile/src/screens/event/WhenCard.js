@@ -1,7 +1,7 @@
 import { parseTime, toClock, toMinutes } from "@family-planner/core";
 import { useWatch } from "react-hook-form";
 import { ChoiceField, DateField, FieldPair, TimeField, WeekdaysField } from "@/components/form";
-import { AfterFirstPaint, Banner, Card, Text } from "@/components/ui";
+import { Banner, Card, Text } from "@/components/ui";
 import { useText } from "@/i18n";
 
 const DAWN = 6 * 60;
@@ -34,19 +34,17 @@ export default function WhenCard({ control, fixedRepeat, fixedStart, note }) {
       {fixedRepeat ? null : (
         <ChoiceField control={control} name="repeat" label={t("event.repeat")} options={repeats} />
       )}
-      <AfterFirstPaint>
-        {repeat === "weekly" ? (
-          <>
-            <WeekdaysField control={control} name="weekdays" label={t("event.weekdays")} />{" "}
-            {fixedStart ? null : (
-              <DateField control={control} name="startsOn" label={t("event.startsOn")} />
-            )}
-            <DateField control={control} name="endsOn" label={t("event.endsOn")} />
-          </>
-        ) : (
-          <DateField control={control} name="date" label={t("event.date")} />
-        )}
-      </AfterFirstPaint>
+      {repeat === "weekly" ? (
+        <>
+          <WeekdaysField control={control} name="weekdays" label={t("event.weekdays")} />{" "}
+          {fixedStart ? null : (
+            <DateField control={control} name="startsOn" label={t("event.startsOn")} />
+          )}
+          <DateField control={control} name="endsOn" label={t("event.endsOn")} />
+        </>
+      ) : (
+        <DateField control={control} name="date" label={t("event.date")} />
+      )}
     </Card>
   );
 }

@@ -3,7 +3,17 @@ import { useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import NoChildren from "@/components/NoChildren";
 import { Field, SwitchRow } from "@/components/form";
-import { Button, Card, Chip, Chips, Screen, Section, showToast, Text } from "@/components/ui";
+import {
+  AfterFirstPaint,
+  Button,
+  Card,
+  Chip,
+  Chips,
+  Screen,
+  Section,
+  showToast,
+  Text,
+} from "@/components/ui";
 import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
@@ -105,9 +115,11 @@ export default function ShareScreen() {
       />
       <Section title={t("daily.share.preview")}>
         {hasChild ? (
-          <Card style={styles.frame}>
-            <SchedulePicture ref={picture} schedule={schedule} />
-          </Card>
+          <AfterFirstPaint>
+            <Card style={styles.frame}>
+              <SchedulePicture ref={picture} schedule={schedule} />
+            </Card>
+          </AfterFirstPaint>
         ) : (
           <Text>{t("daily.share.chooseChild")}</Text>
         )}
