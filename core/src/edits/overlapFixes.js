@@ -31,9 +31,11 @@ function isSafe({ data, planner, overlap }, changes) {
       .overlaps.some(
         (old) => pairOf(old) === pairOf(now) && old.type === now.type && old.minutes >= now.minutes,
       );
-  return datesToCheck(next, overlap.date).every((date) =>
-    after.day(date).overlaps.every(wasThere(date)),
+  const onlyThatDay = changes.every(
+    ({ collection, fields }) => collection === "exceptions" && fields.date === overlap.date,
   );
+  const dates = onlyThatDay ? [overlap.date] : datesToCheck(next, overlap.date);
+  return dates.every((date) => after.day(date).overlaps.every(wasThere(date)));
 }
 
 /** The weekdays on which this pair clashes again after the overlap's own date. */
