@@ -59,3 +59,12 @@ test("axe finds no serious issue on the way in", async ({ backend, openPhone }) 
   await expect(page).toHaveURL(/family/);
   await expectNoSeriousIssue(page, "family");
 });
+
+test("the keyboard reaches only the tab that is shown", async ({ sample, mom }) => {
+  await mom.getByRole("tab", { name: "More" }).click();
+  await mom.getByRole("heading", { name: "More" }).waitFor();
+  for (let press = 0; press < 30; press += 1) {
+    await mom.keyboard.press("Tab");
+    await expect(mom.locator("[aria-hidden=true] :focus")).toHaveCount(0, { timeout: 500 });
+  }
+});

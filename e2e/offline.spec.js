@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures.js";
+import { shown } from "./support/today.js";
 
 const listed = (page, title) => page.getByTestId("day-list").getByText(title);
 
@@ -20,12 +21,12 @@ test("Acceptance 10: an event added in airplane mode shows at once, then on the 
   await mom.context().setOffline(true);
   await addEvent(mom, "치과");
   await expect(listed(mom, "치과")).toBeVisible();
-  await expect(mom.getByTestId("sync-status")).toContainText("Offline · 1 unsent");
+  await expect(shown(mom, "sync-status")).toContainText("Offline · 1 unsent");
   await expect(listed(dad, "치과")).toBeHidden();
 
   await mom.context().setOffline(false);
   await expect(listed(dad, "치과")).toBeVisible();
-  await expect(mom.getByTestId("sync-status")).toBeHidden();
+  await expect(shown(mom, "sync-status")).toBeHidden();
 });
 
 test("the app starts from its cache, with unsent edits, while the server hangs", async ({
@@ -36,7 +37,7 @@ test("the app starts from its cache, with unsent edits, while the server hangs",
   await addEvent(mom, "치과");
   await mom.reload();
   await expect(listed(mom, "치과")).toBeVisible();
-  await expect(mom.getByTestId("sync-status")).toContainText("unsent");
+  await expect(shown(mom, "sync-status")).toContainText("unsent");
 });
 
 test("a full browser storage is shown, and the edit still reaches the other phone", async ({
@@ -55,9 +56,9 @@ test("a full browser storage is shown, and the edit still reaches the other phon
   });
   await addEvent(mom, "치과");
   await expect(listed(dad, "치과")).toBeVisible();
-  await expect(mom.getByTestId("storage-failed")).toBeVisible();
+  await expect(shown(mom, "storage-failed")).toBeVisible();
 
   await mom.evaluate(() => localStorage.removeItem("filler"));
-  await mom.getByTestId("storage-failed").click();
-  await expect(mom.getByTestId("storage-failed")).toBeHidden();
+  await shown(mom, "storage-failed").click();
+  await expect(shown(mom, "storage-failed")).toBeHidden();
 });

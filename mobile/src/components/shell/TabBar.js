@@ -1,17 +1,18 @@
+import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
-import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, startTransition, useEffect, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
+import useFirstPaint from "@/hooks/useFirstPaint";
 import { useText } from "@/i18n";
 import { colors } from "@/theme";
 
 const BAR_HEIGHT = 56;
 const TABS = {
-  // Home is ready to return to, even when a link opened another tab.
-  index: { icon: "time", options: { lazy: false } },
-  calendar: { icon: "calendar" },
+  index: { icon: "time", rendersAhead: true },
+  calendar: { icon: "calendar", rendersAhead: true },
   makeups: { icon: "file-tray", parentsOnly: true },
   tuition: { icon: "wallet", parentsOnly: true },
   more: { icon: "grid" },
@@ -46,13 +47,30 @@ const renderBar = ({ state, navigation, insets }) => (
   </View>
 );
 
+function Scene({ children }) {
+  return <View style={[styles.scene, !useIsFocused() && styles.behind]}>{children}</View>;
+}
+
+const inScene = ({ children }) => <Scene>{children}</Scene>;
+
+/** Turns true, in a render that any tap interrupts, once all of the first screen is there. */
+function useSettled() {
+  const isFirstPaint = useFirstPaint();
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    if (!isFirstPaint) startTransition(() => setSettled(true));
+  }, [isFirstPaint]);
+  return settled;
+}
+
 export default function TabBar() {
   const { isParent } = useMe();
+  const settled = useSettled();
   return (
-    <Tabs screenOptions={SCREEN_OPTIONS} tabBar={renderBar}>
-      {Object.entries(TABS).map(([name, { parentsOnly, options }]) => (
+    <Tabs screenOptions={SCREEN_OPTIONS} screenLayout={inScene} tabBar={renderBar}>
+      {Object.entries(TABS).map(([name, { parentsOnly, rendersAhead }]) => (
         <Tabs.Protected key={name} guard={isParent || !parentsOnly}>
-          <Tabs.Screen name={name} options={options} />
+          <Tabs.Screen name={name} options={{ lazy: !(settled && rendersAhead) }} />
         </Tabs.Protected>
       ))}
     </Tabs>
@@ -60,6 +78,9 @@ export default function TabBar() {
 }
 
 const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  // A browser would paint a tab behind another, and let the keyboard into it. This keeps its layout.
+  behind: Platform.select({ web: { contentVisibility: "hidden" }, default: {} }),
   bar: {
     flexDirection: "row",
     borderTopWidth: 1,

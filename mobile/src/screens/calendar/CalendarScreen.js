@@ -1,5 +1,5 @@
 import { addDays, addMonths, findRecord, formatDate, monthOf, weekOf } from "@family-planner/core";
-import { router } from "expo-router";
+import { router, useFocusEffect } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import NoChildren from "@/components/NoChildren";
@@ -28,6 +28,13 @@ const VIEWS = {
       [0, 6].map((weekday) => formatDate(weekOf(date)[weekday], language, "day")).join(" – "),
   },
 };
+
+/** The tab renders ahead of its first visit, when a list that follows every edit would be waste. */
+function OnceVisited({ children }) {
+  const [visited, setVisited] = useState(false);
+  useFocusEffect(useCallback(() => setVisited(true), []));
+  return visited ? <AfterFirstPaint>{children}</AfterFirstPaint> : null;
+}
 
 export default function CalendarScreen() {
   const { t, language } = useText();
@@ -97,9 +104,9 @@ export default function CalendarScreen() {
         />
       </View>
       <Days selected={date} today={today} shown={shown} onSelect={handleSelect} />
-      <AfterFirstPaint>
+      <OnceVisited>
         <DayAgenda date={date} shown={shown} onAdd={isParent ? handleAdd : undefined} />
-      </AfterFirstPaint>
+      </OnceVisited>
     </Screen>
   );
 }

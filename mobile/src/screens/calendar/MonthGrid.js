@@ -1,5 +1,5 @@
 import { formatDate, monthOf, weeksOf } from "@family-planner/core";
-import { memo, useMemo } from "react";
+import { memo, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, Touchable } from "@/components/ui";
 import { usePlanner } from "@/hooks/useFamily";
@@ -42,7 +42,8 @@ const MemoDayCell = memo(DayCell);
 
 export default function MonthGrid({ selected, today, shown, onSelect }) {
   const { t, language } = useText();
-  const planner = usePlanner();
+  // Edits are made on other screens, which should not wait for this one.
+  const planner = useDeferredValue(usePlanner());
   const month = monthOf(selected);
   const weeks = useMemo(
     () =>

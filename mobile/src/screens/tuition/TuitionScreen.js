@@ -5,14 +5,14 @@ import { StyleSheet } from "react-native";
 import useFirstPaint from "@/hooks/useFirstPaint";
 import SyncStatus from "@/components/SyncStatus";
 import { Badge, CappedList, Card, EmptyState, IconButton, Screen, Text } from "@/components/ui";
-import { useFamilyData } from "@/hooks/useFamily";
+import { useRecords } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { refreshAll } from "@/services/sync.service";
 import { space } from "@/theme";
 import AccountCard from "./AccountCard";
 
-const CARDS_ABOVE_FOLD = 4;
+const CARDS_ABOVE_FOLD = 3;
 
 const handleAdd = () => router.push("/academy/add");
 
@@ -39,7 +39,8 @@ function MonthTotal({ overview: { total, paid, arrears }, today }) {
 
 export default function TuitionScreen() {
   const { t } = useText();
-  const { academies, payments } = useFamilyData();
+  const academies = useRecords("academies");
+  const payments = useRecords("payments");
   const today = useToday();
   const overview = useMemo(
     () => tuitionOverview({ academies, payments }, today),
