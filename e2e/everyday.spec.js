@@ -69,6 +69,27 @@ test("tuition rolls when paid, skips a month, undoes, and goes overdue", async (
   await expect(total).toContainText("₩180,000 overdue from earlier months");
 });
 
+test("a new fee leaves an overdue month alone, unless it is a correction", async ({
+  mom,
+  setTime,
+}) => {
+  await setTime("2027-04-02T12:00:00+09:00");
+  await openTab(mom, "Tuition");
+  const total = mom.getByTestId("tuition-total");
+  async function changeFee(fee, answer) {
+    await button(mom, /^Keys Academy/).click();
+    await textbox(mom, /^Monthly fee/).fill(fee);
+    await button(mom, /^Save$/).click();
+    await button(mom, answer).click();
+  }
+
+  await changeFee("180,000원", /^From the next due day/);
+  await expect(total).toContainText("₩180,000 to pay");
+  await expect(total).toContainText("₩150,000 overdue from earlier months");
+  await changeFee("160000", /^Overdue months too/);
+  await expect(total).toContainText("₩160,000 overdue from earlier months");
+});
+
 test("nothing is overdue from before an academy or its fee was entered", async ({
   family,
   mom,

@@ -77,6 +77,24 @@ test("a fee change leaves past payments alone", () => {
   assert.equal(tuitionOverview(data, TODAY).total, 150_000);
 });
 
+test("overdue months keep their fee through later changes, unless it is corrected", () => {
+  const charge = (data, monthlyFee, today, correction) => {
+    const fields = core.feeFields(data, data.academies[0], { monthlyFee, correction, today });
+    const changed = withAcademy(fields, data);
+    assert.ok(core.checkRecord("academies", changed.academies[0]).ok);
+    return changed;
+  };
+  const owed = (data) => accountOf(data, "2027-06-30").overdue.map(({ amount }) => amount / 1000);
+  const raised = charge(familyWith(), 180_000, "2027-04-10");
+  assert.deepEqual(owed(raised), [150, 180, 180, 180]);
+  assert.equal(pay(raised).payments[0].amount, 150_000);
+  assert.deepEqual(owed(charge(raised, 200_000, "2027-05-10")), [150, 180, 200, 200]);
+  assert.deepEqual(owed(charge(raised, 200_000, "2027-05-10", true)), [200, 200, 200, 200]);
+
+  const freeInApril = charge(familyWith(), 0, "2027-04-10");
+  assert.deepEqual(owed(charge(freeInApril, 90_000, "2027-05-10")), [150, 90, 90]);
+});
+
 test("a skipped month is neither owed nor in the total", () => {
   const data = applyChanges(familyWith(), [core.skipBill(accountOf(familyWith()).next)]);
   assert.ok(core.checkRecord("payments", data.payments[0]).ok);

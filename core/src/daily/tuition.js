@@ -29,10 +29,11 @@ export const paymentsOf = (data, academy) =>
 export function billFor(academy, payments, periodMonth, today) {
   const payment = payments.get(periodMonth);
   const dueDate = payment?.dueDate ?? dueDateIn(academy, periodMonth);
-  const amount = payment?.amount ?? academy.monthlyFee;
+  const overdueFee = academy.overdueFees?.[periodMonth];
+  const amount = payment?.amount ?? overdueFee ?? academy.monthlyFee;
   const bill = { academyId: academy.id, periodMonth, dueDate, amount, paidAt: payment?.paidAt };
   if (isSettled(payment)) return { ...bill, state: payment.skipped ? "skipped" : "paid" };
-  const isCharged = amount > 0 && periodMonth >= firstMonthOf(academy, today);
+  const isCharged = amount > 0 && (overdueFee > 0 || periodMonth >= firstMonthOf(academy, today));
   if (!isCharged || hasLeftBy(academy, dueDate)) return null;
   if (dueDate >= today) return { ...bill, state: "due" };
   // Due before the academy was added, and so most likely paid: it is asked about for that month.
@@ -52,8 +53,13 @@ const isWorthUndoing = ({ periodMonth, paidAt }, today) =>
 function accountOf(academy, payments, today) {
   const billIn = (month) => billFor(academy, payments, month, today);
   const settled = [...payments.keys()].filter((month) => isSettled(payments.get(month))).sort();
-  const firstMonth = firstMonthOf(academy, today);
-  const lastKnownMonth = [firstMonth, monthOf(today), ...payments.keys()].sort().pop();
+  const [firstMonth] = [
+    firstMonthOf(academy, today),
+    ...Object.keys(academy.overdueFees ?? {}),
+  ].sort();
+  const lastKnownMonth = [firstMonthOf(academy, today), monthOf(today), ...payments.keys()]
+    .sort()
+    .pop();
   const lastMonth = addMonths(lastKnownMonth, 1);
   const latest = settled.length > 0 ? billIn(settled.pop()) : null;
   const open = [];
@@ -67,6 +73,20 @@ function accountOf(academy, payments, today) {
     overdue: open.filter(({ state }) => state === "overdue"),
     current: billIn(monthOf(today)),
     lastSettled: latest && isWorthUndoing(latest, today) ? latest : null,
+  };
+}
+
+export const overdueBills = (data, academy, today) =>
+  accountOf(academy, paymentsOf(data, academy), today).overdue;
+
+/** An academy's fields for a new fee. Overdue months keep theirs, unless this is a `correction`. */
+export function feeFields(data, academy, { monthlyFee, correction, today }) {
+  const feeOf = ({ periodMonth, amount }) => [periodMonth, correction ? monthlyFee : amount];
+  return {
+    monthlyFee,
+    overdueFees: Object.fromEntries(overdueBills(data, academy, today).map(feeOf)),
+    // A fee that is filled in later is not owed for the months before.
+    ...(!academy.monthlyFee && { feesFrom: monthOf(today) }),
   };
 }
 

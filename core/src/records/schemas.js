@@ -94,6 +94,8 @@ const academies = z
     dueDay: withDefault(field.whole(1, 28), 1),
     color,
     feesFrom: optional(field.month),
+    // By month, the fees that were overdue when the fee last changed.
+    overdueFees: optional(z.record(field.month, field.won, "badMonth")),
     leftOn: optional(field.date),
   })
   .check(rule("lat", "badPin", (r) => (r.lat == null) === (r.lng == null)));

@@ -1,8 +1,9 @@
 import {
+  feeFields,
   findRecord,
   hasPin,
   LIMITS,
-  monthOf,
+  overdueBills,
   parseNumber,
   RECORD_COLORS,
   recordSchemas,
@@ -10,6 +11,7 @@ import {
   seriesIdOf,
 } from "@family-planner/core";
 import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
 import { useController } from "react-hook-form";
 
 import { ColorField, FieldPair, TextField, useCheckedForm, useLeaveGuard } from "@/components/form";
@@ -19,6 +21,7 @@ import { useRecords } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { newId, saveChanges, saveWithUndo } from "@/services/edits.service";
+import FeeChangeSheet from "./FeeChangeSheet";
 import LeaveAcademy from "./LeaveAcademy";
 
 function tidyFee(typed) {
@@ -99,15 +102,28 @@ function AcademyForm({ academy, academies }) {
   const leave = useLeaveGuard(isDirty);
   const isFull = !academy && academies.length >= LIMITS.academies;
 
+  const data = { payments: useRecords("payments") };
+  const [unsaved, setUnsaved] = useState(null);
+  const changesFee = ({ monthlyFee = academy?.monthlyFee }) =>
+    academy && monthlyFee !== academy.monthlyFee;
+
+  function save(entered, { correction } = {}) {
+    const { monthlyFee } = entered;
+    const fee = changesFee(entered) && feeFields(data, academy, { monthlyFee, correction, today });
+    setUnsaved(null);
+    saveChanges([
+      { collection: "academies", id: academy?.id ?? newId(), fields: { ...entered, ...fee } },
+    ]);
+    showToast(t("common.saved"));
+    leave();
+  }
+
   const handleSave = form.handleSubmit((values) => {
     // An untouched field may have been changed by the other parent since the form opened.
     const touched = Object.entries(values).filter(([name]) => !academy || dirtyFields[name]);
     const fields = Object.fromEntries(touched);
-    // A fee that is filled in later is not owed for the months before.
-    if (academy && !academy.monthlyFee && fields.monthlyFee) fields.feesFrom = monthOf(today);
-    saveChanges([{ collection: "academies", id: academy?.id ?? newId(), fields }]);
-    showToast(t("common.saved"));
-    leave();
+    if (changesFee(fields) && overdueBills(data, academy, today).length > 0) setUnsaved(fields);
+    else save(fields);
   });
 
   return (
@@ -145,6 +161,13 @@ function AcademyForm({ academy, academies }) {
       <ColorField control={control} name="color" label={t("arrivals.academy.color")} />
       {academy ? <LeaveAcademy academy={academy} /> : null}
       {academy ? <DeleteButton academy={academy} leave={leave} /> : null}
+      {unsaved ? (
+        <FeeChangeSheet
+          fee={unsaved.monthlyFee}
+          onChoose={(choice) => save(unsaved, choice)}
+          onClose={() => setUnsaved(null)}
+        />
+      ) : null}
     </Screen>
   );
 }

@@ -117,6 +117,13 @@ export default {
     location: "Location",
     locationHint: "Arrival alerts use this pin.",
     fee: "Monthly fee (won)",
+    feeChange: {
+      title: "Change overdue months too?",
+      keep: "From the next due day",
+      keepHint: "Overdue months keep their amounts.",
+      correct: "Overdue months too",
+      correctHint: "Each becomes {{fee}}.",
+    },
     dueDay: "Due day (1–28)",
     color: "Colour",
     delete: "Delete academy",

@@ -107,6 +107,13 @@ export default {
     location: "위치",
     locationHint: "도착 알림은 이 핀을 기준으로 해요.",
     fee: "월 학원비 (원)",
+    feeChange: {
+      title: "밀린 달도 바꿀까요?",
+      keep: "다음 납부일부터",
+      keepHint: "밀린 달은 원래 금액 그대로예요.",
+      correct: "밀린 달까지 모두",
+      correctHint: "밀린 달도 {{fee}}으로 고쳐요.",
+    },
     dueDay: "납부일 (1~28)",
     color: "색",
     delete: "학원 삭제",
