@@ -16,7 +16,16 @@ const toggled = (values, value) =>
  * Chips for `options: [{ value, title, color }]`. With `multiple` the value is a list. `children`
  * are further chips, such as "Add"; `onChosen` hears each new value.
  */
-export function ChoiceField({ control, name, label, hint, options, multiple, onChosen, children }) {
+export const ChoiceField = memo(function ChoiceField({
+  control,
+  name,
+  label,
+  hint,
+  options,
+  multiple,
+  onChosen,
+  children,
+}) {
   const { field, fieldState } = useController({ control, name });
   const chosen = multiple ? (field.value ?? []) : [field.value ?? null];
   const handlePress = (value) => {
@@ -41,7 +50,7 @@ export function ChoiceField({ control, name, label, hint, options, multiple, onC
       </View>
     </Field>
   );
-}
+});
 
 export const WeekdaysField = memo(function WeekdaysField(props) {
   const { language } = useText();

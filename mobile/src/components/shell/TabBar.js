@@ -14,7 +14,7 @@ const TABS = {
   index: { icon: "time", rendersAhead: true },
   calendar: { icon: "calendar", rendersAhead: true },
   makeups: { icon: "file-tray", parentsOnly: true },
-  tuition: { icon: "wallet", parentsOnly: true },
+  tuition: { icon: "wallet", parentsOnly: true, rendersAhead: true },
   more: { icon: "grid" },
 };
 const SCREEN_OPTIONS = { headerShown: false };

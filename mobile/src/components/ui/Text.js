@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { Platform, Text as NativeText, StyleSheet } from "react-native";
 import { type } from "@/theme";
 
 /** `variant` is title, heading, body, label or caption. */
-export default function Text({ variant = "body", color, style, ...props }) {
+export default memo(function Text({ variant = "body", color, style, ...props }) {
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
@@ -11,7 +12,7 @@ export default function Text({ variant = "body", color, style, ...props }) {
       {...props}
     />
   );
-}
+});
 
 // In a browser, Korean otherwise breaks between any two letters.
 const wholeWords = Platform.select({ web: { wordBreak: "keep-all", overflowWrap: "anywhere" } });

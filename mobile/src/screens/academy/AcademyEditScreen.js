@@ -11,12 +11,20 @@ import {
   seriesIdOf,
 } from "@family-planner/core";
 import { useLocalSearchParams } from "expo-router";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useController } from "react-hook-form";
 
 import { ColorField, FieldPair, TextField, useCheckedForm, useLeaveGuard } from "@/components/form";
 import LocationField from "@/components/map/LocationField";
-import { Banner, Button, confirm, GoneScreen, Screen, showToast } from "@/components/ui";
+import {
+  AfterFirstPaint,
+  Banner,
+  Button,
+  confirm,
+  GoneScreen,
+  Screen,
+  showToast,
+} from "@/components/ui";
 import { useRecords } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
@@ -42,7 +50,7 @@ function formValues(academy, academies) {
   };
 }
 
-function PinField({ control, academyId }) {
+const PinField = memo(function PinField({ control, academyId }) {
   const { t } = useText();
   const lat = useController({ control, name: "lat" });
   const lng = useController({ control, name: "lng" });
@@ -63,7 +71,7 @@ function PinField({ control, academyId }) {
       onChange={handleChange}
     />
   );
-}
+});
 
 function DeleteButton({ academy, leave }) {
   const { t } = useText();
@@ -159,8 +167,12 @@ function AcademyForm({ academy, academies }) {
         />
       </FieldPair>
       <ColorField control={control} name="color" label={t("arrivals.academy.color")} />
-      {academy ? <LeaveAcademy academy={academy} /> : null}
-      {academy ? <DeleteButton academy={academy} leave={leave} /> : null}
+      {academy ? (
+        <AfterFirstPaint>
+          <LeaveAcademy academy={academy} />
+          <DeleteButton academy={academy} leave={leave} />
+        </AfterFirstPaint>
+      ) : null}
       {unsaved ? (
         <FeeChangeSheet
           fee={unsaved.monthlyFee}

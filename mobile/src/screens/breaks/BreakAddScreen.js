@@ -25,14 +25,8 @@ function targetsOf(what, childId, { item, pupils }) {
   return childIds.map((id) => ({ childId: id, eventId: schoolEventId(id) }));
 }
 
-export default function BreakAddScreen() {
+function BreakForm({ date, item, pupils, targets, people }) {
   const { t } = useText();
-  const params = useLocalSearchParams();
-  const { children, academies } = useFamilyData();
-  const today = useToday();
-  const date = isDate(params.date) ? params.date : today;
-  const item = usePlanner().item(params.eventId, date);
-  const pupils = children.filter(({ schoolCode }) => schoolCode);
   const form = useCheckedForm(recordSchemas.breaks, {
     title: "",
     from: date,
@@ -54,19 +48,6 @@ export default function BreakAddScreen() {
     leave();
   });
 
-  const targets = [
-    item?.event && { value: THIS_EVENT, title: t("event.breaks.only", { title: item.title }) },
-    { value: EVERYTHING, title: t("event.breaks.everything") },
-    pupils.length > 0 && { value: SCHOOL, title: t("common.kind.school") },
-    ...academies
-      .filter(({ leftOn }) => !(leftOn && leftOn <= today))
-      .map(({ id, name }) => ({ value: id, title: name })),
-  ];
-  const people = [
-    { value: null, title: t("common.all") },
-    ...children.map(({ id, name, color }) => ({ value: id, title: name, color })),
-  ];
-
   return (
     <Screen
       back
@@ -81,7 +62,7 @@ export default function BreakAddScreen() {
           control={control}
           name="what"
           label={t("event.breaks.what")}
-          options={targets.filter(Boolean)}
+          options={targets}
         />
         {what === THIS_EVENT ? null : (
           <ChoiceField control={control} name="childId" label={t("event.child")} options={people} />
@@ -95,4 +76,29 @@ export default function BreakAddScreen() {
       </Card>
     </Screen>
   );
+}
+
+export default function BreakAddScreen() {
+  const { t } = useText();
+  const params = useLocalSearchParams();
+  const { children, academies } = useFamilyData();
+  const today = useToday();
+  const date = isDate(params.date) ? params.date : today;
+  const item = usePlanner().item(params.eventId, date);
+  const pupils = children.filter(({ schoolCode }) => schoolCode);
+
+  const targets = [
+    item?.event && { value: THIS_EVENT, title: t("event.breaks.only", { title: item.title }) },
+    { value: EVERYTHING, title: t("event.breaks.everything") },
+    pupils.length > 0 && { value: SCHOOL, title: t("common.kind.school") },
+    ...academies
+      .filter(({ leftOn }) => !(leftOn && leftOn <= today))
+      .map(({ id, name }) => ({ value: id, title: name })),
+  ].filter(Boolean);
+  const people = [
+    { value: null, title: t("common.all") },
+    ...children.map(({ id, name, color }) => ({ value: id, title: name, color })),
+  ];
+
+  return <BreakForm {...{ date, item, pupils, targets, people }} />;
 }
