@@ -36,7 +36,7 @@ export default function WhenCard({ control, fixedRepeat, fixedStart, note }) {
       )}
       {repeat === "weekly" ? (
         <>
-          <WeekdaysField control={control} name="weekdays" label={t("event.weekdays")} />{" "}
+          <WeekdaysField control={control} name="weekdays" label={t("event.weekdays")} />
           {fixedStart ? null : (
             <DateField control={control} name="startsOn" label={t("event.startsOn")} />
           )}
