@@ -53,13 +53,9 @@ const isWorthUndoing = ({ periodMonth, paidAt }, today) =>
 function accountOf(academy, payments, today) {
   const billIn = (month) => billFor(academy, payments, month, today);
   const settled = [...payments.keys()].filter((month) => isSettled(payments.get(month))).sort();
-  const [firstMonth] = [
-    firstMonthOf(academy, today),
-    ...Object.keys(academy.overdueFees ?? {}),
-  ].sort();
-  const lastKnownMonth = [firstMonthOf(academy, today), monthOf(today), ...payments.keys()]
-    .sort()
-    .pop();
+  const billedFrom = firstMonthOf(academy, today);
+  const [firstMonth] = [billedFrom, ...Object.keys(academy.overdueFees ?? {})].sort();
+  const lastKnownMonth = [billedFrom, monthOf(today), ...payments.keys()].sort().pop();
   const lastMonth = addMonths(lastKnownMonth, 1);
   const latest = settled.length > 0 ? billIn(settled.pop()) : null;
   const open = [];

@@ -1,5 +1,6 @@
 import { format } from "date-fns/format";
 import { ko } from "date-fns/locale/ko";
+import { parseISO } from "date-fns/parseISO";
 import { addDays } from "./dates.js";
 
 const A_SUNDAY = "2027-01-03";
@@ -13,16 +14,11 @@ const PATTERNS = {
   weekdayShort: { en: "EEE", ko: "EEE" },
 };
 
-// date-fns formats on the local clock. A month stands for its first day.
-const localNoon = (date) => new Date(`${date.padEnd(10, "-01")}T12:00`);
-
 export const LANGUAGES = ["ko", "en"];
 
 /** `style` is long, short, full, day, month (which also takes "YYYY-MM"), weekday or weekdayShort. */
 export const formatDate = (date, language, style = "short") =>
-  format(localNoon(date), PATTERNS[style][language], {
-    locale: language === "ko" ? ko : undefined,
-  });
+  format(parseISO(date), PATTERNS[style][language], { locale: language === "ko" ? ko : undefined });
 
 export const weekdayName = (weekday, language, style = "short") =>
   formatDate(addDays(A_SUNDAY, weekday), language, style === "long" ? "weekday" : "weekdayShort");

@@ -110,28 +110,30 @@ function AcademyForm({ academy, academies }) {
   const leave = useLeaveGuard(isDirty);
   const isFull = !academy && academies.length >= LIMITS.academies;
 
-  const data = { payments: useRecords("payments") };
+  const payments = useRecords("payments");
   const [unsaved, setUnsaved] = useState(null);
-  const changesFee = ({ monthlyFee = academy?.monthlyFee }) =>
-    academy && monthlyFee !== academy.monthlyFee;
 
-  function save(entered, { correction } = {}) {
-    const { monthlyFee } = entered;
-    const fee = changesFee(entered) && feeFields(data, academy, { monthlyFee, correction, today });
+  function save(fields) {
     setUnsaved(null);
-    saveChanges([
-      { collection: "academies", id: academy?.id ?? newId(), fields: { ...entered, ...fee } },
-    ]);
+    saveChanges([{ collection: "academies", id: academy?.id ?? newId(), fields }]);
     showToast(t("common.saved"));
     leave();
+  }
+
+  function saveWithFee(fields, correction) {
+    const change = { monthlyFee: fields.monthlyFee, correction, today };
+    save({ ...fields, ...feeFields({ payments }, academy, change) });
   }
 
   const handleSave = form.handleSubmit((values) => {
     // An untouched field may have been changed by the other parent since the form opened.
     const touched = Object.entries(values).filter(([name]) => !academy || dirtyFields[name]);
     const fields = Object.fromEntries(touched);
-    if (changesFee(fields) && overdueBills(data, academy, today).length > 0) setUnsaved(fields);
-    else save(fields);
+    const changesFee =
+      academy && dirtyFields.monthlyFee && fields.monthlyFee !== academy.monthlyFee;
+    if (!changesFee) save(fields);
+    else if (overdueBills({ payments }, academy, today).length > 0) setUnsaved(fields);
+    else saveWithFee(fields, false);
   });
 
   return (
@@ -176,7 +178,7 @@ function AcademyForm({ academy, academies }) {
       {unsaved ? (
         <FeeChangeSheet
           fee={unsaved.monthlyFee}
-          onChoose={(choice) => save(unsaved, choice)}
+          onChoose={(correction) => saveWithFee(unsaved, correction)}
           onClose={() => setUnsaved(null)}
         />
       ) : null}

@@ -18,7 +18,7 @@ export default function FeeChangeSheet({ fee, onChoose, onClose }) {
           icon={icon}
           title={t(`arrivals.academy.feeChange.${name}`)}
           subtitle={t(`arrivals.academy.feeChange.${name}Hint`, { fee: formatWon(fee, language) })}
-          onPress={() => onChoose({ correction })}
+          onPress={() => onChoose(correction)}
         />
       ))}
     </Sheet>

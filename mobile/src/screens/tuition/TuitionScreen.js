@@ -2,7 +2,6 @@ import { formatDate, formatWon, tuitionOverview } from "@family-planner/core";
 import { router } from "expo-router";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
-import useFirstPaint from "@/hooks/useFirstPaint";
 import SyncStatus from "@/components/SyncStatus";
 import { Badge, CappedList, Card, EmptyState, IconButton, Screen, Text } from "@/components/ui";
 import { useRecords } from "@/hooks/useFamily";
@@ -11,8 +10,6 @@ import { useText } from "@/i18n";
 import { refreshAll } from "@/services/sync.service";
 import { space } from "@/theme";
 import AccountCard from "./AccountCard";
-
-const CARDS_ABOVE_FOLD = 3;
 
 const handleAdd = () => router.push("/academy/add");
 
@@ -46,9 +43,6 @@ export default function TuitionScreen() {
     () => tuitionOverview({ academies, payments }, today),
     [academies, payments, today],
   );
-  const accounts = useFirstPaint()
-    ? overview.accounts.slice(0, CARDS_ABOVE_FOLD)
-    : overview.accounts;
   const renderAccount = (account) => (
     <AccountCard key={account.academy.id} account={account} today={today} />
   );
@@ -71,7 +65,7 @@ export default function TuitionScreen() {
       ) : (
         <>
           <MonthTotal overview={overview} today={today} />
-          <CappedList items={accounts} initial={12} renderItem={renderAccount} />
+          <CappedList items={overview.accounts} initial={12} renderItem={renderAccount} />
         </>
       )}
     </Screen>
