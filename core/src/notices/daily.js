@@ -1,4 +1,4 @@
-import { countdownLabel } from "../daily/exams.js";
+import { countdownLabel } from "../exams/countdown.js";
 import { formatDate, formatWon } from "../time/format.js";
 import { overlapHeadline } from "./overlap.js";
 

@@ -1,4 +1,3 @@
 export * from "./access.js";
 export * from "./merge.js";
-export * from "./refusals.js";
 export * from "./segments.js";

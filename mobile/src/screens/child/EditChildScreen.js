@@ -1,10 +1,11 @@
+import { deleteChild } from "@family-planner/core";
 import { router, useLocalSearchParams } from "expo-router";
 import { Button, confirm, GoneScreen, Row } from "@/components/ui";
 import { useFamilyData, useRecord } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { saveWithUndo } from "@/services/edits.service";
-import { deleteChild, editedChildValues } from "./childEdits";
+import { editedChildValues } from "./childEdits";
 import ChildForm from "./ChildForm";
 
 export default function EditChildScreen() {

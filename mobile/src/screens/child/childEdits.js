@@ -3,11 +3,8 @@ import {
   FIELD_GROUPS,
   RECORD_COLORS,
   needsNewClass,
-  removeRecord,
-  schoolChildId,
   schoolLevel,
   schoolYearOf,
-  seriesIdOf,
 } from "@family-planner/core";
 
 const [SCHOOL_FIELDS] = FIELD_GROUPS.children;
@@ -66,19 +63,4 @@ export function fieldsToSave(child, values, today) {
     ...Object.fromEntries(names.map((name) => [name, next[name] ?? null])),
     ...(child && losesHours(child, values) && { bell: null, dismissalByWeekday: null }),
   };
-}
-
-/** Deletes a child with everything that is only theirs. */
-export function deleteChild(data, childId) {
-  const eventIds = new Set(
-    data.events.filter((event) => event.childId === childId).map(seriesIdOf),
-  );
-  const isTheirs = ({ childId: owner, eventId }) =>
-    owner === childId || (eventId && (eventIds.has(eventId) || schoolChildId(eventId) === childId));
-  return [
-    ...["exams", "breaks", "absences", "events"].flatMap((collection) =>
-      data[collection].filter(isTheirs).map(({ id }) => removeRecord(collection, id)),
-    ),
-    removeRecord("children", childId),
-  ];
 }

@@ -2,7 +2,7 @@
 import { putDerived, removeRecord } from "../edits/dayEdits.js";
 import { derivedId } from "../records/records.js";
 import { daysBetween, koreanDate } from "../time/dates.js";
-import { addMonths, monthOf } from "./calendar.js";
+import { addMonths, monthOf } from "../time/calendar.js";
 
 const UNDO_DAYS = 7;
 

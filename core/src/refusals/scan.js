@@ -3,18 +3,7 @@ import { LIMITS } from "../records/limits.js";
 const megabytes = LIMITS.photoBytes / 1e6;
 const megapixels = LIMITS.photoPixels / 1e6;
 
-/** Refusals of the school service's routes and of scans; part of REFUSALS. */
-export const SCHOOL_REFUSALS = {
-  schoolServiceDown: {
-    status: 503,
-    en: "The school service is not answering. Try again later.",
-    ko: "학교 정보 서비스가 응답하지 않아요. 잠시 뒤에 다시 해 주세요.",
-  },
-  rangeTooLong: {
-    status: 400,
-    en: "Ask for at most a year at a time.",
-    ko: "한 번에 1년까지만 조회할 수 있어요.",
-  },
+export default {
   noScansLeft: {
     status: 402,
     en: `All ${LIMITS.scansPerYear} scans of this plan year are used.`,

@@ -3,9 +3,9 @@
 import { findRecord, isPlusActive } from "../records/records.js";
 import { DEFAULT_SETTINGS } from "../records/schemas.js";
 import { DAY_MS, MINUTE_MS, addDays, datesBetween, instantOf, koreanDate } from "../time/dates.js";
-import { monthOf } from "./calendar.js";
+import { monthOf } from "../time/calendar.js";
 import { briefingParams, radarParams } from "./dayDigest.js";
-import { billFor, dueDateIn, paymentsOf } from "./tuition.js";
+import { billFor, dueDateIn, paymentsOf } from "../academies/tuition.js";
 
 const HOUR_MS = 60 * MINUTE_MS;
 const REMINDER_TIME = "09:00";

@@ -2,7 +2,7 @@ import * as z from "zod";
 import { endSeries, segmentOn } from "../edits/seriesEdits.js";
 import { seriesIdOf } from "../planner/recordIndex.js";
 import * as field from "../records/fields.js";
-import { addMonths, monthOf } from "./calendar.js";
+import { addMonths, monthOf } from "../time/calendar.js";
 import { billFor, paymentsOf, skipBill } from "./tuition.js";
 
 export const leaveDateSchema = z.object({ date: field.date });

@@ -1,5 +1,5 @@
 // Months are "YYYY-MM", and weeks run from Sunday, as on a Korean wall calendar.
-import { addDays, datesBetween, weekdayOf } from "../time/dates.js";
+import { addDays, datesBetween, weekdayOf } from "./dates.js";
 
 export const monthOf = (date) => date.slice(0, 7);
 

@@ -1,0 +1,2 @@
+export * from "./leaveAcademy.js";
+export * from "./tuition.js";

@@ -1,0 +1,2 @@
+export * from "./makeups.js";
+export * from "./makeupSlots.js";

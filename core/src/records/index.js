@@ -1,0 +1,7 @@
+export * from "./accountSchemas.js";
+export * from "./errorText.js";
+export * as field from "./fields.js";
+export * from "./limits.js";
+export * from "./records.js";
+export * from "./schemas.js";
+export * from "./typedInput.js";

@@ -1,0 +1,2 @@
+export * from "./masking.js";
+export * from "./sharedSchedule.js";
