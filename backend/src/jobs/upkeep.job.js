@@ -1,6 +1,6 @@
 // Once a day: overlaps that have come within six weeks, and what is too old to keep.
 import { crc32 } from "node:zlib";
-import { addDays, DAY_MS, instantOf, koreanDate, MINUTE_MS } from "#core";
+import { addDays, DAY_MS, instantOf, KINDS, koreanDate, MINUTE_MS } from "#core";
 import { ARRIVAL_LIFE_MS } from "../services/arrivals.service.js";
 import { INTERNAL } from "../services/family/state.js";
 import { inboxOf } from "../services/notices/inbox.service.js";
@@ -14,8 +14,6 @@ const SPREAD_MINUTES = 120;
 const DELETED_CONTENT_MS = 30 * DAY_MS;
 const NOTICE_MS = 60 * DAY_MS;
 const NOTICES_PER_MEMBER = 100;
-// No phone can edit these back to life, so in time even their tombstones can go.
-const SHORT_LIVED = ["notifications", "arrivals", "schoolDays"];
 
 function pruneNotices(draft, nowMs) {
   const { data } = draft;
@@ -40,7 +38,7 @@ function purgeDeleted(draft, nowMs) {
     .filter((row) => row.deletedAt <= nowMs - DELETED_CONTENT_MS);
   let floor = draft.get(INTERNAL, FLOOR_ID)?.rev ?? 0;
   for (const { collection, id, rev, writes } of expired) {
-    if (SHORT_LIVED.includes(collection)) {
+    if (KINDS[collection].shortLived) {
       draft.drop(collection, id);
       floor = Math.max(floor, rev);
     } else if (writes) {

@@ -1,7 +1,7 @@
 // When each parent's briefing, radar and reminders fall due. The server writes them from this and
 // the phone schedules them ahead from this, under the same ids, so a parent sees each once.
 import { findRecord, isPlusActive } from "../records/records.js";
-import { DEFAULT_SETTINGS } from "../records/schemas.js";
+import { DEFAULT_SETTINGS } from "../records/kinds/index.js";
 import { DAY_MS, MINUTE_MS, addDays, datesBetween, instantOf, koreanDate } from "../time/dates.js";
 import { monthOf } from "../time/calendar.js";
 import { briefingParams, radarParams } from "./dayDigest.js";

@@ -1,7 +1,7 @@
 // Changes that touch one date. Like every edit here they return changes and write nothing.
 import { tripOf } from "../planner/upcoming.js";
 import { derivedId } from "../records/records.js";
-import { NONE } from "../records/schemas.js";
+import { NONE } from "../records/kinds/index.js";
 
 /** Creates or updates a record whose id follows from its fields. */
 export const putDerived = (collection, fields) => ({

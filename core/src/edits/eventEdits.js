@@ -2,7 +2,7 @@
 import { seriesIdOf } from "../planner/recordIndex.js";
 import { tripOf } from "../planner/upcoming.js";
 import { derivedId, findRecord } from "../records/records.js";
-import { NONE } from "../records/schemas.js";
+import { NONE } from "../records/kinds/index.js";
 import { isSameValue } from "../sync/merge.js";
 import { toMinutes, weekdayOf } from "../time/dates.js";
 import { changeDay, swapDriver } from "./dayEdits.js";

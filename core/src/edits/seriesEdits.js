@@ -1,6 +1,6 @@
 // Changes to a repeating event: from a date on, or all of it.
 import { bySegmentOrder, seriesIdOf } from "../planner/recordIndex.js";
-import { recordSchemas } from "../records/schemas.js";
+import { recordSchemas } from "../records/kinds/index.js";
 import { addDays } from "../time/dates.js";
 import { putDerived, removeRecord } from "./dayEdits.js";
 

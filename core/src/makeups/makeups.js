@@ -1,7 +1,7 @@
 // An absence stores only "pending" or "dismissed". The rest follows from its make-up event.
 import { segmentOn } from "../edits/seriesEdits.js";
 import { schoolEventId } from "../records/records.js";
-import { recordSchemas } from "../records/schemas.js";
+import { recordSchemas } from "../records/kinds/index.js";
 import { toMinutes } from "../time/dates.js";
 
 const isMissed = (makeup, data) => {

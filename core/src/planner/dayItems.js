@@ -1,6 +1,6 @@
 // What is on for each child on one date.
 import { schoolEventId } from "../records/records.js";
-import { NONE } from "../records/schemas.js";
+import { NONE } from "../records/kinds/index.js";
 import { LAST_MINUTE, toClock, toMinutes, weekdayOf } from "../time/dates.js";
 import { seriesIdOf } from "./recordIndex.js";
 import { schoolHours } from "./schoolHours.js";

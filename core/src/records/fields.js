@@ -59,5 +59,17 @@ export const weekdays = z
   .array(z.int("badWeekday").min(0, "badWeekday").max(6, "badWeekday"), "badWeekday")
   .transform((days) => [...new Set(days)].sort());
 
+/** A list of field names, written as words. */
+export const names = (words) => words.trim().split(/\s+/);
+
+/** A check across fields that is reported at one of them. */
+export const rule = (name, reason, holds) => z.refine(holds, { path: [name], error: reason });
+
+export const endsAfterStart = rule(
+  "end",
+  "endNotAfterStart",
+  (r) => !r.start || !r.end || r.start < r.end,
+);
+
 export const byWeekday = (field) =>
   z.partialRecord(z.enum([..."0123456"]), optional(field), "badWeekday");

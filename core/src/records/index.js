@@ -1,7 +1,8 @@
 export * from "./accountSchemas.js";
+export * from "./colors.js";
 export * from "./errorText.js";
 export * as field from "./fields.js";
 export * from "./limits.js";
 export * from "./records.js";
-export * from "./schemas.js";
+export * from "./kinds/index.js";
 export * from "./typedInput.js";

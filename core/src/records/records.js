@@ -1,32 +1,7 @@
 import { errorText } from "./errorText.js";
-import { recordSchemas } from "./schemas.js";
+import { KINDS, recordSchemas } from "./kinds/index.js";
 
 const SCHOOL_PREFIX = "school:";
-
-/** Fields that only make sense together, and so win or lose a merge as one. */
-export const FIELD_GROUPS = {
-  children: [
-    [
-      "regionCode",
-      "schoolCode",
-      "schoolName",
-      "schoolKind",
-      "schoolAddress",
-      "department",
-      "grade",
-      "classNo",
-      "schoolYear",
-    ],
-  ],
-  academies: [["lat", "lng"]],
-  events: [
-    ["start", "end", "forEventId", "anchor", "offsetMinutes"],
-    ["date", "weekdays", "startsOn", "endsOn"],
-  ],
-  exceptions: [["start", "end"]],
-  breaks: [["from", "to"]],
-  payments: [["amount", "paidAt", "skipped"]],
-};
 
 /**
  * The collection that each id field points into. An event id may also be `school:<childId>`, a
@@ -50,14 +25,7 @@ export const schoolChildId = (eventId) =>
   eventId.startsWith(SCHOOL_PREFIX) ? eventId.slice(SCHOOL_PREFIX.length) : null;
 
 /** The id that both parents' phones reach for the same record, or null where ids are random. */
-export function derivedId(collection, fields) {
-  if (collection === "exceptions" || collection === "absences") {
-    return `${fields.eventId}:${fields.date}`;
-  }
-  if (collection === "payments") return `${fields.academyId}:${fields.periodMonth}`;
-  if (collection === "events" && fields.seriesId) return `${fields.seriesId}@${fields.startsOn}`;
-  return null;
-}
+export const derivedId = (collection, fields) => KINDS[collection].idOf?.(fields) ?? null;
 
 /** `{ ok, fields }` with typed input cleaned and unknown fields dropped, or `{ ok, error }`. */
 export function checkInput(schema, input) {

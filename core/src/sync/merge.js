@@ -1,7 +1,7 @@
 // Last write wins, field by field. Beside each record the server keeps its `writes`: for every field
 // the write that set it, as `{ rev, at, deviceId, memberId, keys, before? }`. `keys` are the fields
 // that the write still holds, and `before` what they were until then.
-import { FIELD_GROUPS } from "../records/records.js";
+import { KINDS } from "../records/kinds/index.js";
 
 // Two people who both tap "Mark paid" or "Done" agree, though their clocks do not.
 const MARKS = ["paidAt", "doneAt", "deleted"];
@@ -15,7 +15,7 @@ export const valuesOf = (record, names) =>
 
 /** The named fields as the lists that win or lose together. */
 export function unitsOf(collection, names) {
-  const groups = FIELD_GROUPS[collection] ?? [];
+  const groups = KINDS[collection].groups ?? [];
   const units = names.map((name) => groups.find((group) => group.includes(name)) ?? [name]);
   return [...new Set(units)];
 }

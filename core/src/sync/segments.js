@@ -5,7 +5,7 @@
 // They work on stored rows, `{ id, record, writes }`. `knows(write)` says whether the author of the
 // edits in hand had seen a write.
 import { bySegmentOrder } from "../planner/recordIndex.js";
-import { recordSchemas } from "../records/schemas.js";
+import { recordSchemas } from "../records/kinds/index.js";
 import { isSameValue, lastWriteOf, unitsOf, valuesOf } from "./merge.js";
 
 // A segment's first day is its own, so the fields that say when are carried one by one.

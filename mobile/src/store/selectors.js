@@ -1,32 +1,17 @@
 import {
   checkRecord,
+  COLLECTIONS,
   DEFAULT_SETTINGS,
-  FAMILY_COLLECTIONS,
   findRecord,
   hasAccess,
   isPlusActive,
+  PLANNER_COLLECTIONS,
   plannerFor,
 } from "@family-planner/core";
 import { lruMemoize } from "@reduxjs/toolkit";
 
-const COLLECTIONS = [
-  "family",
-  "members",
-  "settings",
-  ...FAMILY_COLLECTIONS,
-  "schoolDays",
-  "arrivals",
-  "notifications",
-];
-const PLANNER_INPUTS = [
-  "members",
-  "children",
-  "events",
-  "exceptions",
-  "breaks",
-  "absences",
-  "schoolDays",
-];
+// Of the family record, the planner reads only whether the plan runs.
+const PLANNER_INPUTS = PLANNER_COLLECTIONS.filter((name) => name !== "family");
 
 const byId = (a, b) => (a.id < b.id ? -1 : 1);
 const sameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);

@@ -1,17 +1,7 @@
 import { Piscina } from "piscina";
-import { DEFAULT_SETTINGS, findRecord, valuesOf } from "#core";
+import { DEFAULT_SETTINGS, findRecord, PLANNER_COLLECTIONS, valuesOf } from "#core";
 
-const IN_THE_FILE = [
-  "family",
-  "members",
-  "children",
-  "academies",
-  "events",
-  "exceptions",
-  "breaks",
-  "absences",
-  "schoolDays",
-];
+const IN_THE_FILE = [...PLANNER_COLLECTIONS, "academies"];
 
 // Years of history take most of a second to write out, which no one else's edit should wait for.
 const pool = new Piscina({

@@ -1,23 +1,13 @@
 // A family as stored. A row is `{ collection, id, rev, record, writes?, deletedAt? }`: `record` is
 // the flat record, and `writes` is what merging needs. States are shared, so nothing mutates one.
-import { FAMILY_COLLECTIONS } from "#core";
+import { KINDS } from "#core";
 
 /** Rows that are the server's own notes about a family. They never reach a phone. */
 export const INTERNAL = "internal";
 
 export const ROSTER = ["family", "members"];
-export const COLLECTIONS = [
-  ...ROSTER,
-  "settings",
-  ...FAMILY_COLLECTIONS,
-  "schoolDays",
-  "arrivals",
-  "notifications",
-  INTERNAL,
-];
-/** Most of a family's bytes, which most edits never look at. */
-const LOADED_ON_DEMAND = ["payments", "schoolDays", "arrivals", "notifications"];
-export const ALWAYS_LOADED = COLLECTIONS.filter((name) => !LOADED_ON_DEMAND.includes(name));
+export const COLLECTIONS = [...Object.keys(KINDS), INTERNAL];
+export const ALWAYS_LOADED = COLLECTIONS.filter((name) => !KINDS[name]?.bulky);
 
 /** Thrown by any use of a collection that is not loaded, so that none passes for empty. */
 export class NotLoaded extends Error {

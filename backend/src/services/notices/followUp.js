@@ -1,11 +1,10 @@
-import { seriesIdOf } from "#core";
+import { collectionsWhere, PLANNER_COLLECTIONS, seriesIdOf } from "#core";
 import { notifyOverlaps } from "./overlapNotices.js";
 import { notifyRideChanges, updateUnseenRides } from "./rideNotices.js";
 import { rideScheduleOf } from "./rideSchedule.js";
 
-// A change to one of these may move any ride. A change to one of the others names its series.
-const FAMILY_WIDE = ["family", "members", "children", "breaks", "schoolDays"];
-const PER_SERIES = ["events", "exceptions", "absences"];
+const FAMILY_WIDE = collectionsWhere(({ plans }) => plans === "family");
+const PER_SERIES = collectionsWhere(({ plans }) => plans === "series");
 
 /** A test for the rides that the draft's changes can have moved. */
 function affectedBy(draft) {
@@ -32,6 +31,6 @@ const mayBeRideNotice = ({ collection, record }) =>
 
 /** Writes the notices that a transaction's changes call for, whoever made them, as part of it. */
 export function writeFollowUpNotices(draft) {
-  if (draft.touches([...FAMILY_WIDE, ...PER_SERIES])) writeRideNotices(draft);
+  if (draft.touches(PLANNER_COLLECTIONS)) writeRideNotices(draft);
   if (draft.changedRows.some(mayBeRideNotice)) updateUnseenRides(draft);
 }

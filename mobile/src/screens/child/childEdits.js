@@ -1,13 +1,13 @@
 // What the child form starts with, and the changes that it saves.
 import {
-  FIELD_GROUPS,
+  KINDS,
   RECORD_COLORS,
   needsNewClass,
   schoolLevel,
   schoolYearOf,
 } from "@family-planner/core";
 
-const [SCHOOL_FIELDS] = FIELD_GROUPS.children;
+const [SCHOOL_FIELDS] = KINDS.children.groups;
 const SPECIAL_SCHOOL = "특수학교";
 
 export const topGrade = (schoolKind) =>

@@ -1,0 +1,30 @@
+import * as z from "zod";
+import { LANGUAGES } from "../../time/format.js";
+import * as field from "../fields.js";
+import { LIMITS } from "../limits.js";
+
+const { withDefault } = field;
+
+export const DEFAULT_SETTINGS = {
+  briefingTime: "07:00",
+  radarTime: "21:00",
+  arrivalAlerts: false,
+  maskNames: true,
+  language: "ko",
+  mutedAcademyIds: [],
+};
+
+const schema = z.object({
+  briefingTime: withDefault(field.time, DEFAULT_SETTINGS.briefingTime),
+  radarTime: withDefault(field.time, DEFAULT_SETTINGS.radarTime),
+  arrivalAlerts: withDefault(field.flag, DEFAULT_SETTINGS.arrivalAlerts),
+  maskNames: withDefault(field.flag, DEFAULT_SETTINGS.maskNames),
+  language: withDefault(field.oneOf(LANGUAGES), DEFAULT_SETTINGS.language),
+  mutedAcademyIds: withDefault(z.array(field.recordId, "badId").max(LIMITS.academies, "badId"), []),
+});
+
+export default {
+  schema,
+  serverMade: true,
+  privateTo: "id",
+};
