@@ -1,7 +1,7 @@
 import { renderApp, TODAY } from "./support/renderApp";
 
 import { screen } from "expo-router/testing-library";
-import { STRINGS } from "@/i18n";
+import * as STRINGS from "@/i18n/strings";
 import { SCREENS } from "../../e2e/support/screens";
 
 // The routes that need a record. Every other one is opened by its file's name.
@@ -30,8 +30,8 @@ function bareTexts(node) {
 test.each(SCREENS.map(({ file }) => file))("%s renders for the sample family", async (file) => {
   await renderApp(urlOf(file), { plus: true, records: [ABSENCE] });
   expect(screen).toHaveSegments(file.split("/").filter((segment) => segment !== "index"));
-  const { account } = STRINGS;
-  for (const failure of [account.en.crash.title, "This is no longer here"]) {
+  const { shell } = STRINGS;
+  for (const failure of [shell.en.crash.title, "This is no longer here"]) {
     expect(screen.queryByText(failure)).toBeNull();
   }
   expect([screen.toJSON()].flat().flatMap(bareTexts)).toEqual([]);

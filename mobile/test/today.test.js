@@ -4,7 +4,7 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { pointAt } from "@/components/clock/geometry";
-import { STRINGS } from "@/i18n";
+import * as STRINGS from "@/i18n/strings";
 
 const press = (name) => act(async () => fireEvent.press(screen.getByRole("button", { name })));
 

@@ -25,11 +25,6 @@ export default function LinkRow({ to, ...props }) {
   const { t } = useText();
   const { href, icon } = LINKS[to];
   return (
-    <Row
-      icon={icon}
-      title={t(`account.links.${to}`)}
-      onPress={() => router.push(href)}
-      {...props}
-    />
+    <Row icon={icon} title={t(`more.links.${to}`)} onPress={() => router.push(href)} {...props} />
   );
 }

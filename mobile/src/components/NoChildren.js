@@ -9,9 +9,9 @@ export default function NoChildren() {
   return (
     <EmptyState
       icon="people-outline"
-      title={t(isParent ? "daily.noChildren.addFirst" : "daily.noChildren.title")}
-      message={t("daily.noChildren.message")}
-      action={isParent ? t("daily.noChildren.action") : undefined}
+      title={t(isParent ? "child.none.addFirst" : "child.none.title")}
+      message={t("child.none.message")}
+      action={isParent ? t("child.none.action") : undefined}
       onPress={() => router.push("/child/add")}
     />
   );

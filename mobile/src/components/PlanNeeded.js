@@ -7,9 +7,9 @@ export default function PlanNeeded({ icon, message }) {
   return (
     <EmptyState
       icon={icon}
-      title={t("school.plan.title")}
+      title={t("plan.locked.title")}
       message={message}
-      action={t("school.plan.action")}
+      action={t("plan.locked.action")}
       onPress={() => router.push("/plan")}
     />
   );

@@ -12,7 +12,7 @@ function useDescription({ collection, id, fields }) {
   const stored = useSelector((state) => state.copy.collections[collection]?.[id]?.record);
   const { title, name, displayName, date, periodMonth } = { ...stored, ...fields };
   const detail = title || name || displayName || date || periodMonth;
-  return [t(`account.collections.${collection}`), detail].filter(Boolean).join(" · ");
+  return [t(`sync.collections.${collection}`), detail].filter(Boolean).join(" · ");
 }
 
 function RefusedRow({ change }) {
@@ -35,7 +35,7 @@ export default function RefusedEdits() {
   const [open, setOpen] = useState(false);
   if (refused.length === 0) return null;
 
-  const title = t("account.sync.refused", { refused: refused.length });
+  const title = t("sync.refused", { refused: refused.length });
   const handleDismiss = () => {
     setOpen(false);
     dispatch(refusalsDismissed());
@@ -47,7 +47,7 @@ export default function RefusedEdits() {
         testID="refused-edits"
         title={title}
         message={explainRefusal(refused[0].error, language)}
-        action={t("account.sync.view")}
+        action={t("sync.view")}
         onPress={() => setOpen(true)}
       />
       {open ? (
@@ -55,7 +55,7 @@ export default function RefusedEdits() {
           {refused.map((change) => (
             <RefusedRow key={change.changeId} change={change} />
           ))}
-          <Button title={t("account.sync.dismiss")} onPress={handleDismiss} />
+          <Button title={t("sync.dismiss")} onPress={handleDismiss} />
         </Sheet>
       ) : null}
     </>

@@ -29,10 +29,7 @@ export default function SyncStatus() {
   const { offline, storageFailed } = useSelector((state) => state.status);
   const unsent = useSelector((state) => state.outbox.pending.length);
   const slow = useIsSlow(unsent > 0);
-  const parts = [
-    offline && t("account.sync.offline"),
-    unsent && t("account.sync.unsent", { unsent }),
-  ];
+  const parts = [offline && t("sync.offline"), unsent && t("sync.unsent", { unsent })];
 
   return (
     <>
@@ -40,8 +37,8 @@ export default function SyncStatus() {
         <Banner
           tone="danger"
           testID="storage-failed"
-          title={t("account.sync.storageFailed")}
-          message={t("account.sync.storageAdvice")}
+          title={t("sync.storageFailed")}
+          message={t("sync.storageAdvice")}
           action={t("account.retry")}
           onPress={flushStore}
         />

@@ -54,9 +54,9 @@ export function usePlanOffer() {
 export function useSaveWarnings() {
   const { t, language } = useText();
   const warning = useSelector(({ outbox: { refused }, status }) => {
-    if (status.storageFailed) return t("account.sync.storageFailed");
+    if (status.storageFailed) return t("sync.storageFailed");
     if (refused.length === 0) return null;
-    const title = t("account.sync.refused", { refused: refused.length });
+    const title = t("sync.refused", { refused: refused.length });
     return `${title}\n${explainRefusal(refused.at(-1).error, language)}`;
   });
   const shown = useRef(warning);

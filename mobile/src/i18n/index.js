@@ -1,17 +1,7 @@
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { useSyncExternalStore } from "react";
-import account from "./strings/account";
-import arrivals from "./strings/arrivals";
-import common from "./strings/common";
-import daily from "./strings/daily";
-import event from "./strings/event";
-import overlap from "./strings/overlap";
-import scan from "./strings/scan";
-import school from "./strings/school";
-import today from "./strings/today";
-
-export const STRINGS = { account, arrivals, common, daily, event, overlap, scan, school, today };
+import * as STRINGS from "./strings";
 
 const inLanguage = (language) => ({
   translation: Object.fromEntries(

@@ -22,7 +22,7 @@ export function apiErrorText(error, language) {
   const t = i18n.getFixedT(language);
   const refusal = refusalOf(error);
   if (refusal) return explainRefusal(refusal, language);
-  return t(SERVER_ADDRESS ? "account.errors.offline" : "account.errors.noAddress");
+  return t(SERVER_ADDRESS ? "sync.errors.offline" : "sync.errors.noAddress");
 }
 
 export default api;

@@ -22,7 +22,7 @@ let scheduledAs = new Map();
 // The text is fixed once scheduled, and the other parent may edit after this phone's last sync.
 function syncLine(syncedAt) {
   const when = `${formatDate(koreanDate(syncedAt), i18n.language, "day")} ${koreanTime(syncedAt)}`;
-  return i18n.t("daily.syncedAt", { when });
+  return i18n.t("notices.syncedAt", { when });
 }
 
 function wantedNotices(state, now) {

@@ -13,7 +13,7 @@ const CHANNEL_ID = "family";
 
 const createChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: i18n.t("arrivals.notices.channel"),
+    name: i18n.t("notices.channel"),
     importance: Notifications.AndroidImportance.HIGH,
   });
 

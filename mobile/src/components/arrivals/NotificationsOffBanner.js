@@ -28,10 +28,10 @@ export default function NotificationsOffBanner() {
     <Banner
       tone="warning"
       icon="notifications-off"
-      title={t("arrivals.notices.off")}
-      message={t("arrivals.notices.offHint")}
+      title={t("notices.off")}
+      message={t("notices.offHint")}
     >
-      <Button variant="plain" title={t("arrivals.notices.allow")} onPress={handleAllow} />
+      <Button variant="plain" title={t("notices.allow")} onPress={handleAllow} />
     </Banner>
   );
 }

@@ -33,17 +33,13 @@ export default function LocationField({ value, onChange, label, hint, error, fen
         <Row
           icon={value ? "location" : "map"}
           color={value ? colors.success : colors.primary}
-          title={t(value ? "arrivals.map.pinned" : "arrivals.map.open")}
+          title={t(value ? "map.pinned" : "map.open")}
           subtitle={value ? formatPin(value) : undefined}
           style={styles.row}
           onPress={() => setPicking(true)}
         />
         {value ? (
-          <IconButton
-            icon="close"
-            label={t("arrivals.map.remove")}
-            onPress={() => onChange(null)}
-          />
+          <IconButton icon="close" label={t("map.remove")} onPress={() => onChange(null)} />
         ) : null}
       </View>
       {picking ? (

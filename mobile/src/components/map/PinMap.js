@@ -17,7 +17,7 @@ export default function PinMap({ pin, focus, others, fenced, onPin }) {
       focus,
       radius: fenced ? FENCE_RADIUS : 0,
       others: others.map(({ name, color, lat, lng }) => ({ name, color, lat, lng })),
-      texts: { zoomInTitle: t("arrivals.map.zoomIn"), zoomOutTitle: t("arrivals.map.zoomOut") },
+      texts: { zoomInTitle: t("map.zoomIn"), zoomOutTitle: t("map.zoomOut") },
     }),
     [pin, focus, fenced, others, t],
   );
@@ -33,9 +33,9 @@ export default function PinMap({ pin, focus, others, fenced, onPin }) {
       <View style={[styles.map, styles.failed]}>
         <Banner
           tone="warning"
-          title={t("arrivals.map.failed")}
-          message={t("arrivals.map.failedHint")}
-          action={t("arrivals.map.retry")}
+          title={t("map.failed")}
+          message={t("map.failedHint")}
+          action={t("map.retry")}
           onPress={() => setPhase("loading")}
         />
       </View>
@@ -44,14 +44,14 @@ export default function PinMap({ pin, focus, others, fenced, onPin }) {
   return (
     <View style={styles.map}>
       <MapFrame
-        title={t("arrivals.map.title")}
+        title={t("map.title")}
         view={phase === "ready" ? view : null}
         onMessage={handleMessage}
         onError={handleError}
       />
       {phase === "loading" ? (
         <ActivityIndicator
-          aria-label={t("arrivals.map.loading")}
+          aria-label={t("map.loading")}
           color={colors.primary}
           style={StyleSheet.absoluteFill}
         />

@@ -49,18 +49,18 @@ export default function PinPicker({ initial, others, fenced, onChoose, onClose }
     const { pin: chosen, problem } = parsePin(text);
     if (chosen) onChoose(chosen);
     else if (problem === "outOfRange") setTextProblem("badPin");
-    else setTextProblem(t(`arrivals.map.problems.${text.trim() ? problem : "empty"}`));
+    else setTextProblem(t(`map.problems.${text.trim() ? problem : "empty"}`));
   }
 
   return (
-    <Modal aria-label={t("arrivals.map.pick")} statusBarTranslucent onRequestClose={onClose}>
+    <Modal aria-label={t("map.pick")} statusBarTranslucent onRequestClose={onClose}>
       <View style={[styles.page, { paddingBottom: insets.bottom }]}>
         <Screen
           scroll={false}
-          title={t("arrivals.map.pick")}
-          subtitle={t(fenced ? "arrivals.map.fencedHint" : "arrivals.map.hint")}
+          title={t("map.pick")}
+          subtitle={t(fenced ? "map.fencedHint" : "map.hint")}
           actions={<IconButton icon="close" label={t("common.close")} onPress={onClose} />}
-          footer={<Button title={t("arrivals.map.choose")} onPress={handleChoose} />}
+          footer={<Button title={t("map.choose")} onPress={handleChoose} />}
         >
           <PinMap pin={pin} focus={focus} others={others} fenced={fenced} onPin={place} />
           <View style={styles.controls}>
@@ -68,17 +68,14 @@ export default function PinPicker({ initial, others, fenced, onChoose, onClose }
             <Button
               variant="secondary"
               icon="locate"
-              title={t("arrivals.map.locate")}
+              title={t("map.locate")}
               busy={locating}
               onPress={handleLocate}
             />
-            <Field
-              label={t("arrivals.map.coordinates")}
-              error={textProblem && { message: textProblem }}
-            >
+            <Field label={t("map.coordinates")} error={textProblem && { message: textProblem }}>
               <Input
-                label={t("arrivals.map.coordinates")}
-                placeholder={t("arrivals.map.example")}
+                label={t("map.coordinates")}
+                placeholder={t("map.example")}
                 value={text}
                 invalid={Boolean(textProblem)}
                 autoCapitalize="none"

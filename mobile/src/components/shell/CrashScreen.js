@@ -14,8 +14,8 @@ export default function CrashScreen({ error, retry }) {
     <Screen title={t("account.appName")}>
       <EmptyState
         icon="warning"
-        title={t("account.crash.title")}
-        message={t("account.crash.message")}
+        title={t("shell.crash.title")}
+        message={t("shell.crash.message")}
         action={t("account.retry")}
         onPress={retry}
       />

@@ -32,7 +32,7 @@ const Tab = memo(function Tab({ name, selected, navigate }) {
     >
       <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
       <Text color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
-        {t(`account.tabs.${name}`)}
+        {t(`shell.tabs.${name}`)}
       </Text>
     </Touchable>
   );

@@ -14,7 +14,7 @@ export default function CappedList({ items, initial, renderItem }) {
       {items.length > shown ? (
         <Button
           variant="plain"
-          title={t("daily.showMore", { hidden: items.length - shown })}
+          title={t("common.showMore", { hidden: items.length - shown })}
           onPress={() => setShown(shown + PAGE_SIZE)}
         />
       ) : null}

@@ -1,4 +1,131 @@
-import en from "./account/en";
-import ko from "./account/ko";
-
-export default { en, ko };
+export default {
+  en: {
+    appName: "Family Planner",
+    retry: "Try again",
+    goToToday: "Go to Today",
+    notFound: "There is no such page",
+    displayName: "Your name in the family",
+    displayNameHint: "Such as Mom or Dad. It shows on rides and alerts.",
+    languages: { phone: "Same as phone", ko: "한국어", en: "English" },
+    connecting: { loading: "Loading your family", title: "Your family has not loaded yet" },
+    signIn: {
+      tagline: "Every child's school, academies and rides on one clock.",
+      email: "Email",
+      password: "Password",
+      passwordHint: "At least 8 characters.",
+      forgot: "Forgot it? Whoever runs your server can reset it.",
+      show: "Show what I typed",
+      hide: "Hide what I typed",
+      submit: "Sign in",
+      register: "Create account",
+      toRegister: "New here? Create an account",
+      toSignIn: "I already have an account",
+      expired: "Please sign in again",
+      editsKept: "Any unsent edits are kept, and go out once you are back in.",
+    },
+    signOut: {
+      action: "Sign out",
+      unsent: {
+        title: "Sign out and lose unsent edits?",
+        message: "Edits not sent yet: {{unsent}}. To keep them, connect first.",
+        action: "Sign out",
+      },
+    },
+    password: {
+      title: "Change password",
+      message: "Your other devices will be signed out.",
+      current: "Current password",
+      new: "New password",
+      changed: "Password changed",
+    },
+    remove: {
+      title: "Delete account",
+      message: "Your account is deleted for good. Anything you entered stays with the family.",
+      withFamily:
+        "You are the only parent, so the family and all its schedules are deleted with your account, for good.",
+      action: "Delete for good",
+    },
+    family: {
+      title: "Your family",
+      signedInAs: "Start a family, or join one with its code.\n{{email}}",
+      removed: "You are no longer in that family, so its schedules were cleared from this phone.",
+      planOffer:
+        "The family plan adds guardians. Ask a parent to start it and send you the guardian code.",
+      create: { label: "Family name", hint: "Such as The Kims.", action: "Create family" },
+      join: {
+        label: "Invite code",
+        hint: "8 characters, from a parent's Members and invites screen.",
+        action: "Join family",
+      },
+    },
+    planEnded: {
+      title: "The family plan has ended",
+      message: "Guardians need the plan. Once a parent renews it, everything is here again.",
+      check: "Check again",
+    },
+  },
+  ko: {
+    appName: "우리집 하루",
+    retry: "다시 시도",
+    goToToday: "오늘로 가기",
+    notFound: "없는 페이지예요",
+    displayName: "가족에게 보일 이름",
+    displayNameHint: "예: 엄마, 아빠. 라이드와 알림에 표시돼요.",
+    languages: { phone: "휴대폰 설정대로", ko: "한국어", en: "English" },
+    connecting: { loading: "가족 일정을 불러오는 중", title: "아직 일정을 불러오지 못했어요" },
+    signIn: {
+      tagline: "학교, 학원, 라이드까지 아이들의 하루를 시계 하나에 담아요.",
+      email: "이메일",
+      password: "비밀번호",
+      passwordHint: "8자 이상 입력해 주세요.",
+      forgot: "잊으셨다면 서버 관리자에게 재설정을 요청해 주세요.",
+      show: "입력한 내용 보기",
+      hide: "입력한 내용 숨기기",
+      submit: "로그인",
+      register: "가입하기",
+      toRegister: "처음이에요, 계정 만들기",
+      toSignIn: "이미 계정이 있어요",
+      expired: "다시 로그인해 주세요",
+      editsKept: "보내지 못한 변경 내용은 보관해 두었다가 로그인하면 보내요.",
+    },
+    signOut: {
+      action: "로그아웃",
+      unsent: {
+        title: "보내지 못한 내용이 있어요. 로그아웃할까요?",
+        message: "변경 내용 {{unsent}}건이 사라져요. 남기려면 인터넷에 먼저 연결해 주세요.",
+        action: "로그아웃",
+      },
+    },
+    password: {
+      title: "비밀번호 변경",
+      message: "다른 기기에서는 로그아웃돼요.",
+      current: "현재 비밀번호",
+      new: "새 비밀번호",
+      changed: "비밀번호를 바꿨어요",
+    },
+    remove: {
+      title: "계정 삭제",
+      message: "계정을 삭제하면 되돌릴 수 없어요. 입력한 일정은 가족에게 남아요.",
+      withFamily: "다른 부모가 없어서 가족과 모든 일정도 계정과 함께 삭제돼요. 되돌릴 수 없어요.",
+      action: "영구 삭제",
+    },
+    family: {
+      title: "가족 시작하기",
+      signedInAs: "새로 만들거나 초대 코드로 참여해요.\n{{email}}",
+      removed: "더 이상 그 가족의 구성원이 아니어서 이 휴대폰에서 일정을 지웠어요.",
+      planOffer:
+        "패밀리 플랜에서는 보호자로 참여할 수 있어요. 부모에게 보호자 초대 코드를 받아 주세요.",
+      create: { label: "가족 이름", hint: "예: 서연이네", action: "가족 만들기" },
+      join: {
+        label: "초대 코드",
+        hint: "부모의 ‘구성원과 초대’ 화면에 있는 8자리 코드예요.",
+        action: "가족에 참여하기",
+      },
+    },
+    planEnded: {
+      title: "패밀리 플랜이 끝났어요",
+      message: "보호자는 플랜이 있어야 일정을 볼 수 있어요. 부모가 연장하면 그대로 다시 보여요.",
+      check: "다시 확인",
+    },
+  },
+};

@@ -44,6 +44,10 @@ export default {
       done: "Done",
       arrived: "{{name}} arrived {{time}}",
     },
+    child: "Child",
+    date: "Date",
+    nothingOn: "Nothing is planned.",
+    showMore: "Show more ({{hidden}})",
   },
   ko: {
     add: "추가",
@@ -87,5 +91,9 @@ export default {
       done: "완료",
       arrived: "{{name}} {{time}} 도착",
     },
+    child: "아이",
+    date: "날짜",
+    nothingOn: "일정이 없어요.",
+    showMore: "더 보기 ({{hidden}})",
   },
 };

@@ -64,8 +64,8 @@ const PinField = memo(function PinField({ control, academyId }) {
     <LocationField
       fenced
       academyId={academyId}
-      label={t("arrivals.academy.location")}
-      hint={t("arrivals.academy.locationHint")}
+      label={t("academy.location")}
+      hint={t("academy.locationHint")}
       value={hasPin(pin) ? pin : null}
       error={lat.fieldState.error ?? lng.fieldState.error}
       onChange={handleChange}
@@ -82,12 +82,9 @@ function DeleteButton({ academy, leave }) {
       ({ academyId, kind }) => academyId === academy.id && kind !== "ride",
     );
     const classes = new Set(held.map(seriesIdOf)).size;
-    const message = [
-      t("arrivals.academy.deleteEnds"),
-      classes > 0 && t("arrivals.academy.deleteKeeps", { classes }),
-    ];
+    const message = [t("academy.deleteEnds"), classes > 0 && t("academy.deleteKeeps", { classes })];
     const agreed = await confirm({
-      title: t("arrivals.academy.deleteTitle", { name: academy.name }),
+      title: t("academy.deleteTitle", { name: academy.name }),
       message: message.filter(Boolean).join(" "),
       action: t("common.delete"),
     });
@@ -95,10 +92,10 @@ function DeleteButton({ academy, leave }) {
     leave();
     saveWithUndo(
       [{ collection: "academies", id: academy.id, fields: { deleted: true } }],
-      t("arrivals.academy.deleted", { name: academy.name }),
+      t("academy.deleted", { name: academy.name }),
     );
   }
-  return <Button variant="danger" title={t("arrivals.academy.delete")} onPress={handleDelete} />;
+  return <Button variant="danger" title={t("academy.delete")} onPress={handleDelete} />;
 }
 
 function AcademyForm({ academy, academies }) {
@@ -139,23 +136,23 @@ function AcademyForm({ academy, academies }) {
   return (
     <Screen
       back
-      title={t(academy ? "arrivals.academy.edit" : "arrivals.academy.add")}
+      title={t(academy ? "academy.edit" : "academy.add")}
       footer={<Button title={t("common.save")} disabled={isFull} onPress={handleSave} />}
     >
       {isFull ? <Banner tone="warning" title={refusalText("tooManyAcademies", language)} /> : null}
       <TextField
         control={control}
         name="name"
-        label={t("arrivals.academy.name")}
-        placeholder={t("arrivals.academy.nameExample")}
+        label={t("academy.name")}
+        placeholder={t("academy.nameExample")}
       />
-      <TextField control={control} name="address" label={t("arrivals.academy.address")} />
+      <TextField control={control} name="address" label={t("academy.address")} />
       <PinField control={control} academyId={academy?.id} />
       <FieldPair>
         <TextField
           control={control}
           name="monthlyFee"
-          label={t("arrivals.academy.fee")}
+          label={t("academy.fee")}
           placeholder="0"
           inputMode="numeric"
           tidy={tidyFee}
@@ -163,12 +160,12 @@ function AcademyForm({ academy, academies }) {
         <TextField
           control={control}
           name="dueDay"
-          label={t("arrivals.academy.dueDay")}
+          label={t("academy.dueDay")}
           placeholder="1"
           inputMode="numeric"
         />
       </FieldPair>
-      <ColorField control={control} name="color" label={t("arrivals.academy.color")} />
+      <ColorField control={control} name="color" label={t("academy.color")} />
       {academy ? (
         <AfterFirstPaint>
           <LeaveAcademy academy={academy} />
@@ -191,6 +188,6 @@ export default function AcademyEditScreen() {
   const { id } = useLocalSearchParams();
   const academies = useRecords("academies");
   const academy = findRecord(academies, id);
-  if (id && !academy) return <GoneScreen title={t("arrivals.academy.edit")} />;
+  if (id && !academy) return <GoneScreen title={t("academy.edit")} />;
   return <AcademyForm academy={academy} academies={academies} />;
 }

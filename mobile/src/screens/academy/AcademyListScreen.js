@@ -16,10 +16,10 @@ function AcademyRow({ academy, editable }) {
   const { t, language } = useText();
   const { id, name, address, color, monthlyFee, dueDay, leftOn } = academy;
   const dues =
-    monthlyFee > 0 && t("arrivals.academy.dues", { fee: formatWon(monthlyFee, language), dueDay });
+    monthlyFee > 0 && t("academy.dues", { fee: formatWon(monthlyFee, language), dueDay });
   const badge = leftOn
-    ? { title: t("arrivals.academy.leftOn", { date: formatDate(leftOn, language, "day") }) }
-    : !hasPin(academy) && { tone: "warning", title: t("arrivals.academy.noPin") };
+    ? { title: t("academy.leftOn", { date: formatDate(leftOn, language, "day") }) }
+    : !hasPin(academy) && { tone: "warning", title: t("academy.noPin") };
   return (
     <Row
       icon="business"
@@ -41,20 +41,20 @@ export default function AcademyListScreen() {
   const { t } = useText();
   const { isParent } = useMe();
   const academies = useRecords("academies");
-  const addButton = <Button icon="add" title={t("arrivals.academy.add")} onPress={handleAdd} />;
+  const addButton = <Button icon="add" title={t("academy.add")} onPress={handleAdd} />;
   return (
     <Screen
       back
-      title={t("arrivals.academy.list")}
+      title={t("academy.list")}
       footer={isParent && academies.length > 0 ? addButton : null}
       onRefresh={refreshAll}
     >
       {academies.length === 0 ? (
         <EmptyState
           icon="business"
-          title={t("arrivals.academy.empty")}
-          message={t("arrivals.academy.emptyHint")}
-          action={isParent ? t("arrivals.academy.add") : null}
+          title={t("academy.empty")}
+          message={t("academy.emptyHint")}
+          action={isParent ? t("academy.add") : null}
           onPress={handleAdd}
         />
       ) : null}

@@ -11,13 +11,13 @@ const CHOICES = [
 export default function FeeChangeSheet({ fee, onChoose, onClose }) {
   const { t, language } = useText();
   return (
-    <Sheet title={t("arrivals.academy.feeChange.title")} onClose={onClose}>
+    <Sheet title={t("academy.feeChange.title")} onClose={onClose}>
       {CHOICES.map(({ name, icon, correction }) => (
         <Row
           key={name}
           icon={icon}
-          title={t(`arrivals.academy.feeChange.${name}`)}
-          subtitle={t(`arrivals.academy.feeChange.${name}Hint`, { fee: formatWon(fee, language) })}
+          title={t(`academy.feeChange.${name}`)}
+          subtitle={t(`academy.feeChange.${name}Hint`, { fee: formatWon(fee, language) })}
           onPress={() => onChoose(correction)}
         />
       ))}

@@ -12,16 +12,19 @@ function LeaveSheet({ academy, onClose }) {
   const data = useFamilyData();
   const { control, handleSubmit } = useCheckedForm(leaveDateSchema, { date: useToday() });
   const handleLeave = ({ date }) => {
-    saveWithUndo(leaveAcademy(data, academy, date), t("daily.leave.toast", { name: academy.name }));
+    saveWithUndo(
+      leaveAcademy(data, academy, date),
+      t("academy.leave.toast", { name: academy.name }),
+    );
     onClose();
   };
   return (
-    <Sheet title={t("daily.leave.action")} onClose={onClose}>
-      <Text>{t("daily.leave.explain")}</Text>
-      <DateField control={control} name="date" label={t("daily.leave.date")} />
+    <Sheet title={t("academy.leave.action")} onClose={onClose}>
+      <Text>{t("academy.leave.explain")}</Text>
+      <DateField control={control} name="date" label={t("academy.leave.date")} />
       <Button
         variant="danger"
-        title={t("daily.leave.confirm")}
+        title={t("academy.leave.confirm")}
         onPress={handleSubmit(handleLeave)}
       />
     </Sheet>
@@ -37,13 +40,13 @@ export default function LeaveAcademy({ academy }) {
 
   if (academy.leftOn) {
     const handleRejoin = () =>
-      saveWithUndo(rejoinAcademy(data, academy, today), t("daily.leave.rejoinedToast"));
+      saveWithUndo(rejoinAcademy(data, academy, today), t("academy.leave.rejoinedToast"));
     return (
       <Banner
         tone="neutral"
-        title={t("daily.leave.left", { date: formatDate(academy.leftOn, language, "full") })}
+        title={t("academy.leave.left", { date: formatDate(academy.leftOn, language, "full") })}
       >
-        <Button variant="plain" title={t("daily.leave.rejoin")} onPress={handleRejoin} />
+        <Button variant="plain" title={t("academy.leave.rejoin")} onPress={handleRejoin} />
       </Banner>
     );
   }
@@ -52,7 +55,7 @@ export default function LeaveAcademy({ academy }) {
       <Button
         variant="secondary"
         icon="exit-outline"
-        title={t("daily.leave.action")}
+        title={t("academy.leave.action")}
         onPress={() => setAsking(true)}
       />
       {asking ? <LeaveSheet academy={academy} onClose={() => setAsking(false)} /> : null}

@@ -48,7 +48,7 @@ export default function AccountScreen() {
   const { account } = useSession();
   const [changing, setChanging] = useState(false);
   return (
-    <Screen back title={t("account.links.account")} subtitle={account.email}>
+    <Screen back title={t("more.links.account")} subtitle={account.email}>
       <RenameForm
         collection="members"
         record={member}

@@ -25,7 +25,7 @@ export default function ConnectingScreen() {
     );
   }
   return (
-    <EntryFrame title={t("account.connecting.title")} message={t("account.errors.offline")}>
+    <EntryFrame title={t("account.connecting.title")} message={t("sync.errors.offline")}>
       <Button title={t("account.retry")} busy={request.busy} onPress={() => request.run(syncNow)} />
       <SignOutButton />
     </EntryFrame>

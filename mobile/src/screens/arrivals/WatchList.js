@@ -65,15 +65,15 @@ export default function WatchList() {
     return (
       <EmptyState
         icon="business"
-        title={t("arrivals.academy.empty")}
+        title={t("academy.empty")}
         message={t("arrivals.watch.emptyHint")}
-        action={t("arrivals.academy.add")}
+        action={t("academy.add")}
         onPress={() => router.push("/academy/add")}
       />
     );
   }
   return (
-    <Section title={t("arrivals.academy.list")}>
+    <Section title={t("academy.list")}>
       <Text variant="caption">{t("arrivals.watch.muteHint")}</Text>
       {rows.map((row) => (
         <AcademyWatch key={row.academy.id} {...row} mutedIds={mutedIds} />

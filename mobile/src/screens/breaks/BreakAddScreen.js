@@ -51,27 +51,22 @@ function BreakForm({ date, item, pupils, targets, people }) {
   return (
     <Screen
       back
-      title={t("event.breaks.add")}
+      title={t("breaks.add")}
       footer={<Button title={t("common.save")} onPress={handleSave} />}
     >
-      <Text variant="caption">{t("event.breaks.about")}</Text>
+      <Text variant="caption">{t("breaks.about")}</Text>
       <Card>
-        <DateField control={control} name="from" label={t("event.breaks.from")} />
-        <DateField control={control} name="to" label={t("event.breaks.to")} />
-        <ChoiceField
-          control={control}
-          name="what"
-          label={t("event.breaks.what")}
-          options={targets}
-        />
+        <DateField control={control} name="from" label={t("breaks.from")} />
+        <DateField control={control} name="to" label={t("breaks.to")} />
+        <ChoiceField control={control} name="what" label={t("breaks.what")} options={targets} />
         {what === THIS_EVENT ? null : (
           <ChoiceField control={control} name="childId" label={t("event.child")} options={people} />
         )}
         <TextField
           control={control}
           name="title"
-          label={t("event.breaks.name")}
-          placeholder={t("event.breaks.example")}
+          label={t("breaks.name")}
+          placeholder={t("breaks.example")}
         />
       </Card>
     </Screen>
@@ -88,8 +83,8 @@ export default function BreakAddScreen() {
   const pupils = children.filter(({ schoolCode }) => schoolCode);
 
   const targets = [
-    item?.event && { value: THIS_EVENT, title: t("event.breaks.only", { title: item.title }) },
-    { value: EVERYTHING, title: t("event.breaks.everything") },
+    item?.event && { value: THIS_EVENT, title: t("breaks.only", { title: item.title }) },
+    { value: EVERYTHING, title: t("breaks.everything") },
     pupils.length > 0 && { value: SCHOOL, title: t("common.kind.school") },
     ...academies
       .filter(({ leftOn }) => !(leftOn && leftOn <= today))

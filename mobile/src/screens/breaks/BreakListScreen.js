@@ -24,7 +24,7 @@ function describe({ childId, academyId, eventId, from }, data, t) {
     findRecord(data.academies, academyId)?.name,
     event,
   ];
-  if (!childId && !academyId && !eventId) return t("event.breaks.wholeFamily");
+  if (!childId && !academyId && !eventId) return t("breaks.wholeFamily");
   return parts.filter(Boolean).join(" · ");
 }
 
@@ -43,26 +43,23 @@ export default function BreakListScreen() {
   return (
     <Screen
       back
-      title={t("event.breaks.title")}
+      title={t("breaks.title")}
       actions={
-        isParent ? (
-          <IconButton icon="add" label={t("event.breaks.add")} onPress={handleAdd} />
-        ) : null
+        isParent ? <IconButton icon="add" label={t("breaks.add")} onPress={handleAdd} /> : null
       }
     >
       {shown.length === 0 ? (
         <EmptyState
           icon="sunny-outline"
-          title={t("event.breaks.empty")}
-          message={t("event.breaks.about")}
-          action={isParent ? t("event.breaks.add") : undefined}
+          title={t("breaks.empty")}
+          message={t("breaks.about")}
+          action={isParent ? t("breaks.add") : undefined}
           onPress={handleAdd}
         />
       ) : null}
       {shown.map((pause) => {
         const title =
-          [pause.title, describe(pause, data, t)].filter(Boolean).join(" · ") ||
-          t("event.breaks.title");
+          [pause.title, describe(pause, data, t)].filter(Boolean).join(" · ") || t("breaks.title");
         const handleDelete = () =>
           saveWithUndo([removeRecord("breaks", pause.id)], t("event.deleted"));
         return (

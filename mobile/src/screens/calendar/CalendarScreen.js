@@ -51,7 +51,7 @@ export default function CalendarScreen() {
 
   if (children.length === 0) {
     return (
-      <Screen title={t("daily.calendar.title")}>
+      <Screen title={t("calendar.title")}>
         <NoChildren />
       </Screen>
     );
@@ -68,14 +68,14 @@ export default function CalendarScreen() {
 
   return (
     <Screen
-      title={t("daily.calendar.title")}
+      title={t("calendar.title")}
       onRefresh={refreshAll}
       actions={
         <View style={styles.line}>
           {Object.keys(VIEWS).map((name) => (
             <Chip
               key={name}
-              title={t(`daily.calendar.${name}.name`)}
+              title={t(`calendar.${name}.name`)}
               selected={view === name}
               onPress={() => setView(name)}
             />
@@ -90,16 +90,16 @@ export default function CalendarScreen() {
           {title(date, language)}
         </Text>
         {date === today ? null : (
-          <Chip title={t("daily.today")} onPress={() => setChosenDate(null)} />
+          <Chip title={t("calendar.today")} onPress={() => setChosenDate(null)} />
         )}
         <IconButton
           icon="chevron-back"
-          label={t(`daily.calendar.${view}.previous`)}
+          label={t(`calendar.${view}.previous`)}
           onPress={() => handleStep(-1)}
         />
         <IconButton
           icon="chevron-forward"
-          label={t(`daily.calendar.${view}.next`)}
+          label={t(`calendar.${view}.next`)}
           onPress={() => handleStep(1)}
         />
       </View>

@@ -13,14 +13,12 @@ function SchoolNews({ child, schoolDay }) {
       icon="restaurant"
       color={child.color}
       title={[child.name, child.schoolName].filter(Boolean).join(" · ")}
-      subtitle={t("daily.calendar.fetched", { date: fetchedOn })}
+      subtitle={t("calendar.fetched", { date: fetchedOn })}
     >
       {calendarItems.length > 0 ? (
-        <Text>{t("daily.calendar.schoolCalendar", { items: calendarItems.join(", ") })}</Text>
+        <Text>{t("calendar.schoolCalendar", { items: calendarItems.join(", ") })}</Text>
       ) : null}
-      {meals.length > 0 ? (
-        <Text>{t("daily.calendar.meals", { items: meals.join(", ") })}</Text>
-      ) : null}
+      {meals.length > 0 ? <Text>{t("calendar.meals", { items: meals.join(", ") })}</Text> : null}
       {sample ? <Badge title={t("common.item.sample")} /> : null}
     </Row>
   );
@@ -44,15 +42,15 @@ export default function DayAgenda({ date, shown, onAdd }) {
     <>
       <Section
         title={formatDate(date, language, "long")}
-        right={onAdd && <IconButton icon="add" label={t("daily.calendar.add")} onPress={onAdd} />}
+        right={onAdd && <IconButton icon="add" label={t("calendar.add")} onPress={onAdd} />}
       >
-        {items.length === 0 ? <Text>{t("daily.nothingOn")}</Text> : null}
+        {items.length === 0 ? <Text>{t("common.nothingOn")}</Text> : null}
         {items.map((item) => (
           <ItemRow key={item.eventId} item={item} date={date} />
         ))}
       </Section>
       {news.length > 0 ? (
-        <Section title={t("daily.calendar.fromSchool")}>
+        <Section title={t("calendar.fromSchool")}>
           {news.map((entry) => (
             <SchoolNews key={entry.child.id} {...entry} />
           ))}

@@ -23,13 +23,13 @@ export default function AddChildScreen() {
 
   return siblings.length < LIMITS.children ? (
     <ChildForm
-      title={t("school.add")}
+      title={t("child.add")}
       initialValues={newChildValues(siblings)}
       onSave={handleSave}
     />
   ) : (
-    <Screen back title={t("school.add")}>
-      <EmptyState icon="people" title={t("school.form.limit", { limit: LIMITS.children })} />
+    <Screen back title={t("child.add")}>
+      <EmptyState icon="people" title={t("child.form.limit", { limit: LIMITS.children })} />
     </Screen>
   );
 }

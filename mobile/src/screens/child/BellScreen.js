@@ -52,7 +52,7 @@ function PeriodPreview({ control, child }) {
     <Card style={styles.preview}>
       {periodTimes({ bell }, periods).map((period) => (
         <View key={period.period} style={styles.period}>
-          <Text variant="caption">{t("school.bell.period", { period: period.period })}</Text>
+          <Text variant="caption">{t("child.bell.period", { period: period.period })}</Text>
           <Text variant="label">{formatSpan(period)}</Text>
         </View>
       ))}
@@ -77,7 +77,7 @@ function BellForm({ child }) {
     <TextField
       control={control}
       name={`bell.${name}`}
-      label={t(`school.bell.${name}`)}
+      label={t(`child.bell.${name}`)}
       inputMode="numeric"
       selectTextOnFocus
     />
@@ -93,20 +93,20 @@ function BellForm({ child }) {
   return (
     <Screen
       back
-      title={t("school.bell.title")}
+      title={t("child.bell.title")}
       subtitle={[child.name, child.schoolName].filter(Boolean).join(" · ")}
       footer={
         <Button
-          title={t(child.bell ? "common.save" : "school.bell.confirm")}
+          title={t(child.bell ? "common.save" : "child.bell.confirm")}
           onPress={handleSubmit(save)}
         />
       }
     >
       {child.bell ? null : (
-        <Banner tone="warning" title={t("common.item.estimated")} message={t("school.bell.why")} />
+        <Banner tone="warning" title={t("common.item.estimated")} message={t("child.bell.why")} />
       )}
-      <Section title={t("school.bell.periods")}>
-        <TimeField control={control} name="bell.firstPeriod" label={t("school.bell.firstPeriod")} />
+      <Section title={t("child.bell.periods")}>
+        <TimeField control={control} name="bell.firstPeriod" label={t("child.bell.firstPeriod")} />
         <FieldPair>
           {numberField("lessonMinutes")}
           {numberField("breakMinutes")}
@@ -120,8 +120,8 @@ function BellForm({ child }) {
         </AfterFirstPaint>
       </Section>
       <AfterFirstPaint>
-        <Section title={t("school.bell.dismissal")}>
-          <Text variant="caption">{t("school.bell.dismissalHint")}</Text>
+        <Section title={t("child.bell.dismissal")}>
+          <Text variant="caption">{t("child.bell.dismissalHint")}</Text>
           <FieldPair>{[dismissalField(1), dismissalField(2)]}</FieldPair>
           <FieldPair>{[dismissalField(3), dismissalField(4)]}</FieldPair>
           <FieldPair>{[dismissalField(5), null]}</FieldPair>
@@ -130,7 +130,7 @@ function BellForm({ child }) {
       {child.bell ? (
         <Button
           variant="plain"
-          title={t("school.bell.reset")}
+          title={t("child.bell.reset")}
           onPress={() => save({ bell: null, dismissalByWeekday: null })}
         />
       ) : null}
@@ -141,7 +141,7 @@ function BellForm({ child }) {
 export default function BellScreen() {
   const { t } = useText();
   const child = useRecord("children", useLocalSearchParams().childId);
-  if (!child) return <GoneScreen title={t("school.bell.title")} />;
+  if (!child) return <GoneScreen title={t("child.bell.title")} />;
   return <BellForm child={child} />;
 }
 

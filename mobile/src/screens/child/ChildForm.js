@@ -22,29 +22,29 @@ const ClassFields = memo(function ClassFields({ control, schoolKind, departments
   const grades = Array.from({ length: topGrade(schoolKind) }, (_, index) => ({
     value: index + 1,
     title: String(index + 1),
-    label: t("school.grade", { grade: index + 1 }),
+    label: t("child.grade", { grade: index + 1 }),
   }));
   return (
     <>
       <ChoiceField
         control={control}
         name="grade"
-        label={t("school.form.grade")}
-        hint={t("school.form.gradeHint", { year, next: year + 1 })}
+        label={t("child.form.grade")}
+        hint={t("child.form.gradeHint", { year, next: year + 1 })}
         options={grades}
       />
       <TextField
         control={control}
         name="classNo"
-        label={t("school.form.classNo")}
-        placeholder={t("school.form.classPlaceholder")}
+        label={t("child.form.classNo")}
+        placeholder={t("child.form.classPlaceholder")}
       />
       {departments ? (
         <ChoiceField
           control={control}
           name="department"
-          label={t("school.form.department")}
-          hint={t("school.form.departmentHint")}
+          label={t("child.form.department")}
+          hint={t("child.form.departmentHint")}
           options={departments.map((value) => ({ value, title: value }))}
         />
       ) : null}
@@ -84,11 +84,11 @@ export default function ChildForm({ title, child, initialValues, onSave, renderE
   return (
     <Screen back title={title} footer={<Button title={t("common.save")} onPress={handleSave} />}>
       {child && needsNewClass(child, today) ? (
-        <Banner icon="school" title={t("school.newYear.form")} />
+        <Banner icon="school" title={t("child.newYear.form")} />
       ) : null}
-      <TextField control={control} name="name" label={t("school.form.name")} />
+      <TextField control={control} name="name" label={t("child.form.name")} />
       {values.schoolCode ? (
-        <Field label={t("school.form.school")}>
+        <Field label={t("child.form.school")}>
           <Row
             icon="school"
             title={values.schoolName ?? values.schoolCode}
@@ -96,7 +96,7 @@ export default function ChildForm({ title, child, initialValues, onSave, renderE
             right={
               <IconButton
                 icon="close"
-                label={t("school.form.changeSchool")}
+                label={t("child.form.changeSchool")}
                 onPress={() => handleSchool(null)}
               />
             }
@@ -117,9 +117,9 @@ export default function ChildForm({ title, child, initialValues, onSave, renderE
         departments={isSavedSchool && status?.departments}
       />
       {opened && losesHours(opened, values) ? (
-        <Banner tone="warning" title={t("school.form.losesHours")} />
+        <Banner tone="warning" title={t("child.form.losesHours")} />
       ) : null}
-      <ColorField control={control} name="color" label={t("school.form.color")} />
+      <ColorField control={control} name="color" label={t("child.form.color")} />
       <AfterFirstPaint>{renderExtras?.(leave)}</AfterFirstPaint>
     </Screen>
   );

@@ -9,9 +9,9 @@ const handleAdd = () => router.push("/child/add");
 
 function schoolLine({ schoolName, grade, classNo }, t) {
   const parts = [
-    schoolName ?? t("school.list.noSchool"),
-    grade && t("school.grade", { grade }),
-    classNo && t("school.classNo", { classNo: String(classNo).replace(/반$/, "") }),
+    schoolName ?? t("child.list.noSchool"),
+    grade && t("child.grade", { grade }),
+    classNo && t("child.classNo", { classNo: String(classNo).replace(/반$/, "") }),
   ];
   return parts.filter(Boolean).join(" · ");
 }
@@ -20,19 +20,19 @@ export default function ChildListScreen() {
   const { t } = useText();
   const { isParent } = useMe();
   const children = useRecords("children");
-  const addButton = <Button icon="add" title={t("school.add")} onPress={handleAdd} />;
+  const addButton = <Button icon="add" title={t("child.add")} onPress={handleAdd} />;
   return (
     <Screen
       back
-      title={t("school.list.title")}
+      title={t("child.list.title")}
       footer={isParent && children.length > 0 ? addButton : null}
       onRefresh={refreshAll}
     >
       {children.length === 0 ? (
         <EmptyState
           icon="happy"
-          title={t("school.list.empty")}
-          action={isParent ? t("school.add") : null}
+          title={t("child.list.empty")}
+          action={isParent ? t("child.add") : null}
           onPress={handleAdd}
         />
       ) : null}

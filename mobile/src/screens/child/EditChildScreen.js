@@ -14,7 +14,7 @@ export default function EditChildScreen() {
   const data = useFamilyData();
   const child = useRecord("children", id);
   const today = useToday();
-  if (!child) return <GoneScreen title={t("school.edit")} />;
+  if (!child) return <GoneScreen title={t("child.edit")} />;
 
   const handleSave = (fields, leave) => {
     if (Object.keys(fields).length > 0) {
@@ -24,27 +24,27 @@ export default function EditChildScreen() {
   };
   const handleDelete = async (leave) => {
     const confirmed = await confirm({
-      title: t("school.remove.title", { name: child.name }),
-      message: t("school.remove.message"),
+      title: t("child.remove.title", { name: child.name }),
+      message: t("child.remove.message"),
       action: t("common.delete"),
     });
     if (!confirmed) return;
     leave();
-    saveWithUndo(deleteChild(data, id), t("school.remove.done", { name: child.name }));
+    saveWithUndo(deleteChild(data, id), t("child.remove.done", { name: child.name }));
   };
   const renderExtras = (leave) => (
     <>
       {child.schoolCode ? (
         <Row
           icon="time"
-          title={t("school.bell.title")}
-          subtitle={t(child.bell ? "school.bell.confirmed" : "common.item.estimated")}
+          title={t("child.bell.title")}
+          subtitle={t(child.bell ? "child.bell.confirmed" : "common.item.estimated")}
           onPress={() => router.push(`/child/bell?childId=${id}`)}
         />
       ) : null}
       <Button
         variant="danger"
-        title={t("school.remove.button")}
+        title={t("child.remove.button")}
         onPress={() => handleDelete(leave)}
       />
     </>
@@ -52,7 +52,7 @@ export default function EditChildScreen() {
 
   return (
     <ChildForm
-      title={t("school.edit")}
+      title={t("child.edit")}
       child={child}
       initialValues={editedChildValues(child, today)}
       renderExtras={renderExtras}

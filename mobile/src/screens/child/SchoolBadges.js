@@ -15,8 +15,8 @@ export default function SchoolBadges({ child }) {
     status?.schoolNotFound && { tone: "danger", title: errorText("schoolNotFound", language) },
     status?.sample && { tone: "warning", title: t("common.item.sample") },
     status?.departments &&
-      !child.department && { tone: "warning", title: t("school.list.department") },
-    needsNewClass(child, today) && { tone: "warning", title: t("school.list.newClass") },
+      !child.department && { tone: "warning", title: t("child.list.department") },
+    needsNewClass(child, today) && { tone: "warning", title: t("child.list.newClass") },
   ].filter(Boolean);
   if (badges.length === 0) return null;
   return (

@@ -26,9 +26,9 @@ function Results({ found: { schools, more, sample }, onChoose }) {
         </Row>
       ))}
       {more || schools.length > SHOWN_SCHOOLS ? (
-        <Text variant="caption">{t("school.search.more")}</Text>
+        <Text variant="caption">{t("child.search.more")}</Text>
       ) : null}
-      {sample && schools.length === 0 ? <Banner title={t("school.search.samplesOnly")} /> : null}
+      {sample && schools.length === 0 ? <Banner title={t("child.search.samplesOnly")} /> : null}
     </>
   );
 }
@@ -38,25 +38,25 @@ export default function SchoolSearch({ typed, unchosen, onType, onChoose }) {
   const { t } = useText();
   const { searching, found, error, retry } = useSchoolSearch(typed);
   const isNotFound = found?.schools.length === 0;
-  const message = unchosen ? t("school.search.unchosen") : isNotFound && "schoolNotFound";
+  const message = unchosen ? t("child.search.unchosen") : isNotFound && "schoolNotFound";
   const clearButton = typed ? (
     <IconButton
       icon="close"
       fill="transparent"
-      label={t("school.search.clear")}
+      label={t("child.search.clear")}
       onPress={() => onType("")}
     />
   ) : null;
   return (
     <>
       <Field
-        label={t("school.form.school")}
-        hint={found ? null : t("school.search.hint")}
+        label={t("child.form.school")}
+        hint={found ? null : t("child.search.hint")}
         error={message ? { message } : undefined}
       >
         <Input
-          label={t("school.form.school")}
-          placeholder={t("school.search.placeholder")}
+          label={t("child.form.school")}
+          placeholder={t("child.search.placeholder")}
           value={typed}
           invalid={Boolean(message)}
           autoCorrect={false}
@@ -67,7 +67,7 @@ export default function SchoolSearch({ typed, unchosen, onType, onChoose }) {
       </Field>
       {searching ? (
         <ActivityIndicator
-          aria-label={t("school.search.searching")}
+          aria-label={t("child.search.searching")}
           color={colors.primary}
           style={styles.spinner}
         />
@@ -75,9 +75,9 @@ export default function SchoolSearch({ typed, unchosen, onType, onChoose }) {
       {error ? (
         <Banner
           tone="warning"
-          title={t("school.search.failed")}
-          message={t("school.search.later")}
-          action={t("school.search.retry")}
+          title={t("child.search.failed")}
+          message={t("child.search.later")}
+          action={t("child.search.retry")}
           onPress={retry}
         />
       ) : null}

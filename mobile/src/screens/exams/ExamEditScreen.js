@@ -32,7 +32,7 @@ function ExamForm({ exam, title, childOptions }) {
   };
   const handleDelete = () => {
     leave();
-    saveWithUndo([removeRecord("exams", exam.id)], t("daily.exams.deleted"));
+    saveWithUndo([removeRecord("exams", exam.id)], t("exams.deleted"));
   };
 
   return (
@@ -44,20 +44,20 @@ function ExamForm({ exam, title, childOptions }) {
       <ChoiceField
         control={control}
         name="childId"
-        label={t("daily.child")}
+        label={t("common.child")}
         options={childOptions}
       />
       <TextField
         control={control}
         name="title"
-        label={t("daily.exams.name")}
-        placeholder={t("daily.exams.example")}
+        label={t("exams.name")}
+        placeholder={t("exams.example")}
       />
       <DateField
         control={control}
         name="date"
-        label={t("daily.date")}
-        hint={t("daily.exams.reminders")}
+        label={t("common.date")}
+        hint={t("exams.reminders")}
       />
       {exam ? <Button variant="danger" title={t("common.delete")} onPress={handleDelete} /> : null}
     </Screen>
@@ -69,7 +69,7 @@ export default function ExamEditScreen() {
   const { id } = useLocalSearchParams();
   const exam = useRecord("exams", id);
   const children = useRecords("children");
-  const title = t(id ? "daily.exams.edit" : "daily.exams.add");
+  const title = t(id ? "exams.edit" : "exams.add");
   if (id && !exam) return <GoneScreen title={title} />;
   if (children.length === 0) {
     return (

@@ -39,7 +39,7 @@ export default function ExamsScreen() {
 
   if (children.length === 0) {
     return (
-      <Screen back title={t("daily.exams.title")}>
+      <Screen back title={t("exams.title")}>
         <NoChildren />
       </Screen>
     );
@@ -47,16 +47,16 @@ export default function ExamsScreen() {
   return (
     <Screen
       back
-      title={t("daily.exams.title")}
+      title={t("exams.title")}
       onRefresh={refreshAll}
-      actions={<IconButton icon="add" label={t("daily.exams.add")} onPress={handleAdd} />}
+      actions={<IconButton icon="add" label={t("exams.add")} onPress={handleAdd} />}
     >
       {exams.length === 0 ? (
         <EmptyState
           icon="create-outline"
-          title={t("daily.exams.empty.title")}
-          message={t("daily.exams.empty.message")}
-          action={t("daily.exams.empty.action")}
+          title={t("exams.empty.title")}
+          message={t("exams.empty.message")}
+          action={t("exams.empty.action")}
           onPress={handleAdd}
         />
       ) : null}

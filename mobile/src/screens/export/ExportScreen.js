@@ -16,25 +16,25 @@ export default function ExportScreen() {
   const exportButton = (
     <Button
       icon="share-outline"
-      title={t("school.export.action")}
+      title={t("calendarExport.action")}
       busy={request.busy}
       onPress={() => request.run(exportCalendar)}
     />
   );
   return (
-    <Screen back title={t("school.export.title")} footer={plus ? exportButton : null}>
+    <Screen back title={t("calendarExport.title")} footer={plus ? exportButton : null}>
       <RequestProblem request={request} />
       {plus ? (
         Object.entries(FACTS).map(([fact, icon]) => (
           <Row
             key={fact}
             icon={icon}
-            title={t(`school.export.${fact}.title`)}
-            subtitle={t(`school.export.${fact}.text`)}
+            title={t(`calendarExport.${fact}.title`)}
+            subtitle={t(`calendarExport.${fact}.text`)}
           />
         ))
       ) : (
-        <PlanNeeded icon="calendar" message={t("school.export.offer")} />
+        <PlanNeeded icon="calendar" message={t("calendarExport.offer")} />
       )}
     </Screen>
   );

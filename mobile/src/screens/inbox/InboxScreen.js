@@ -34,12 +34,12 @@ export default function InboxScreen() {
     <Screen
       back
       scroll={false}
-      title={t("account.inbox.title")}
-      subtitle={t("account.inbox.unread", { unread: unread.length })}
+      title={t("inbox.title")}
+      subtitle={t("inbox.unread", { unread: unread.length })}
       actions={
         <Button
           variant="plain"
-          title={t("account.inbox.markAllRead")}
+          title={t("inbox.markAllRead")}
           disabled={unread.length === 0}
           style={styles.markAll}
           onPress={() => markRead(unread)}
@@ -58,8 +58,8 @@ export default function InboxScreen() {
         ListEmptyComponent={
           <EmptyState
             icon="notifications"
-            title={t("account.inbox.empty")}
-            message={t("account.inbox.emptyMessage")}
+            title={t("inbox.empty")}
+            message={t("inbox.emptyMessage")}
           />
         }
       />

@@ -24,7 +24,7 @@ function NoticeRow({ notice, today, onPress }) {
   const { title, body } = look ? noticeText(notice, language) : { title: notice.body };
   const createdAt = Date.parse(notice.createdAt);
   const date = koreanDate(createdAt);
-  const day = date === today ? t("account.tabs.index") : formatDate(date, language);
+  const day = date === today ? t("shell.tabs.index") : formatDate(date, language);
   return (
     <Row
       testID="notice"
@@ -38,7 +38,7 @@ function NoticeRow({ notice, today, onPress }) {
       {body ? <Text>{body}</Text> : null}
       <View style={styles.foot}>
         <Text variant="caption">{`${day} ${koreanTime(createdAt)}`}</Text>
-        {notice.read ? null : <Badge tone="info" title={t("account.inbox.new")} />}
+        {notice.read ? null : <Badge tone="info" title={t("inbox.new")} />}
       </View>
     </Row>
   );

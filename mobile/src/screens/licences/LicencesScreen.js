@@ -33,10 +33,10 @@ const CREDITS = {
 export default function LicencesScreen() {
   const { t } = useText();
   return (
-    <Screen back title={t("arrivals.licences.title")}>
+    <Screen back title={t("licences.title")}>
       {Object.entries(CREDITS).map(([topic, credits]) => (
-        <Section key={topic} title={t(`arrivals.licences.${topic}`)}>
-          {topic === "map" ? <Text variant="caption">{t("arrivals.licences.mapNote")}</Text> : null}
+        <Section key={topic} title={t(`licences.${topic}`)}>
+          {topic === "map" ? <Text variant="caption">{t("licences.mapNote")}</Text> : null}
           {credits.map(([name, licence, address]) => (
             <Row
               key={name}

@@ -13,7 +13,7 @@ import useLesson from "./useLesson";
 const TONES = { scheduled: "info", done: "success", dismissed: "neutral" };
 
 export const missedText = ({ date, minutes }, { t, language }) =>
-  t("daily.makeups.missed", {
+  t("makeups.missed", {
     date: formatDate(date, language),
     length: formatDuration(minutes, language),
   });
@@ -23,7 +23,7 @@ export function PendingCard({ absence }) {
   const { t, language } = text;
   const lesson = useLesson(absence);
   const handleDismiss = useCallback(
-    () => saveWithUndo([setAbsenceStatus(absence, "dismissed")], t("daily.makeups.dismissedToast")),
+    () => saveWithUndo([setAbsenceStatus(absence, "dismissed")], t("makeups.dismissedToast")),
     [absence, t],
   );
   if (!lesson) return null;
@@ -36,15 +36,15 @@ export function PendingCard({ absence }) {
   const handleSchedule = () =>
     router.push({ pathname: "/makeup/[id]", params: { id: absence.id } });
   return (
-    <SwipeToDismiss title={t("daily.makeups.dismiss")} onDismiss={handleDismiss}>
+    <SwipeToDismiss title={t("makeups.dismiss")} onDismiss={handleDismiss}>
       <Card testID="pending-absence">
         <View>
           <Text variant="heading">{lesson.title}</Text>
           <Text variant="caption">{missedText(lesson, text)}</Text>
         </View>
         <ButtonPair
-          quiet={action("daily.makeups.dismiss", handleDismiss)}
-          main={action("daily.makeups.schedule", handleSchedule)}
+          quiet={action("makeups.dismiss", handleDismiss)}
+          main={action("makeups.schedule", handleSchedule)}
         />
       </Card>
     </SwipeToDismiss>
@@ -61,10 +61,8 @@ export function SettledCard({ absence, makeup, status }) {
 
   const date = makeup?.date ?? makeup?.startsOn;
   const handleRestore = () =>
-    saveWithUndo([setAbsenceStatus(absence, "pending")], t("daily.makeups.restoredToast"));
-  const restore = (
-    <Button variant="plain" title={t("daily.makeups.restore")} onPress={handleRestore} />
-  );
+    saveWithUndo([setAbsenceStatus(absence, "pending")], t("makeups.restoredToast"));
+  const restore = <Button variant="plain" title={t("makeups.restore")} onPress={handleRestore} />;
   return (
     <Row
       testID={`${status}-absence`}
@@ -76,7 +74,7 @@ export function SettledCard({ absence, makeup, status }) {
       {date ? (
         <Text variant="label">{`${formatDate(date, language)} ${formatSpan(makeup)}`}</Text>
       ) : null}
-      <Badge title={t(`daily.makeups.status.${status}`)} tone={TONES[status]} />
+      <Badge title={t(`makeups.status.${status}`)} tone={TONES[status]} />
     </Row>
   );
 }

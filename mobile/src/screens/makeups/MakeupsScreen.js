@@ -30,21 +30,21 @@ export default function MakeupsScreen() {
   const pending = withStatus("pending");
 
   return (
-    <Screen title={t("daily.makeups.title")} onRefresh={refreshAll}>
+    <Screen title={t("makeups.title")} onRefresh={refreshAll}>
       <SyncStatus />
       {pending.length === 0 ? (
         <EmptyState
           icon="checkmark-done"
-          title={t("daily.makeups.empty.title")}
-          message={t("daily.makeups.empty.message")}
-          action={pocket.length === 0 ? t("daily.makeups.empty.action") : undefined}
+          title={t("makeups.empty.title")}
+          message={t("makeups.empty.message")}
+          action={pocket.length === 0 ? t("makeups.empty.action") : undefined}
           onPress={() => router.navigate("/calendar")}
         />
       ) : null}
       {data.children.map((child) => {
         const own = pending.filter(({ absence }) => absence.childId === child.id);
         if (own.length === 0) return null;
-        const waiting = t("daily.makeups.pending", { number: own.length });
+        const waiting = t("makeups.pending", { number: own.length });
         return (
           <Section
             key={child.id}
@@ -55,13 +55,9 @@ export default function MakeupsScreen() {
           </Section>
         );
       })}
+      <SettledSection title={t("makeups.coming")} entries={withStatus("scheduled")} initial={6} />
       <SettledSection
-        title={t("daily.makeups.coming")}
-        entries={withStatus("scheduled")}
-        initial={6}
-      />
-      <SettledSection
-        title={t("daily.makeups.past")}
+        title={t("makeups.past")}
         entries={withStatus("done", "dismissed").reverse()}
         initial={3}
       />

@@ -41,14 +41,14 @@ function Choices({ absence, lesson }) {
 
   const handleBook = (slot) => {
     const when = `${formatDate(slot.date, language)} ${slot.start}`;
-    saveWithUndo([bookMakeup(data, absence, lesson, slot)], t("daily.makeups.booked", { when }));
+    saveWithUndo([bookMakeup(data, absence, lesson, slot)], t("makeups.booked", { when }));
     leave(() => router.dismissTo("/makeups"));
   };
   const renderSlot = (slot) => (
     <Row
       key={slot.date + slot.start}
       title={`${formatDate(slot.date, language)} ${formatSpan(slot)}`}
-      subtitle={t("daily.makeups.free", { span: formatSpan(slot.gap) })}
+      subtitle={t("makeups.free", { span: formatSpan(slot.gap) })}
       onPress={() => handleBook(slot)}
     />
   );
@@ -56,11 +56,11 @@ function Choices({ absence, lesson }) {
   return (
     <>
       <Text>{missedText(lesson, text)}</Text>
-      <Section title={t("daily.makeups.suggested")}>
-        {slots.length === 0 ? <Text>{t("daily.makeups.noGaps")}</Text> : null}
+      <Section title={t("makeups.suggested")}>
+        {slots.length === 0 ? <Text>{t("makeups.noGaps")}</Text> : null}
         <CappedList items={slots} initial={6} renderItem={renderSlot} />
       </Section>
-      <Section title={t("daily.makeups.typed")}>
+      <Section title={t("makeups.typed")}>
         <AfterFirstPaint>
           <TypedTimeForm form={form} lesson={lesson} onBook={handleBook} />
         </AfterFirstPaint>
@@ -77,7 +77,7 @@ export default function ScheduleMakeupScreen() {
   const absence = useRecord("absences", id);
   const child = useRecord("children", absence?.childId);
   const lesson = useLesson(absence);
-  const title = t("daily.makeups.scheduleTitle");
+  const title = t("makeups.scheduleTitle");
   if (!lesson || !child) return <GoneScreen title={title} />;
 
   // The other parent may book it while this screen is open.

@@ -15,24 +15,24 @@ export default function TypedTimeForm({ form, lesson, onBook }) {
   const clashes = typed.success ? clashesWith(planner, lesson.childId, typed.data) : [];
   return (
     <Card>
-      <DateField control={control} name="date" label={t("daily.date")} />
+      <DateField control={control} name="date" label={t("common.date")} />
       <FieldPair>
-        <TimeField control={control} name="start" label={t("daily.makeups.start")} />
+        <TimeField control={control} name="start" label={t("makeups.start")} />
         <TimeField
           control={control}
           name="end"
-          label={t("daily.makeups.end")}
+          label={t("makeups.end")}
           placeholder={typed.data?.end ?? "--:--"}
         />
       </FieldPair>
       {clashes.length > 0 ? (
         <Banner
           tone="warning"
-          title={t("daily.makeups.clash")}
+          title={t("makeups.clash")}
           message={clashes.map((item) => `${itemTitle(item, t)} ${formatSpan(item)}`).join(", ")}
         />
       ) : null}
-      <Button title={t("daily.makeups.book")} onPress={handleSubmit(onBook)} />
+      <Button title={t("makeups.book")} onPress={handleSubmit(onBook)} />
     </Card>
   );
 }

@@ -16,12 +16,12 @@ export default function InviteSheet({ role, code, onClose }) {
   const handleCopy = async () => setCopied(await setStringAsync(code));
   const handleShare = () =>
     Share.share({
-      message: t("account.members.invitation", { family: family.name, code: spaced }),
+      message: t("members.invitation", { family: family.name, code: spaced }),
     });
 
   return (
-    <Sheet title={t(`account.members.invite.${role}`)} onClose={onClose}>
-      <Text>{t("account.members.howToJoin")}</Text>
+    <Sheet title={t(`members.invite.${role}`)} onClose={onClose}>
+      <Text>{t("members.howToJoin")}</Text>
       <Text
         variant="title"
         selectable
@@ -33,14 +33,14 @@ export default function InviteSheet({ role, code, onClose }) {
       </Text>
       <Button
         icon={copied ? "checkmark" : "copy-outline"}
-        title={t(copied ? "account.members.copied" : "account.members.copy")}
+        title={t(copied ? "members.copied" : "members.copy")}
         onPress={handleCopy}
       />
       {Platform.OS === "web" ? null : (
         <Button
           variant="secondary"
           icon="share-outline"
-          title={t("account.members.share")}
+          title={t("members.share")}
           onPress={handleShare}
         />
       )}

@@ -11,7 +11,7 @@ export default function LeaveFamilyButton({ variant }) {
   const request = useRequest();
 
   const handlePress = async () => {
-    const key = isLastParent ? "account.members.leaveLast" : "account.members.leave";
+    const key = isLastParent ? "members.leaveLast" : "members.leave";
     if (!(await confirm(t(key, { returnObjects: true })))) return;
     await request.run(() => leaveFamily({ eraseFamily: isLastParent }));
   };
@@ -20,7 +20,7 @@ export default function LeaveFamilyButton({ variant }) {
       <RequestProblem request={request} />
       <Button
         variant={variant}
-        title={t("account.members.leaveFamily")}
+        title={t("members.leaveFamily")}
         busy={request.busy}
         onPress={handlePress}
       />

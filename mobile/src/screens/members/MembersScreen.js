@@ -21,9 +21,9 @@ function MemberRow({ member, onRemove }) {
   const isMe = member.id === me.id;
   const paused = member.role === "guardian" && !plus;
   const notes = [
-    t(`account.members.role.${member.role}`),
-    isMe && t("account.members.me"),
-    paused && t("account.members.paused"),
+    t(`members.role.${member.role}`),
+    isMe && t("members.me"),
+    paused && t("members.paused"),
   ];
   return (
     <Row
@@ -36,7 +36,7 @@ function MemberRow({ member, onRemove }) {
           <IconButton
             icon="person-remove-outline"
             color={colors.danger}
-            label={t("account.members.removeLabel", { name: member.displayName })}
+            label={t("members.removeLabel", { name: member.displayName })}
             onPress={() => onRemove(member)}
           />
         ) : null
@@ -61,13 +61,13 @@ function Invites({ members }) {
     else setInvited(role);
   };
   return (
-    <Section title={t("account.members.invites")}>
+    <Section title={t("members.invites")}>
       {Object.keys(codes).map((role) => (
         <Row
           key={role}
           icon="person-add"
-          title={t(`account.members.invite.${role}`)}
-          subtitle={t(`account.members.can.${role}`)}
+          title={t(`members.invite.${role}`)}
+          subtitle={t(`members.can.${role}`)}
           onPress={() => handleInvite(role)}
         />
       ))}
@@ -85,14 +85,14 @@ export default function MembersScreen() {
   const request = useRequest();
 
   const handleRemove = async ({ id, displayName: name }) => {
-    if (!(await confirm(t("account.members.remove", { name, returnObjects: true })))) return;
+    if (!(await confirm(t("members.remove", { name, returnObjects: true })))) return;
     await request.run(async () => {
       await removeMember(id);
-      showToast(t("account.members.removed", { name }));
+      showToast(t("members.removed", { name }));
     });
   };
   return (
-    <Screen back title={t("account.links.members")} subtitle={isParent ? undefined : family.name}>
+    <Screen back title={t("more.links.members")} subtitle={isParent ? undefined : family.name}>
       {isParent ? (
         <RenameForm
           collection="family"
@@ -102,7 +102,7 @@ export default function MembersScreen() {
         />
       ) : null}
       <RequestProblem request={request} />
-      <Section title={t("account.members.title")}>
+      <Section title={t("members.title")}>
         {members.map((member) => (
           <MemberRow key={member.id} member={member} onRemove={handleRemove} />
         ))}

@@ -17,16 +17,16 @@ function ParentSections() {
   const { plus } = useMe();
   const children = useRecords("children");
   const academies = useRecords("academies");
-  const needsPlan = plus ? undefined : t("account.plan.needed");
+  const needsPlan = plus ? undefined : t("plan.needed");
   return (
     <>
-      <Section title={t("account.more.schedule")}>
+      <Section title={t("more.schedule")}>
         <LinkRow to="children" subtitle={listNames(children.map(({ name }) => name))} />
         <LinkRow to="academies" subtitle={listNames(academies.map(({ name }) => name))} />
         <LinkRow to="breaks" />
         <LinkRow to="exams" />
       </Section>
-      <Section title={t("account.more.tools")}>
+      <Section title={t("more.tools")}>
         <LinkRow to="arrivals" />
         <LinkRow to="share" />
         <LinkRow to="scan" subtitle={needsPlan} />
@@ -42,15 +42,13 @@ export default function MoreScreen() {
   const members = useRecords("members");
   const unread = useUnreadCount();
   return (
-    <Screen title={t("account.tabs.more")} subtitle={family.name}>
+    <Screen title={t("shell.tabs.more")} subtitle={family.name}>
       <SyncStatus />
-      <LinkRow to="inbox" subtitle={t("account.inbox.unread", { unread })} />
+      <LinkRow to="inbox" subtitle={t("inbox.unread", { unread })} />
       {isParent ? <ParentSections /> : null}
-      <Section title={t("account.more.family")}>
+      <Section title={t("more.family")}>
         <LinkRow to="members" subtitle={listNames(members.map(({ displayName }) => displayName))} />
-        {isParent ? (
-          <LinkRow to="plan" subtitle={t(plus ? "account.plan.on" : "account.plan.free")} />
-        ) : null}
+        {isParent ? <LinkRow to="plan" subtitle={t(plus ? "plan.on" : "plan.free")} /> : null}
         <LinkRow to="settings" />
         <LinkRow to="account" subtitle={member.displayName} />
         <LinkRow to="licences" />

@@ -21,11 +21,11 @@ function PlanState({ plan: { active, expiresAt, scansLeft } }) {
   const { t, language } = useText();
   const date = expiresAt && formatDate(koreanDate(Date.parse(expiresAt)), language, "full");
   if (active) {
-    const message = t("account.plan.until", { date, scansLeft });
-    return <Banner tone="success" title={t("account.plan.on")} message={message} />;
+    const message = t("plan.until", { date, scansLeft });
+    return <Banner tone="success" title={t("plan.on")} message={message} />;
   }
-  const message = date ? t("account.plan.ended", { date }) : t("account.plan.freeMessage");
-  return <Banner tone="neutral" title={t("account.plan.free")} message={message} />;
+  const message = date ? t("plan.ended", { date }) : t("plan.freeMessage");
+  return <Banner tone="neutral" title={t("plan.free")} message={message} />;
 }
 
 function Actions({ active }) {
@@ -35,21 +35,21 @@ function Actions({ active }) {
   const handle = (request, action) => () =>
     request.run(async () => {
       const plan = await action();
-      showToast(t(plan.active ? "account.plan.confirmed" : "account.plan.nothingToRestore"));
+      showToast(t(plan.active ? "plan.confirmed" : "plan.nothingToRestore"));
     });
   return (
     <>
       <RequestProblem request={purchase.problem ? purchase : restore} />
-      <Text variant="caption">{t("account.plan.noPayment")}</Text>
+      <Text variant="caption">{t("plan.noPayment")}</Text>
       <Button
         variant={active ? "secondary" : "primary"}
-        title={t(active ? "account.plan.renew" : "account.plan.purchase")}
+        title={t(active ? "plan.renew" : "plan.purchase")}
         busy={purchase.busy}
         onPress={handle(purchase, BillingService.purchase)}
       />
       <Button
         variant="plain"
-        title={t("account.plan.restore")}
+        title={t("plan.restore")}
         busy={restore.busy}
         onPress={handle(restore, BillingService.restore)}
       />
@@ -69,22 +69,20 @@ export default function PlanScreen() {
   return (
     <Screen
       back
-      title={t("account.links.plan")}
-      footer={
-        isParent ? <Actions active={plan.active} /> : <Text>{t("account.plan.askParent")}</Text>
-      }
+      title={t("more.links.plan")}
+      footer={isParent ? <Actions active={plan.active} /> : <Text>{t("plan.askParent")}</Text>}
     >
       {refused ? (
         <Banner tone="warning" role="alert" title={refusalText(reason, language)} />
       ) : null}
       <PlanState plan={plan} />
-      <Section title={t("account.plan.adds")}>
+      <Section title={t("plan.adds")}>
         {Object.entries(BENEFITS).map(([name, icon]) => (
           <Row
             key={name}
             icon={icon}
-            title={t(`account.plan.benefits.${name}.title`, { scans: LIMITS.scansPerYear })}
-            subtitle={t(`account.plan.benefits.${name}.message`)}
+            title={t(`plan.benefits.${name}.title`, { scans: LIMITS.scansPerYear })}
+            subtitle={t(`plan.benefits.${name}.message`)}
           />
         ))}
       </Section>

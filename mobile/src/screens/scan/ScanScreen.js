@@ -52,7 +52,7 @@ function Start({ remaining, onPick }) {
       <EmptyState
         icon="happy"
         title={t("scan.needsChild")}
-        action={t("school.add")}
+        action={t("child.add")}
         onPress={() => router.push("/child/add")}
       />
     );

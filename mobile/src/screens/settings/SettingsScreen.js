@@ -39,29 +39,24 @@ function NoticeTimes() {
     showToast(t("common.saved"));
   });
   return (
-    <Section title={t("account.settings.notices")}>
+    <Section title={t("settings.notices")}>
       <TimeField
         control={form.control}
         name="briefingTime"
-        label={t("account.settings.briefing")}
-        hint={t("account.settings.briefingHint")}
+        label={t("settings.briefing")}
+        hint={t("settings.briefingHint")}
       />
       {plus ? (
         <TimeField
           control={form.control}
           name="radarTime"
-          label={t("account.settings.radar")}
-          hint={t("account.settings.radarHint")}
+          label={t("settings.radar")}
+          hint={t("settings.radarHint")}
         />
       ) : null}
       {isDirty ? <Button title={t("common.save")} onPress={handleSave} /> : null}
       {plus ? null : (
-        <LinkRow
-          to="plan"
-          icon="moon"
-          title={t("account.settings.radar")}
-          subtitle={t("account.plan.needed")}
-        />
+        <LinkRow to="plan" icon="moon" title={t("settings.radar")} subtitle={t("plan.needed")} />
       )}
     </Section>
   );
@@ -71,7 +66,7 @@ function LanguageChoice() {
   const { t } = useText();
   const { language: chosen } = useSession();
   return (
-    <Section title={t("account.settings.language")}>
+    <Section title={t("settings.language")}>
       <Chips>
         {[null, ...LANGUAGES].map((language) => (
           <Chip
@@ -90,33 +85,33 @@ export default function SettingsScreen() {
   const { t } = useText();
   const { member, settings, isParent, plus } = useMe();
   return (
-    <Screen back title={t("account.links.settings")}>
+    <Screen back title={t("more.links.settings")}>
       <NotificationsOffBanner />
       {isParent ? (
         <>
           <NoticeTimes />
-          <Section title={t("account.links.arrivals")}>
+          <Section title={t("more.links.arrivals")}>
             <ArrivalToggle />
-            <LinkRow to="arrivals" title={t("account.settings.arrivalStatus")} />
+            <LinkRow to="arrivals" title={t("settings.arrivalStatus")} />
           </Section>
-          <Section title={t("account.settings.sharing")}>
+          <Section title={t("settings.sharing")}>
             <Card>
               <SwitchRow
-                label={t("account.settings.mask")}
-                hint={t("account.settings.maskHint")}
+                label={t("settings.mask")}
+                hint={t("settings.maskHint")}
                 value={settings.maskNames}
                 onChange={(maskNames) => saveSettings(member, { maskNames })}
               />
             </Card>
-            <LinkRow to="export" subtitle={plus ? undefined : t("account.plan.needed")} />
+            <LinkRow to="export" subtitle={plus ? undefined : t("plan.needed")} />
           </Section>
         </>
       ) : null}
       <LanguageChoice />
       <AfterFirstPaint>
-        <Section title={t("account.more.family")}>
+        <Section title={t("more.family")}>
           <LinkRow to="members" />
-          {isParent ? <LinkRow to="plan" subtitle={t("account.settings.planHint")} /> : null}
+          {isParent ? <LinkRow to="plan" subtitle={t("settings.planHint")} /> : null}
           <LinkRow to="account" />
         </Section>
       </AfterFirstPaint>

@@ -9,7 +9,7 @@ function Line({ row, t }) {
     row.kind === "makeup" ? t("common.kind.makeup") : null,
     row.mode ? t(`common.mode.${row.mode}`) : null,
     row.detail,
-    row.unconfirmed ? t("daily.share.unconfirmed") : null,
+    row.unconfirmed ? t("share.unconfirmed") : null,
   ].filter(Boolean);
   return (
     <View style={[styles.line, { borderColor: row.child.color }]}>
@@ -44,7 +44,7 @@ export default function SchedulePicture({ ref, schedule: { children, days } }) {
           ].join(" · ")}
         </Text>
       </View>
-      {busyDays.length === 0 ? <Text>{t("daily.nothingOn")}</Text> : null}
+      {busyDays.length === 0 ? <Text>{t("common.nothingOn")}</Text> : null}
       {busyDays.map(({ date, rows }) => (
         <View key={date} style={styles.day}>
           {days.length > 1 ? (

@@ -43,7 +43,7 @@ export default function ShareScreen() {
 
   if (data.children.length === 0) {
     return (
-      <Screen back title={t("daily.share.title")}>
+      <Screen back title={t("share.title")}>
         <NoChildren />
       </Screen>
     );
@@ -62,7 +62,7 @@ export default function ShareScreen() {
         base64: await capturePicture(picture.current),
       });
     } catch (error) {
-      showToast(t("daily.share.failed", { reason: error.message }));
+      showToast(t("share.failed", { reason: error.message }));
     } finally {
       setBusy(false);
     }
@@ -71,18 +71,18 @@ export default function ShareScreen() {
   return (
     <Screen
       back
-      title={t("daily.share.title")}
+      title={t("share.title")}
       footer={
         <Button
           icon="share-outline"
-          title={t("daily.share.action")}
+          title={t("share.action")}
           busy={busy}
           disabled={!hasChild}
           onPress={handleShare}
         />
       }
     >
-      <Field label={t("daily.share.children")}>
+      <Field label={t("share.children")}>
         <Chips>
           {data.children.map(({ id, name, color }) => (
             <Chip
@@ -95,12 +95,12 @@ export default function ShareScreen() {
           ))}
         </Chips>
       </Field>
-      <Field label={t("daily.share.range")}>
+      <Field label={t("share.range")}>
         <Chips>
           {Object.keys(RANGES).map((name) => (
             <Chip
               key={name}
-              title={t(`daily.share.ranges.${name}`)}
+              title={t(`share.ranges.${name}`)}
               selected={range === name}
               onPress={() => setRange(name)}
             />
@@ -108,12 +108,12 @@ export default function ShareScreen() {
         </Chips>
       </Field>
       <SwitchRow
-        label={t("daily.share.mask")}
-        hint={t("daily.share.maskHint")}
+        label={t("share.mask")}
+        hint={t("share.maskHint")}
         value={masked}
         onChange={setMasked}
       />
-      <Section title={t("daily.share.preview")}>
+      <Section title={t("share.preview")}>
         {hasChild ? (
           <AfterFirstPaint>
             <Card style={styles.frame}>
@@ -121,7 +121,7 @@ export default function ShareScreen() {
             </Card>
           </AfterFirstPaint>
         ) : (
-          <Text>{t("daily.share.chooseChild")}</Text>
+          <Text>{t("share.chooseChild")}</Text>
         )}
       </Section>
     </Screen>

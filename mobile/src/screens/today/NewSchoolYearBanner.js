@@ -16,8 +16,8 @@ export default function NewSchoolYearBanner() {
     <Banner
       tone="warning"
       icon="school"
-      title={t("school.newYear.title", { name: child.name })}
-      message={t("school.newYear.message")}
+      title={t("child.newYear.title", { name: child.name })}
+      message={t("child.newYear.message")}
       onPress={() => router.push(`/child/${child.id}`)}
     />
   );

@@ -14,16 +14,16 @@ function StateBadge({ account: { current, overdue } }) {
   const { t } = useText();
   if (overdue.length > 0) {
     const key = overdue.length > 1 ? "monthsOverdue" : "state.overdue";
-    return <Badge tone="danger" title={t(`daily.tuition.${key}`, { number: overdue.length })} />;
+    return <Badge tone="danger" title={t(`tuition.${key}`, { number: overdue.length })} />;
   }
   if (!current) return null;
-  return <Badge tone={TONES[current.state]} title={t(`daily.tuition.state.${current.state}`)} />;
+  return <Badge tone={TONES[current.state]} title={t(`tuition.state.${current.state}`)} />;
 }
 
 function dueText({ academy, next }, today, { t, language }) {
-  if (!next) return t(academy.leftOn ? "daily.tuition.nothingLeft" : "daily.tuition.noFee");
+  if (!next) return t(academy.leftOn ? "tuition.nothingLeft" : "tuition.noFee");
   const isThisYear = next.dueDate.slice(0, 4) === today.slice(0, 4);
-  return t("daily.tuition.due", {
+  return t("tuition.due", {
     amount: formatWon(next.amount, language),
     date: formatDate(next.dueDate, language, isThisYear ? "day" : "full"),
   });
@@ -40,9 +40,9 @@ export default function AccountCard({ account, today }) {
     amount: formatWon(bill.amount, language),
   });
   const action = (name, bill, changeFor) => ({
-    title: t(`daily.tuition.${name}.action`),
-    label: `${t(`daily.tuition.${name}.action`)}: ${academy.name}, ${about(bill).month}`,
-    onPress: () => saveWithUndo([changeFor(bill)], t(`daily.tuition.${name}.toast`, about(bill))),
+    title: t(`tuition.${name}.action`),
+    label: `${t(`tuition.${name}.action`)}: ${academy.name}, ${about(bill).month}`,
+    onPress: () => saveWithUndo([changeFor(bill)], t(`tuition.${name}.toast`, about(bill))),
   });
   const handleOpen = () => router.push({ pathname: "/academy/[id]", params: { id: academy.id } });
 
@@ -63,7 +63,7 @@ export default function AccountCard({ account, today }) {
       {lastSettled ? (
         <View style={[styles.line, styles.settled]}>
           <Text variant="caption" style={styles.text}>
-            {t(`daily.tuition.last.${lastSettled.state}`, about(lastSettled))}
+            {t(`tuition.last.${lastSettled.state}`, about(lastSettled))}
           </Text>
           <Button variant="plain" {...action("reopen", lastSettled, reopenBill)} />
         </View>

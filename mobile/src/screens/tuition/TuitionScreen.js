@@ -19,16 +19,16 @@ function MonthTotal({ overview: { total, paid, arrears }, today }) {
   return (
     <Card testID="tuition-total" style={styles.summary}>
       <Text variant="label">
-        {t("daily.tuition.total", { month: formatDate(today, language, "month") })}
+        {t("tuition.total", { month: formatDate(today, language, "month") })}
       </Text>
       <Text variant="title" style={styles.total}>
         {won(total)}
       </Text>
       <Text variant="caption">
-        {t("daily.tuition.progress", { paid: won(paid), left: won(total - paid) })}
+        {t("tuition.progress", { paid: won(paid), left: won(total - paid) })}
       </Text>
       {arrears > 0 ? (
-        <Badge tone="danger" title={t("daily.tuition.arrears", { amount: won(arrears) })} />
+        <Badge tone="danger" title={t("tuition.arrears", { amount: won(arrears) })} />
       ) : null}
     </Card>
   );
@@ -49,17 +49,17 @@ export default function TuitionScreen() {
 
   return (
     <Screen
-      title={t("daily.tuition.title")}
+      title={t("tuition.title")}
       onRefresh={refreshAll}
-      actions={<IconButton icon="add" label={t("daily.tuition.add")} onPress={handleAdd} />}
+      actions={<IconButton icon="add" label={t("tuition.add")} onPress={handleAdd} />}
     >
       <SyncStatus />
       {overview.accounts.length === 0 ? (
         <EmptyState
           icon="wallet-outline"
-          title={t("daily.tuition.empty.title")}
-          message={t("daily.tuition.empty.message")}
-          action={t("daily.tuition.empty.action")}
+          title={t("tuition.empty.title")}
+          message={t("tuition.empty.message")}
+          action={t("tuition.empty.action")}
           onPress={handleAdd}
         />
       ) : (

@@ -17,7 +17,7 @@ export function openLink({ type, date, pair }) {
 }
 
 export const showInApp = ({ body, link }) =>
-  queueToast(body, { action: i18n.t("arrivals.notices.view"), onPress: () => openLink(link) });
+  queueToast(body, { action: i18n.t("notices.view"), onPress: () => openLink(link) });
 
 /** Has the backend put `{ id, type }` in a member's inbox, worded as a test from this member. */
 export const send = (memberId, notification) =>

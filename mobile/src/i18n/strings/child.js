@@ -1,5 +1,11 @@
 export default {
   en: {
+    none: {
+      title: "No children yet",
+      addFirst: "Add your first child",
+      message: "School, academies and rides appear together once a child is added.",
+      action: "Add a child",
+    },
     add: "Add child",
     edit: "Edit child",
     grade: "Grade {{grade}}",
@@ -64,26 +70,14 @@ export default {
       confirm: "Confirm these times",
       reset: "Go back to estimates",
     },
-    plan: { title: "Part of the family plan", action: "See the plan" },
-    export: {
-      title: "Export calendar",
-      offer: "Take every class and ride to Google, Apple or Outlook Calendar as an .ics file.",
-      action: "Export .ics",
-      contents: {
-        title: "Every child's schedule",
-        text: "Classes and rides with their repeats and changed days, and the school days known so far, in Korean time.",
-      },
-      copy: {
-        title: "A copy as of now",
-        text: "Later changes do not follow. Import into a calendar of its own, which you can empty before importing again.",
-      },
-      howTo: {
-        title: "How to import it",
-        text: "Open the file with your calendar app, or choose Import in the calendar's settings on a computer.",
-      },
-    },
   },
   ko: {
+    none: {
+      title: "아직 등록된 아이가 없어요",
+      addFirst: "첫 아이를 추가해 주세요",
+      message: "아이를 추가하면 학교, 학원, 라이드를 한눈에 보여 드려요.",
+      action: "아이 추가",
+    },
     add: "아이 추가",
     edit: "아이 정보",
     grade: "{{grade}}학년",
@@ -147,24 +141,6 @@ export default {
       dismissalHint: "비워 두면 그날 마지막 교시에 맞춰요.",
       confirm: "이 시간이 맞아요",
       reset: "예상 시간으로 되돌리기",
-    },
-    plan: { title: "패밀리 플랜에서 쓸 수 있어요", action: "플랜 보기" },
-    export: {
-      title: "캘린더 내보내기",
-      offer: "수업과 라이드를 .ics 파일로 만들어 구글, 애플, 아웃룩 캘린더로 옮길 수 있어요.",
-      action: ".ics 내보내기",
-      contents: {
-        title: "모든 아이의 일정",
-        text: "반복 일정과 바뀐 날을 포함한 수업과 라이드, 지금까지 확인된 등교일이 한국 시간으로 담겨요.",
-      },
-      copy: {
-        title: "지금 시점의 사본",
-        text: "나중에 바꾼 내용은 반영되지 않아요. 전용 캘린더를 만들어 가져오면, 비운 뒤 다시 가져오기 쉬워요.",
-      },
-      howTo: {
-        title: "가져오는 방법",
-        text: "파일을 캘린더 앱으로 열거나, 컴퓨터의 캘린더 설정에서 ‘가져오기’를 골라 주세요.",
-      },
     },
   },
 };

@@ -1,0 +1,31 @@
+export default {
+  en: {
+    title: "Breaks",
+    add: "Add a break",
+    empty: "No breaks yet",
+    about:
+      "School and weekly events stop between these dates, rides included, and resume by themselves.",
+    from: "First day",
+    to: "Last day",
+    what: "What stops",
+    everything: "Everything",
+    only: "Only {{title}}",
+    name: "Name (optional)",
+    example: "e.g. Summer vacation",
+    wholeFamily: "Whole family",
+  },
+  ko: {
+    title: "쉬는 기간",
+    add: "쉬는 기간 추가",
+    empty: "쉬는 기간이 없어요",
+    about: "이 기간에는 학교와 매주 일정, 라이드가 멈췄다가 끝나면 저절로 이어져요.",
+    from: "첫날",
+    to: "마지막 날",
+    what: "쉬는 일정",
+    everything: "모든 일정",
+    only: "{{title}}만",
+    name: "이름 (선택)",
+    example: "예: 여름 방학",
+    wholeFamily: "온 가족",
+  },
+};

@@ -1,0 +1,27 @@
+// One file for each feature. A text's key starts with its file's name.
+export { default as academy } from "./academy";
+export { default as account } from "./account";
+export { default as arrivals } from "./arrivals";
+export { default as breaks } from "./breaks";
+export { default as calendar } from "./calendar";
+export { default as calendarExport } from "./calendarExport";
+export { default as child } from "./child";
+export { default as common } from "./common";
+export { default as event } from "./event";
+export { default as exams } from "./exams";
+export { default as inbox } from "./inbox";
+export { default as licences } from "./licences";
+export { default as makeups } from "./makeups";
+export { default as map } from "./map";
+export { default as members } from "./members";
+export { default as more } from "./more";
+export { default as notices } from "./notices";
+export { default as overlap } from "./overlap";
+export { default as plan } from "./plan";
+export { default as scan } from "./scan";
+export { default as settings } from "./settings";
+export { default as share } from "./share";
+export { default as shell } from "./shell";
+export { default as sync } from "./sync";
+export { default as today } from "./today";
+export { default as tuition } from "./tuition";

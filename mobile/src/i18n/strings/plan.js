@@ -1,0 +1,68 @@
+export default {
+  en: {
+    on: "The family plan is on",
+    until: "Until {{date}} · Scans left: {{scansLeft}}",
+    free: "Free plan",
+    freeMessage: "The clock, overlaps, arrivals and briefings, for two parents.",
+    ended: "The family plan ended on {{date}}. Your records are kept.",
+    needed: "With the family plan",
+    locked: { title: "Part of the family plan", action: "See the plan" },
+    adds: "The yearly family plan adds",
+    benefits: {
+      radar: {
+        title: "Evening radar",
+        message: "Tomorrow's rides and overlaps, the night before.",
+      },
+      travel: {
+        title: "Travel-time overlaps",
+        message: "Warns when there is no time to reach the next pickup.",
+      },
+      guardians: {
+        title: "Extra guardians",
+        message: "Grandparents and helpers see schedules and rides.",
+      },
+      scans: {
+        title: "{{scans}} timetable scans",
+        message: "Turns a photo of a timetable into classes.",
+      },
+      export: { title: "Calendar export", message: "An .ics file for your phone's calendar." },
+    },
+    noPayment: "No payment is taken in this version.",
+    purchase: "Start the family plan",
+    renew: "Renew the plan",
+    restore: "Restore purchase",
+    confirmed: "Your family has the plan",
+    nothingToRestore: "This family has no running plan to restore",
+    askParent: "A parent can start or renew the plan.",
+  },
+  ko: {
+    on: "패밀리 플랜 이용 중",
+    until: "{{date}}까지 · 스캔 {{scansLeft}}회 남음",
+    free: "무료로 이용 중",
+    freeMessage: "하루 시계, 겹침 확인, 도착 알림, 브리핑을 부모 두 명이 함께 써요.",
+    ended: "{{date}}에 패밀리 플랜이 끝났어요. 기록은 그대로 있어요.",
+    needed: "패밀리 플랜 전용",
+    locked: { title: "패밀리 플랜에서 쓸 수 있어요", action: "플랜 보기" },
+    adds: "연간 패밀리 플랜 혜택",
+    benefits: {
+      radar: { title: "저녁 레이더", message: "내일의 라이드와 겹침을 전날 저녁에 알려 줘요." },
+      travel: {
+        title: "이동 시간까지 겹침 확인",
+        message: "다음 픽업에 갈 시간이 모자라면 알려 줘요.",
+      },
+      guardians: { title: "보호자 추가", message: "조부모님과 돌봄 선생님도 일정을 봐요." },
+      scans: {
+        title: "시간표 스캔 {{scans}}회",
+        message: "시간표 사진을 수업 일정으로 바꿔 줘요.",
+      },
+      export: { title: "캘린더 내보내기", message: "휴대폰 캘린더에 넣을 .ics 파일을 만들어요." },
+    },
+    noPayment: "이 버전에서는 실제로 결제되지 않아요.",
+    purchase: "패밀리 플랜 시작하기",
+    renew: "플랜 연장하기",
+    restore: "구매 복원",
+    confirmed: "패밀리 플랜이 적용됐어요",
+    nothingToRestore: "복원할 플랜이 없어요",
+    askParent: "플랜은 부모가 시작하거나 연장할 수 있어요.",
+  },
+};

@@ -1,0 +1,28 @@
+export default {
+  en: {
+    notices: "Daily notices",
+    briefing: "Morning briefing",
+    briefingHint: "Each child's first event and the day's rides. Korean time.",
+    radar: "Evening radar",
+    radarHint: "Tomorrow's rides and overlaps. Korean time.",
+    arrivalStatus: "Watched academies and test alert",
+    sharing: "Sharing",
+    mask: "Mask children's names",
+    maskHint: "Shared images say Child 1, Child 2.",
+    language: "Language",
+    planHint: "Purchase and restore",
+  },
+  ko: {
+    notices: "매일 알림",
+    briefing: "아침 브리핑",
+    briefingHint: "아이별 첫 일정과 그날의 라이드를 알려 줘요. 한국 시간 기준이에요.",
+    radar: "저녁 레이더",
+    radarHint: "내일의 라이드와 겹침을 알려 줘요. 한국 시간 기준이에요.",
+    arrivalStatus: "학원별 상태와 테스트 알림",
+    sharing: "공유",
+    mask: "아이 이름 가리기",
+    maskHint: "공유 이미지에 ‘아이 1’, ‘아이 2’로 표시해요.",
+    language: "언어",
+    planHint: "구매와 복원",
+  },
+};

@@ -1,0 +1,28 @@
+export default {
+  en: {
+    title: "Share",
+    children: "Children",
+    range: "Range",
+    ranges: { today: "Today", week: "This week" },
+    mask: "Mask names",
+    maskHint: "Hides names, school and class. Check the preview for nicknames.",
+    preview: "Preview",
+    chooseChild: "Choose at least one child.",
+    unconfirmed: "not confirmed",
+    action: "Share image",
+    failed: "The image could not be shared. Try again. ({{reason}})",
+  },
+  ko: {
+    title: "일정 공유",
+    children: "아이",
+    range: "기간",
+    ranges: { today: "오늘", week: "이번 주" },
+    mask: "이름 가리기",
+    maskHint: "이름과 학교, 반을 가려요. 별명은 미리 보기에서 확인해 주세요.",
+    preview: "미리 보기",
+    chooseChild: "아이를 한 명 이상 골라 주세요.",
+    unconfirmed: "확인 필요",
+    action: "이미지 공유",
+    failed: "이미지를 공유하지 못했어요. 다시 시도해 주세요. ({{reason}})",
+  },
+};
