@@ -17,3 +17,9 @@ export function markAllRead({ families }, familyId, memberId) {
     return unread.length;
   });
 }
+
+/** For a notice whose cause is gone: it stays in the inbox, but is no longer news. */
+export function withdrawNotice(draft, id) {
+  if (draft.get("notifications", id))
+    draft.put("notifications", id, { read: true, withdrawn: true });
+}
