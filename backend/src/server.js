@@ -27,13 +27,15 @@ export async function startServer({ env = process.env, now = Date.now, log = cre
   const jobs = await loadModules(new URL("./jobs/", import.meta.url), ".job.js");
   const store = await openStore(config);
   const families = createFamilies({ store, now, jobs });
-  const context = { config, now, store, families, log, tokens };
+  const stopper = new AbortController();
+  const context = { config, now, store, families, log, tokens, stopping: stopper.signal };
 
   const httpServer = createServer(await createApp(context));
   context.sockets = createSockets(httpServer, context);
   context.scheduler = createScheduler(context, jobs);
 
   async function close() {
+    stopper.abort();
     const cutOff = setTimeout(() => httpServer.closeAllConnections(), CLOSE_GRACE_MS);
     await Promise.all([context.scheduler.stop(), context.sockets.close()]);
     clearTimeout(cutOff);

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { inspect } from "node:util";
-import { instantOf } from "#core";
+import { createPlanner, instantOf } from "#core";
 import { createNeisClient } from "../src/services/school/neisClient.js";
 import { fetchSchoolDays, searchSchools } from "../src/services/school/neisQueries.js";
 import {
@@ -220,4 +220,54 @@ test("a search knows short forms, keeps namesakes apart and puts the closest fir
   const { client } = await connect(t, { schoolInfo });
   const { schools, more } = await searchSchools(client, "한빛여고");
   assert.deepEqual([schools.map(({ schoolCode }) => schoolCode), more], [["3", "2", "1"], false]);
+});
+
+function hoursOf(child, day) {
+  const children = [{ ...CHILD, ...child, id: "child" }];
+  const schoolDays = [{ ...day, childId: "child" }];
+  const [{ start, end, status }] = createPlanner({ children, schoolDays }).day(day.date).items;
+  return `${start}-${end} ${status}`;
+}
+
+test("a high school's electives, which have no class, count towards dismissal", async (t) => {
+  const rows = [
+    ...lessonRows(YMD, ["국어", "수학", "영어"], { CLASS_NM: "3" }),
+    ...lessonRows(YMD, Array(8).fill("자습"), { CLASS_NM: "4" }),
+    ...lessonRows(YMD, Array(7).fill("물리"), { CLASS_NM: null }).slice(2),
+  ];
+  const hisTimetable = ({ CLASS_NM }) =>
+    rows.filter((row) => !CLASS_NM || row.CLASS_NM === CLASS_NM);
+  const { day } = await connect(t, { hisTimetable });
+  const child = { schoolKind: "고등학교" };
+  assert.deepEqual(subjectsOf(await day(child)).slice(2, 4), ["영어", "선택 과목"]);
+  assert.equal(hoursOf(child, await day(child)), "08:40-16:20 on");
+  assert.equal((await day({ ...child, classNo: 9 })).state, "unknown", "no such class");
+});
+
+test("a special school's child follows their own course", async (t) => {
+  const ofCourse = (SCHUL_CRSE_SC_NM) => ({ SCHUL_CRSE_SC_NM });
+  const middle = lessonRows(YMD, Array(6).fill("국어"), ofCourse("중학교"));
+  const { service, day } = await connect(t, {
+    spsTimetable: [...lessonRows(YMD, ["수학"], ofCourse("초등학교")), ...middle],
+    SchoolSchedule: [calendarRow("재량휴업일", "휴업일", ofCourse("초등학교"))],
+  });
+  const child = { schoolKind: "특수학교", department: "중학교" };
+  assert.equal(hoursOf(child, await day(child)), "09:00-15:00 on");
+  assert.equal((await day({ ...child, department: "초등학교" })).state, "closed");
+  assert.equal((await day({ ...child, department: null })).state, "open", "not off for all");
+
+  service.tables.spsTimetable = middle;
+  const unchosen = await day({ ...child, department: null });
+  assert.deepEqual([unchosen.state, unchosen.departments], ["open", ["중학교"]]);
+});
+
+test("a failure names its cause", async (t) => {
+  const { service, client } = await connect(t);
+  service.answer = (request, res) => {
+    res.statusCode = 502;
+    return "<html>Bad gateway</html>";
+  };
+  await assert.rejects(client.allRows("schoolInfo", {}), /UNREADABLE \(HTTP 502\)/);
+  service.answer = (request, res) => void res.destroy();
+  await assert.rejects(client.allRows("schoolInfo", {}), /UNREACHABLE \(UND_ERR_SOCKET\)/);
 });

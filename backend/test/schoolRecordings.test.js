@@ -28,8 +28,10 @@ async function replaying(t, name) {
 async function daysOf(t, name, from, to = from, grade = 1) {
   const body = JSON.parse(bodyOf(name));
   const [endpoint] = Array.isArray(body) ? ["hisTimetable"] : Object.keys(body);
-  const { client } = await connect(t, { [endpoint]: body[endpoint]?.[1].row ?? body });
-  const child = { ...SCHOOL, schoolKind: KINDS[endpoint] ?? "초등학교", grade, classNo: 1 };
+  const rows = body[endpoint]?.[1].row ?? body;
+  const { client } = await connect(t, { [endpoint]: rows });
+  const classNo = rows[0].CLASS_NM ?? 1;
+  const child = { ...SCHOOL, schoolKind: KINDS[endpoint] ?? "초등학교", grade, classNo };
   const days = await fetchSchoolDays(client, child, { from, to });
   return Object.fromEntries(days.map((day) => [day.date, day]));
 }

@@ -37,8 +37,8 @@ export default function createSchoolsController(context) {
   return {
     async search(req, res) {
       const { name } = parseInput(searchSchema, req.query);
-      const { value } = await schoolCacheOf(context).search(name);
-      if (!value) throw refusal("schoolServiceDown");
+      const { value, limited } = await schoolCacheOf(context).search(req.family.id, name);
+      if (!value) throw refusal(limited ? "tooManyRequests" : "schoolServiceDown");
       reply(res, value);
     },
 

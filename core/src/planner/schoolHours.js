@@ -10,12 +10,16 @@ const PRESETS = {
 // Children who finish at lunch eat and leave without the recess that ends the lunch hour.
 const RECESS_MINUTES = 10;
 
-export function schoolLevel(schoolKind) {
-  if (/고|^hi/i.test(schoolKind ?? "")) return "high";
-  return /중|^mi/i.test(schoolKind ?? "") ? "middle" : "elementary";
+export const SPECIAL_SCHOOL = "특수학교";
+
+/** A special school has every level, so there the child's course decides. */
+export function schoolLevel({ schoolKind, department }) {
+  const name = (schoolKind === SPECIAL_SCHOOL ? department : schoolKind) ?? "";
+  if (/고|전공|^hi/i.test(name)) return "high";
+  return /중|^mi/i.test(name) ? "middle" : "elementary";
 }
 
-export const bellOf = (child) => child.bell ?? PRESETS[schoolLevel(child.schoolKind)];
+export const bellOf = (child) => child.bell ?? PRESETS[schoolLevel(child)];
 
 function periodStart(bell, period) {
   const lunch = period > bell.lunchAfter ? bell.lunchMinutes - bell.breakMinutes : 0;
@@ -45,7 +49,7 @@ export function schoolHours(child, weekday, schoolDay) {
   const dismissal = toMinutes(child.dismissalByWeekday?.[weekday]);
   if (dismissal > from) return { from, to: dismissal, estimated: false };
 
-  const level = schoolLevel(child.schoolKind);
+  const level = schoolLevel(child);
   let last = 0;
   for (const { period } of schoolDay?.periods ?? []) last = Math.max(last, period);
   last ||= usualLastPeriod(child, level);

@@ -13,7 +13,8 @@ const WEEK_MS = 7 * DAY_MS;
 const DAYS_BEFORE_MONDAY = 7;
 // Six weeks are still ahead when a fetch made on Sunday is a week old.
 const DAYS_AFTER_MONDAY = 55;
-const KEPT_DAYS = 60;
+// Counted, not dated, so that a wrong clock cannot age them all away: those of a fetch, and 60 more.
+const KEPT_DAYS = DAYS_BEFORE_MONDAY + DAYS_AFTER_MONDAY + 1 + 60;
 
 const yearOf = (child, today) => child.schoolYear ?? schoolYearOf(today);
 
@@ -45,13 +46,19 @@ export function keptRange(child, today) {
   return withinYear(range, yearOf(child, today));
 }
 
-/** A week after the fetch, or daily while a weekday in the coming week has nothing entered. */
-export function staleAt(days) {
+/**
+ * A week after the fetch, or daily while a weekday in the coming week has nothing entered. A day
+ * that was kept through an empty reply counts as such, from that reply (`askedAt`).
+ */
+export function staleAt(days, nowMs) {
   return Math.min(
-    ...days.map(({ date, state, fetchedAt }) => {
-      const fetched = Date.parse(fetchedAt);
-      if (state !== "unknown" || date < koreanDate(fetched)) return fetched + WEEK_MS;
-      return Math.min(fetched + WEEK_MS, Math.max(fetched + DAY_MS, instantOf(date) - WEEK_MS));
+    ...days.map(({ date, state, fetchedAt, askedAt }) => {
+      const asked = Date.parse(askedAt ?? fetchedAt);
+      // The clock was ahead then.
+      if (asked > nowMs + DAY_MS) return nowMs;
+      const isEntered = state !== "unknown" && !askedAt;
+      if (isEntered || date < koreanDate(asked)) return asked + WEEK_MS;
+      return Math.min(asked + WEEK_MS, Math.max(asked + DAY_MS, instantOf(date) - WEEK_MS));
     }),
   );
 }
@@ -64,19 +71,25 @@ export function dueAt(data, child, nowMs) {
   const { from } = schoolYearDates(yearOf(child, today));
   if (!canFetch(child, today)) return from > today ? instantOf(from) : Infinity;
   const source = sourceOf(child, today);
+  const { to } = keptRange(child, today);
   const coming = data.schoolDays.filter(
-    (day) => day.childId === child.id && day.date >= today && day.source === source,
+    (day) =>
+      day.childId === child.id && today <= day.date && day.date <= to && day.source === source,
   );
-  return coming.length ? staleAt(coming) : nowMs;
+  return coming.length ? staleAt(coming, nowMs) : nowMs;
 }
 
-/** Days that are long past, of a deleted child, or still to come at a school or class now left. */
+/** A child's oldest days, a deleted child's, and those to come at a school or class now left. */
 export function obsoleteDays(data, nowMs) {
   const today = koreanDate(nowMs);
-  const oldest = addDays(today, -KEPT_DAYS);
-  const sources = new Map(data.children.map((child) => [child.id, sourceOf(child, today)]));
-  return data.schoolDays.filter(
-    ({ childId, date, source }) =>
-      date < oldest || !sources.has(childId) || (date >= today && source !== sources.get(childId)),
+  const kept = new Set(
+    data.children.flatMap((child) => {
+      const source = sourceOf(child, today);
+      return data.schoolDays
+        .filter((day) => day.childId === child.id && (day.date < today || day.source === source))
+        .sort((a, b) => (a.date < b.date ? 1 : -1))
+        .slice(0, KEPT_DAYS);
+    }),
   );
+  return data.schoolDays.filter((day) => !kept.has(day));
 }

@@ -38,14 +38,31 @@ function timetablesFor(schoolKind) {
     .map((kind) => TIMETABLES[kind]);
 }
 
+// A high school's electives have no class, so only a request for the whole grade returns them.
+async function highSchoolLessons(client, params, classNames) {
+  const rows = await client.allRows(TIMETABLES.고등학교, params);
+  const named = rows.filter((row) => row.CLASS_NM);
+  if (named.length === 0) return rows;
+  const own = named.filter((row) => classNames.includes(row.CLASS_NM));
+  const electives = rows.filter((row) => !row.CLASS_NM).map((row) => ({ ...row, elective: true }));
+  return own.length ? [...own, ...electives] : [];
+}
+
+async function classLessons(client, endpoint, params, classNames) {
+  if (endpoint === TIMETABLES.고등학교) return highSchoolLessons(client, params, classNames);
+  for (const CLASS_NM of classNames) {
+    const rows = await client.allRows(endpoint, { ...params, CLASS_NM });
+    if (rows.length) return rows;
+  }
+  return [];
+}
+
 async function fetchLessons(client, params, { schoolKind, classNo }) {
   // A school writes its class 1 as either "1" or "01".
-  const classNames = /^0?\d$/.test(classNo) ? [`${+classNo}`, `0${+classNo}`] : [classNo];
+  const classNames = /^0?\d$/.test(classNo) ? [`${+classNo}`, `0${+classNo}`] : [`${classNo}`];
   for (const endpoint of timetablesFor(schoolKind)) {
-    for (const CLASS_NM of classNames) {
-      const rows = await client.allRows(endpoint, { ...params, CLASS_NM });
-      if (rows.length) return rows;
-    }
+    const rows = await classLessons(client, endpoint, params, classNames);
+    if (rows.length) return rows;
   }
   return [];
 }

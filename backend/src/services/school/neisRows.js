@@ -1,11 +1,13 @@
 // Turns the school service's rows into schools and school days.
-import { datesBetween, weekdayOf } from "#core";
+import { datesBetween, SPECIAL_SCHOOL, weekdayOf } from "#core";
 
 const GRADE_FLAGS = ["ONE", "TW", "THREE", "FR", "FIV", "SIX"];
 const DAYS_OFF = ["휴업일", "공휴일"];
 const ORDINARY_SATURDAY = "토요휴업일";
 const CLOSURE_AS_SUBJECT = /(휴업일|공휴일|방학)$/;
 const SUBJECT_MARKS = /^(?:[-*\s]|\[보강\])+/;
+const ELECTIVE = "선택 과목";
+const ELEMENTARY_COURSE = "초등학교";
 const LUNCH = "2";
 const ALLERGEN = "(?:1\\d|[1-9])";
 // "(5.6)" and "(5,6)" anywhere; a lone "(9)" only after a space, since 배추김치(1) is a name; and
@@ -67,14 +69,40 @@ const departmentOf = (row) => row.DDDEP_NM ?? row.SCHUL_CRSE_SC_NM;
 
 /** A choice that matches no row is ignored, since it was made for another school or year. */
 function ofDepartment(rows, department) {
-  const own = rows.filter((row) => departmentOf(row) === department);
-  return department && own.length ? own : rows;
+  const isKnown = department && rows.some((row) => departmentOf(row) === department);
+  return isKnown ? rows.filter((row) => (departmentOf(row) ?? department) === department) : rows;
+}
+
+const closesSchool = (row) => DAYS_OFF.includes(row.SBTR_DD_SC_NM);
+
+/** A special school lists each course apart. Of several, a day is off only if it is off for all. */
+function ofCourses(events, courses) {
+  const concerns = (row, course) => (row.SCHUL_CRSE_SC_NM ?? course) === course;
+  const isOffForAll = courses.every((course) =>
+    events.some((row) => closesSchool(row) && concerns(row, course)),
+  );
+  return events.filter(
+    (row) => courses.some((course) => concerns(row, course)) && (isOffForAll || !closesSchool(row)),
+  );
+}
+
+/** The class's own periods, and the grade's electives in the periods that those leave open. */
+function listedPeriods(lessons) {
+  const own = periodsIn(lessons.filter((row) => !row.elective));
+  if (own.length > 0 && own.every(({ subject }) => CLOSURE_AS_SUBJECT.test(subject))) return own;
+  const electives = periodsIn(lessons.filter((row) => row.elective))
+    .filter((elective) => own.every(({ period }) => period !== elective.period))
+    .map(({ period, subject }) => ({
+      period,
+      subject: CLOSURE_AS_SUBJECT.test(subject) ? subject : ELECTIVE,
+    }));
+  return [...own, ...electives].sort((a, b) => a.period - b.period);
 }
 
 function dayFrom(date, { lessons, meals, events }) {
-  const listed = periodsIn(lessons);
+  const listed = listedPeriods(lessons);
   const periods = listed.filter(({ subject }) => !CLOSURE_AS_SUBJECT.test(subject));
-  const isDayOff = events.some((row) => DAYS_OFF.includes(row.SBTR_DD_SC_NM));
+  const isDayOff = events.some(closesSchool);
   const isWeekend = [0, 6].includes(weekdayOf(date));
   const isOpen = !isDayOff && periods.length > 0;
   const isClosed = isDayOff || isWeekend || listed.length > 0;
@@ -91,22 +119,29 @@ function dayFrom(date, { lessons, meals, events }) {
 }
 
 /**
- * One day for every date from `from` to `to`. Where the grade and class name several classes, a
- * day lists the `departments` to choose from.
+ * One day for every date from `from` to `to`. Where the grade and class name several classes, or
+ * a special school's course decides the bell, a day lists the `departments` to choose from.
  */
-export function schoolDaysIn({ lessons, meals, events }, { grade, department, from, to }) {
+export function schoolDaysIn({ lessons, meals, events }, child) {
+  const { schoolKind, grade, department, from, to } = child;
   const ownLessons = ofDepartment(lessons, department);
-  const ownEvents = ofDepartment(events, department).filter(
+  const gradeEvents = events.filter(
     (row) => row[`${GRADE_FLAGS[grade - 1]}_GRADE_EVENT_YN`] === "Y",
   );
-  const departments = distinct(lessons.map(departmentOf)).sort();
+  const departments = distinct(lessons.filter((row) => !row.elective).map(departmentOf)).sort();
+  const isSpecial = schoolKind === SPECIAL_SCHOOL;
+  const courses = isSpecial
+    ? distinct(lessons.length ? ownLessons.map(departmentOf) : [department])
+    : [];
+  const mustChoose = departments.length > 1 || courses.some((name) => name !== ELEMENTARY_COURSE);
   return datesBetween(from, to).map((date) => {
     const ymd = compactDate(date);
+    const dayEvents = gradeEvents.filter((row) => row.AA_YMD === ymd);
     const day = dayFrom(date, {
       lessons: ownLessons.filter((row) => row.ALL_TI_YMD === ymd),
       meals: meals.filter((row) => row.MLSV_YMD === ymd),
-      events: ownEvents.filter((row) => row.AA_YMD === ymd),
+      events: courses.length ? ofCourses(dayEvents, courses) : dayEvents,
     });
-    return { ...day, departments: departments.length > 1 ? departments : null };
+    return { ...day, departments: mustChoose && departments.length ? departments : null };
   });
 }

@@ -4,6 +4,8 @@ import { schoolCacheOf } from "./schoolCache.js";
 
 const recordOf = (childId, day) => ({ ...day, id: `${childId}:${day.date}`, childId });
 
+const isReal = (day) => !day.sample && !day.schoolNotFound && day.state !== "unknown";
+
 function storeDays(draft, childId, days) {
   const today = koreanDate(draft.now);
   const child = draft.get("children", childId);
@@ -14,7 +16,11 @@ function storeDays(draft, childId, days) {
     const stored = draft.get("schoolDays", record.id);
     // The past stays as the child had it, at whichever school that was.
     const isHistory = stored && day.date < today && stored.source !== day.source;
-    if (!isHistory) draft.put("schoolDays", record.id, record);
+    if (isHistory) continue;
+    // An empty reply also comes from a passing fault, so it never replaces what was known.
+    const isEmptied = stored?.source === day.source && isReal(stored) && !isReal(day);
+    const fields = isEmptied ? { askedAt: day.fetchedAt } : record;
+    draft.put("schoolDays", record.id, stored?.askedAt ? { askedAt: null, ...fields } : fields);
   }
 }
 
@@ -27,8 +33,15 @@ export async function refreshSchoolDays(context, familyId, { maxAgeMs } = {}) {
   const tried = new Set();
   let anyFailed = false;
 
-  async function refreshChild(child) {
-    const { value: days, failed } = await schoolCacheOf(context).days(child, { maxAgeMs });
+  async function refreshChild(child, data) {
+    const cache = schoolCacheOf(context);
+    const source = sourceOf(child, koreanDate(now()));
+    // A start without the key knows no real school, which is an outage and not news of the school.
+    if (cache.sample && data.schoolDays.some((day) => day.source === source && isReal(day))) {
+      anyFailed = true;
+      return;
+    }
+    const { value: days, failed } = await cache.days(familyId, child, { maxAgeMs });
     anyFailed ||= failed;
     if (days) await families.write(familyId, (draft) => storeDays(draft, child.id, days));
   }
@@ -45,7 +58,7 @@ export async function refreshSchoolDays(context, familyId, { maxAgeMs } = {}) {
     );
     if (children.length === 0) return anyFailed;
     for (const child of children) tried.add(attemptOf(child));
-    await Promise.all(children.map(refreshChild));
+    await Promise.all(children.map((child) => refreshChild(child, data)));
   }
 }
 
@@ -59,7 +72,7 @@ export async function schoolDaysBetween(context, familyId, child, range) {
   const { from, to } = child.schoolYear ? withinYear(range, child.schoolYear) : range;
   const missing = datesBetween(from, to).filter((date) => !byDate.has(date));
   if (child.schoolCode && missing.length > 0 && !failed) {
-    const more = await schoolCacheOf(context).days(child, {
+    const more = await schoolCacheOf(context).days(familyId, child, {
       range: { from: missing[0], to: missing.at(-1) },
     });
     failed = more.failed;

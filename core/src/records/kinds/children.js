@@ -53,6 +53,6 @@ export default {
       schoolYear`),
   ],
   guardianFields: field.names(`name color grade classNo regionCode schoolCode schoolName schoolKind
-    schoolYear bell dismissalByWeekday`),
+    schoolYear department bell dismissalByWeekday`),
   plans: "family",
 };

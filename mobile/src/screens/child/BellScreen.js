@@ -46,7 +46,7 @@ function PeriodPreview({ control, child }) {
   const { t } = useText();
   const { data: bell } = bellSchema.safeParse(useWatch({ control, name: "bell" }));
   if (!bell) return null;
-  const length = schoolLevel(child.schoolKind) === "elementary" ? 6 : 7;
+  const length = schoolLevel(child) === "elementary" ? 6 : 7;
   const periods = Array.from({ length }, (_, index) => ({ period: index + 1 }));
   return (
     <Card style={styles.preview}>

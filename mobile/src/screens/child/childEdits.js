@@ -2,16 +2,16 @@
 import {
   KINDS,
   RECORD_COLORS,
+  SPECIAL_SCHOOL,
   needsNewClass,
   schoolLevel,
   schoolYearOf,
 } from "@family-planner/core";
 
 const [SCHOOL_FIELDS] = KINDS.children.groups;
-const SPECIAL_SCHOOL = "특수학교";
 
 export const topGrade = (schoolKind) =>
-  schoolKind === SPECIAL_SCHOOL || schoolLevel(schoolKind) === "elementary" ? 6 : 3;
+  schoolKind === SPECIAL_SCHOOL || schoolLevel({ schoolKind }) === "elementary" ? 6 : 3;
 
 /** The form's fields for a search result, or for no school. */
 export const schoolFields = (school) => ({
