@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { launchOptions, PHONE } from "./e2e/support/browser.js";
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 1,
+  workers: Math.ceil(availableParallelism() / 2),
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },

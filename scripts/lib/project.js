@@ -11,12 +11,12 @@ export const MOBILE = path.join(ROOT, "mobile");
 // A global install from a git URL runs the build too, and passes its own destination down.
 const LOCAL_NPM = { npm_config_global: undefined, npm_config_prefix: undefined };
 
-/** Runs a command to its end. Throws if it fails. */
-export async function run(command, args, { cwd = ROOT, env } = {}) {
+/** Runs a command to its end. Throws if it fails. `output` is a file descriptor to print to. */
+export async function run(command, args, { cwd = ROOT, env, output } = {}) {
   const child = spawn(command, args, {
     cwd,
     env: { ...process.env, ...LOCAL_NPM, ...env },
-    stdio: "inherit",
+    stdio: output ? ["ignore", output, output] : "inherit",
     // npm and npx are batch files on Windows.
     shell: process.platform === "win32",
   });
