@@ -12,3 +12,4 @@ export * from "./school/schoolYear.js";
 export * from "./sharing/index.js";
 export * from "./sync/index.js";
 export * from "./time/index.js";
+export * from "./today/index.js";

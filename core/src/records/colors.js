@@ -1,15 +1,18 @@
-/** Each holds white text at a contrast of 4.5, and those near the overlap red come late. */
+/**
+ * Each holds white text at a contrast of 4.5. They are handed out in this order, so the first five,
+ * which share one clock, are far from each other, and every later one is far from its neighbours.
+ */
 export const RECORD_COLORS = [
   "#2563EB",
-  "#7C3AED",
-  "#047857",
-  "#854D0E",
-  "#A21CAF",
-  "#0E7490",
-  "#4D7C0F",
-  "#1E3A8A",
-  "#BE185D",
   "#B45309",
-  "#581C87",
+  "#047857",
+  "#A21CAF",
+  "#1E3A8A",
+  "#4D7C0F",
+  "#BE185D",
+  "#0E7490",
+  "#854D0E",
+  "#7C3AED",
   "#134E4A",
+  "#581C87",
 ];

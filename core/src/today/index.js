@@ -1,0 +1,2 @@
+export * from "./memberRides.js";
+export * from "./subjects.js";
