@@ -12,9 +12,9 @@ export default function RenameForm({ collection, record, name, ...fieldProps }) 
   const { isDirty } = form.formState;
   useLeaveGuard(isDirty);
 
-  const handleSave = form.handleSubmit((fields) => {
+  const handleSave = form.handleSubmit((values, fields) => {
     saveChanges([{ collection, id: record.id, fields }]);
-    form.reset(fields);
+    form.reset(values);
     showToast(t("common.saved"));
   });
   return (

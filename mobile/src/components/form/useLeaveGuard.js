@@ -1,7 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
-import { confirm, goBack } from "@/components/ui";
+import { confirm, goBack, ignoreSecondTap } from "@/components/ui";
 import { useText } from "@/i18n";
 
 /**
@@ -19,7 +19,9 @@ export default function useLeaveGuard(hasUnsavedInput) {
   });
 
   return function leave(navigate = goBack) {
+    if (finished.current) return;
     finished.current = true;
+    ignoreSecondTap();
     navigate();
   };
 }

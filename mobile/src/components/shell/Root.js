@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { Provider } from "react-redux";
 
-import { ToastHost } from "@/components/ui";
+import { TapShield, ToastHost } from "@/components/ui";
 import { useArrivals } from "@/hooks/useArrivals";
 import { useNotices } from "@/hooks/useNotices";
 import {
@@ -56,6 +56,7 @@ export default function Root() {
       <Stack screenOptions={SCREEN_OPTIONS} screenLayout={withGate} />
       <Background />
       <ToastHost />
+      <TapShield />
     </Provider>
   );
 }

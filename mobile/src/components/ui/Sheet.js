@@ -1,14 +1,20 @@
+import { useLayoutEffect } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useText } from "@/i18n";
 import { colors, CONTENT_WIDTH, radius, space } from "@/theme";
 import IconButton from "./IconButton";
+import { ignoreSecondTap, TapShield } from "./TapShield";
 import Text from "./Text";
 
 /** A bottom sheet, shown for as long as it is rendered. */
 export default function Sheet({ title, onClose, children }) {
   const { t } = useText();
   const insets = useSafeAreaInsets();
+  useLayoutEffect(() => {
+    ignoreSecondTap();
+    return ignoreSecondTap;
+  }, []);
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -25,6 +31,7 @@ export default function Sheet({ title, onClose, children }) {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -18,4 +18,5 @@ export { default as Text } from "./Text";
 export { default as Touchable } from "./Touchable";
 export { default as Chip, Chips } from "./Chip";
 export { default as IconButton, IconTile } from "./IconButton";
+export { ignoreSecondTap, TapShield } from "./TapShield";
 export { dismissToast, queueToast, showToast, ToastHost } from "./Toast";

@@ -103,8 +103,7 @@ function AcademyForm({ academy, academies }) {
   const today = useToday();
   const form = useCheckedForm(recordSchemas.academies, formValues(academy, academies));
   const { control, formState } = form;
-  const { isDirty, dirtyFields } = formState;
-  const leave = useLeaveGuard(isDirty);
+  const leave = useLeaveGuard(formState.isDirty);
   const isFull = !academy && academies.length >= LIMITS.academies;
 
   const payments = useRecords("payments");
@@ -122,13 +121,8 @@ function AcademyForm({ academy, academies }) {
     save({ ...fields, ...feeFields({ payments }, academy, change) });
   }
 
-  const handleSave = form.handleSubmit((values) => {
-    // An untouched field may have been changed by the other parent since the form opened.
-    const touched = Object.entries(values).filter(([name]) => !academy || dirtyFields[name]);
-    const fields = Object.fromEntries(touched);
-    const changesFee =
-      academy && dirtyFields.monthlyFee && fields.monthlyFee !== academy.monthlyFee;
-    if (!changesFee) save(fields);
+  const handleSave = form.handleSubmit((_values, fields) => {
+    if (!academy || !("monthlyFee" in fields)) save(fields);
     else if (overdueBills({ payments }, academy, today).length > 0) setUnsaved(fields);
     else saveWithFee(fields, false);
   });

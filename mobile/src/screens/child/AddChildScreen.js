@@ -13,11 +13,9 @@ const goToToday = () => router.dismissTo("/");
 export default function AddChildScreen() {
   const { t } = useText();
   const [siblings] = useState(useRecords("children"));
-  // One id for the screen, so that a double tap on Save adds one child.
-  const [id] = useState(newId);
 
   const handleSave = (fields, leave) => {
-    saveChanges([{ collection: "children", id, fields }]);
+    saveChanges([{ collection: "children", id: newId(), fields }]);
     leave(siblings.length === 0 ? goToToday : goBack);
   };
 

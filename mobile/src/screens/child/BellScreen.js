@@ -98,7 +98,7 @@ function BellForm({ child }) {
       footer={
         <Button
           title={t(child.bell ? "common.save" : "child.bell.confirm")}
-          onPress={handleSubmit(save)}
+          onPress={handleSubmit(({ bell }, changed) => save({ bell, ...changed }))}
         />
       }
     >

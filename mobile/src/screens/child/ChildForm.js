@@ -59,8 +59,6 @@ const ClassFields = memo(function ClassFields({ control, schoolKind, departments
 export default function ChildForm({ title, child, initialValues, onSave, renderExtras }) {
   const { t } = useText();
   const today = useToday();
-  // Changes are measured against the child as the form found it, not as sync has since made it.
-  const [opened] = useState(child);
   const [search, setSearch] = useState({ typed: "", unchosen: false });
   const form = useCheckedForm(recordSchemas.children, initialValues);
   const { control, formState, handleSubmit, setValue } = form;
@@ -78,7 +76,7 @@ export default function ChildForm({ title, child, initialValues, onSave, renderE
   };
   const handleSave = handleSubmit((checked) => {
     if (search.typed.trim()) setSearch({ ...search, unchosen: true });
-    else onSave(fieldsToSave(opened, checked, today), leave);
+    else onSave(fieldsToSave(child, checked, today), leave);
   });
 
   return (
@@ -116,7 +114,7 @@ export default function ChildForm({ title, child, initialValues, onSave, renderE
         schoolKind={values.schoolKind}
         departments={isSavedSchool && status?.departments}
       />
-      {opened && losesHours(opened, values) ? (
+      {child && losesHours(child, values) ? (
         <Banner tone="warning" title={t("child.form.losesHours")} />
       ) : null}
       <ColorField control={control} name="color" label={t("child.form.color")} />

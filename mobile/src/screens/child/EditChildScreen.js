@@ -17,9 +17,7 @@ export default function EditChildScreen() {
   if (!child) return <GoneScreen title={t("child.edit")} />;
 
   const handleSave = (fields, leave) => {
-    if (Object.keys(fields).length > 0) {
-      saveWithUndo([{ collection: "children", id, fields }], t("common.saved"));
-    }
+    saveWithUndo([{ collection: "children", id, fields }], t("common.saved"));
     leave();
   };
   const handleDelete = async (leave) => {

@@ -13,8 +13,8 @@ export default function DayTimesSheet({ item: { eventId, start, end }, date, onC
     start,
     end,
   });
-  const handleSave = handleSubmit((times) => {
-    saveWithUndo([changeDay(eventId, date, times)], t("common.saved"));
+  const handleSave = handleSubmit((_times, changed) => {
+    saveWithUndo([changeDay(eventId, date, changed)], t("common.saved"));
     onClose();
   });
   return (

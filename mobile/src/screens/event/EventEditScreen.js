@@ -1,5 +1,5 @@
 import { changedFields, editEvent, editScopes, formatDate, segmentsOf } from "@family-planner/core";
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { itemTitle } from "@/components/day";
 import { useCheckedForm, useLeaveGuard } from "@/components/form";
 import { Button, GoneScreen, Screen } from "@/components/ui";
@@ -20,15 +20,14 @@ function EditEventForm({ item, date }) {
   const planner = usePlanner();
   const today = useToday();
   const segments = segmentsOf(data, item.eventId);
-  // Fixed on opening: changes are measured against what the person saw.
-  const [opened] = useState(() => {
-    const { endsOn } = segments[segments.length - 1];
+  const { endsOn } = segments[segments.length - 1];
+  const opened = useMemo(() => {
     const values = valuesOf(
       { ...item.event, start: item.start, end: item.end, endsOn },
       { date, today },
     );
     return { values, fields: eventFormSchema.parse(values) };
-  });
+  }, [item, endsOn, date, today]);
   const form = useCheckedForm(eventFormSchema, opened.values);
   const leave = useLeaveGuard(form.formState.isDirty);
   const [asking, setAsking] = useState(null);

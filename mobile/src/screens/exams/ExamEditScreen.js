@@ -1,4 +1,4 @@
-import { changedFields, recordSchemas, removeRecord } from "@family-planner/core";
+import { recordSchemas, removeRecord } from "@family-planner/core";
 import { useLocalSearchParams } from "expo-router";
 import NoChildren from "@/components/NoChildren";
 import {
@@ -20,14 +20,10 @@ function ExamForm({ exam, title, childOptions }) {
     title: exam?.title ?? "",
     date: exam?.date ?? "",
   });
-  const { isDirty, defaultValues } = formState;
-  const leave = useLeaveGuard(isDirty);
+  const leave = useLeaveGuard(formState.isDirty);
 
-  const handleSave = (values) => {
-    const fields = exam ? changedFields(defaultValues, values) : values;
-    if (Object.keys(fields).length > 0) {
-      saveWithUndo([{ collection: "exams", id: exam?.id ?? newId(), fields }], t("common.saved"));
-    }
+  const handleSave = (_values, fields) => {
+    saveWithUndo([{ collection: "exams", id: exam?.id ?? newId(), fields }], t("common.saved"));
     leave();
   };
   const handleDelete = () => {

@@ -33,8 +33,8 @@ function NoticeTimes() {
   const { isDirty } = form.formState;
   useLeaveGuard(isDirty);
 
-  const handleSave = form.handleSubmit((times) => {
-    saveSettings(member, times);
+  const handleSave = form.handleSubmit((times, changed) => {
+    saveSettings(member, changed);
     form.reset(times);
     showToast(t("common.saved"));
   });

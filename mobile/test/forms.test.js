@@ -1,0 +1,81 @@
+import { renderApp } from "./support/renderApp";
+
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { field, otherPhoneSaves, press, stored, type, unsent } from "./support/forms";
+
+const BELL = {
+  firstPeriod: "08:50",
+  lessonMinutes: 40,
+  breakMinutes: 10,
+  lunchAfter: 4,
+  lunchMinutes: 50,
+};
+const CHILD = {
+  name: "서연",
+  color: "#2563EB",
+  regionCode: "B10",
+  schoolCode: "7000001",
+  schoolName: "지어낸초등학교",
+  schoolKind: "초등학교",
+  grade: 2,
+  classNo: 3,
+  schoolYear: 2027,
+  bell: BELL,
+};
+const open = (url, options) =>
+  renderApp(url, {
+    sample: false,
+    records: [{ collection: "children", id: "kid", fields: CHILD }],
+    ...options,
+  });
+
+describe("while a form is open, another phone saves a different field", () => {
+  test("Bell times shows it, and both hold", async () => {
+    await open("/child/bell?childId=kid");
+    await type("Monday", "13:00");
+    await otherPhoneSaves("children", "kid", {
+      bell: { ...BELL, firstPeriod: "09:10" },
+      dismissalByWeekday: { 3: "12:40" },
+    });
+    expect(field("Wednesday").props.value).toBe("12:40");
+    await press("Save");
+    expect(stored().children[0]).toMatchObject({
+      bell: { firstPeriod: "09:10" },
+      dismissalByWeekday: { 1: "13:00", 3: "12:40" },
+    });
+    expect(unsent().map(({ fields }) => Object.keys(fields))).toEqual([["dismissalByWeekday"]]);
+  });
+
+  test("Edit child keeps their grade beside my class", async () => {
+    await open("/child/kid");
+    await type("Class", "5");
+    await otherPhoneSaves("children", "kid", { name: "서윤", grade: 3, bell: null });
+    expect(field("Name").props.value).toBe("서윤");
+    await press("Save");
+    expect(stored().children[0]).toMatchObject({ name: "서윤", grade: 3, classNo: 5 });
+  });
+
+  test("Settings sends only my field", async () => {
+    await open("/settings", { plus: true });
+    await type("Morning briefing", "6:30");
+    await otherPhoneSaves("settings", "mom", { radarTime: "22:15" });
+    expect(screen.getByDisplayValue("22:15")).toBeTruthy();
+    await press("Save");
+    expect(unsent().map(({ fields }) => fields)).toEqual([{ briefingTime: "06:30" }]);
+  });
+});
+
+test("a second tap on Save adds nothing, and cannot reach the next screen", async () => {
+  await open("/exam/add");
+  await type("Title", "중간고사");
+  await type("Date", "2027-04-20");
+  const save = screen.getByRole("button", { name: "Save" });
+  await act(async () => {
+    fireEvent.press(save);
+    fireEvent.press(save);
+  });
+  expect(stored().exams).toHaveLength(1);
+  expect(screen.getByTestId("tap-shield")).toBeTruthy();
+  await act(async () => jest.advanceTimersByTime(1000));
+  expect(screen.queryByTestId("tap-shield")).toBeNull();
+});
