@@ -71,6 +71,16 @@ test("the masked picture goes to the share sheet, and a failure is shown", async
   expect(await screen.findByText(/could not be shared.*No space left/)).toBeOnTheScreen();
 });
 
+test("a guardian finds Share, and picks the day or the week", async () => {
+  await renderApp("/more", { as: "grandma", plus: true });
+  await press(/^Share/);
+  await press("Next day");
+  expect(screen.getByTestId("share-picture")).toHaveTextContent(/^Thu 11 Mar/);
+  await press("This week");
+  await press("Next week");
+  expect(screen.getByTestId("share-picture")).toHaveTextContent(/^Sun 14 Mar – Sat 20 Mar/);
+});
+
 test.each([
   ["/calendar", "Add your first child"],
   ["/makeups", "Nothing to make up"],

@@ -45,7 +45,7 @@ export default function MoreScreen() {
     <Screen title={t("shell.tabs.more")} subtitle={family.name}>
       <SyncStatus />
       <LinkRow to="inbox" subtitle={t("inbox.unread", { unread })} />
-      {isParent ? <ParentSections /> : null}
+      {isParent ? <ParentSections /> : <LinkRow to="share" />}
       <Section title={t("more.family")}>
         <LinkRow to="members" subtitle={listNames(members.map(({ displayName }) => displayName))} />
         {isParent ? <LinkRow to="plan" subtitle={t(plus ? "plan.on" : "plan.free")} /> : null}

@@ -17,10 +17,11 @@ function Line({ row, t }) {
         {formatSpan(row)}
       </Text>
       <Text variant="caption" color={colors.text} style={styles.what}>
+        {row.before}
         <Text variant="caption" color={row.child.color} style={styles.name}>
           {row.child.name}
         </Text>
-        {` ${row.title}${notes.length > 0 ? ` (${notes.join(" · ")})` : ""}`}
+        {`${row.after}${notes.length > 0 ? ` (${notes.join(" · ")})` : ""}`}
       </Text>
     </View>
   );

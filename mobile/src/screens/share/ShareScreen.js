@@ -1,6 +1,6 @@
-import { sharedSchedule, weekOf } from "@family-planner/core";
+import { addDays, formatDate, sharedSchedule, weekOf } from "@family-planner/core";
 import { useMemo, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import NoChildren from "@/components/NoChildren";
 import { Field, SwitchRow } from "@/components/form";
 import {
@@ -9,6 +9,7 @@ import {
   Card,
   Chip,
   Chips,
+  IconButton,
   Screen,
   Section,
   showToast,
@@ -18,10 +19,33 @@ import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { shareFile } from "@/services/shareFile";
+import { space } from "@/theme";
 import capturePicture from "./capturePicture";
 import SchedulePicture from "./SchedulePicture";
 
-const RANGES = { today: (today) => [today], week: weekOf };
+const RANGES = { day: (date) => [date], week: weekOf };
+
+function DateStepper({ range, dates, onStep }) {
+  const { t, language } = useText();
+  const ends = [...new Set([dates[0], dates.at(-1)])];
+  const style = ends.length > 1 ? "day" : "short";
+  const step = (direction, icon, sign) => (
+    <IconButton
+      icon={icon}
+      label={t(`share.${direction}.${range}`)}
+      onPress={() => onStep(sign * dates.length)}
+    />
+  );
+  return (
+    <View style={styles.stepper}>
+      {step("previous", "chevron-back", -1)}
+      <Text variant="heading" style={styles.dates}>
+        {ends.map((date) => formatDate(date, language, style)).join(" – ")}
+      </Text>
+      {step("next", "chevron-forward", 1)}
+    </View>
+  );
+}
 
 export default function ShareScreen() {
   const { t, language } = useText();
@@ -31,15 +55,16 @@ export default function ShareScreen() {
   const { settings } = useMe();
   const picture = useRef(null);
   const [leftOutIds, setLeftOutIds] = useState([]);
-  const [range, setRange] = useState("today");
+  const [range, setRange] = useState("day");
+  const [daysAhead, setDaysAhead] = useState(0);
+  const dates = useMemo(() => RANGES[range](addDays(today, daysAhead)), [range, today, daysAhead]);
   // Showing names once does not change the setting, so the next image is masked again.
   const [masked, setMasked] = useState(settings.maskNames);
   const [busy, setBusy] = useState(false);
   const schedule = useMemo(() => {
     const childIds = data.children.map(({ id }) => id).filter((id) => !leftOutIds.includes(id));
-    const dates = RANGES[range](today);
     return sharedSchedule(data, planner, { childIds, dates, masked, language });
-  }, [data, planner, leftOutIds, range, today, masked, language]);
+  }, [data, planner, leftOutIds, dates, masked, language]);
 
   if (data.children.length === 0) {
     return (
@@ -52,6 +77,10 @@ export default function ShareScreen() {
   const hasChild = schedule.children.length > 0;
   const handleToggle = (id) =>
     setLeftOutIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+  const handleRange = (name) => {
+    setRange(name);
+    setDaysAhead(0);
+  };
   const handleShare = async () => {
     setBusy(true);
     try {
@@ -101,11 +130,16 @@ export default function ShareScreen() {
             <Chip
               key={name}
               title={t(`share.ranges.${name}`)}
-              selected={range === name}
-              onPress={() => setRange(name)}
+              selected={range === name && dates.includes(today)}
+              onPress={() => handleRange(name)}
             />
           ))}
         </Chips>
+        <DateStepper
+          range={range}
+          dates={dates}
+          onStep={(days) => setDaysAhead(daysAhead + days)}
+        />
       </Field>
       <SwitchRow
         label={t("share.mask")}
@@ -128,4 +162,8 @@ export default function ShareScreen() {
   );
 }
 
-const styles = StyleSheet.create({ frame: { padding: 4 } });
+const styles = StyleSheet.create({
+  frame: { padding: 4 },
+  stepper: { flexDirection: "row", alignItems: "center", marginTop: space.xs },
+  dates: { flex: 1, textAlign: "center" },
+});
