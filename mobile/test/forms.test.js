@@ -79,3 +79,36 @@ test("a second tap on Save adds nothing, and cannot reach the next screen", asyn
   await act(async () => jest.advanceTimersByTime(1000));
   expect(screen.queryByTestId("tap-shield")).toBeNull();
 });
+
+describe("the time field", () => {
+  const saved = async () => {
+    await type("Title", "수학");
+    await press("Save");
+    return stored().events.map(({ start, end }) => `${start}-${end}`);
+  };
+
+  test.each(["4:30", "430"])("%s is the afternoon, though the box is not left", async (typed) => {
+    await open("/event/add");
+    await type("End", "6");
+    await type("Start", typed);
+    expect(screen.getByText("= 16:30")).toBeTruthy();
+    expect(await saved()).toEqual(["16:30-18:00"]);
+  });
+
+  test("7 to 9 offers the evening, and the end follows", async () => {
+    await open("/event/add");
+    await type("Start", "7");
+    await type("End", "9");
+    await press("Use 19:00");
+    expect(await saved()).toEqual(["19:00-21:00"]);
+  });
+
+  test("an end of 24:00 is not saved, and offers 23:59", async () => {
+    await open("/event/add");
+    await type("Start", "2200");
+    await type("End", "24:00");
+    expect(await saved()).toEqual([]);
+    await press("Use 23:59");
+    expect(await saved()).toEqual(["22:00-23:59"]);
+  });
+});

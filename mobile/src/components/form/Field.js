@@ -17,12 +17,23 @@ export function FieldPair({ children }) {
   );
 }
 
-/** A label, a control, and beneath it the hint or react-hook-form's `error`. */
-export default function Field({ label, hint, error, children }) {
+/** A label with an `aside` at its right, a control, and beneath it the hint or react-hook-form's `error`. */
+export default function Field({ label, aside, hint, error, children }) {
   const { language } = useText();
   return (
     <View style={styles.field}>
-      {label ? <Text variant="label">{label}</Text> : null}
+      {label ? (
+        <View style={styles.head}>
+          <Text variant="label" style={styles.half}>
+            {label}
+          </Text>
+          {aside ? (
+            <Text variant="label" color={colors.primary}>
+              {aside}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
       {children}
       {error?.message ? (
         <Text variant="caption" role="alert" color={colors.alert}>
@@ -36,6 +47,7 @@ export default function Field({ label, hint, error, children }) {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  head: { flexDirection: "row", gap: space.xs },
   pair: { flexDirection: "row", gap: space.sm },
   half: { flex: 1, minWidth: 0 },
 });

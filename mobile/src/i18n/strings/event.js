@@ -39,7 +39,6 @@ export default {
     travelHintFree:
       "How long it takes to get to where this ride starts. The family plan warns when that does not fit.",
     follows: "Follows the times of {{title}}",
-    beforeDawn: "{{time}} is before dawn. For the afternoon, enter {{afternoon}}.",
     saved: "Saved {{title}}",
     canStillSave: "You can still save",
     rides: "Rides",
@@ -132,7 +131,6 @@ export default {
     travelHintFree:
       "이 라이드의 출발지까지 가는 데 걸리는 시간이에요. 패밀리 플랜은 이 시간이 모자라면 알려 드려요.",
     follows: "{{title}} 시간이 바뀌면 함께 움직여요",
-    beforeDawn: "새벽 {{time}} 일정이에요. 오후라면 {{afternoon}}처럼 입력해 주세요.",
     saved: "{{title}} 저장했어요",
     canStillSave: "그대로 저장할 수 있어요",
     rides: "라이드",

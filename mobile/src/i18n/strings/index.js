@@ -9,6 +9,7 @@ export { default as child } from "./child";
 export { default as common } from "./common";
 export { default as event } from "./event";
 export { default as exams } from "./exams";
+export { default as form } from "./form";
 export { default as inbox } from "./inbox";
 export { default as licences } from "./licences";
 export { default as makeups } from "./makeups";

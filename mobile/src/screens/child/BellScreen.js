@@ -106,7 +106,12 @@ function BellForm({ child }) {
         <Banner tone="warning" title={t("common.item.estimated")} message={t("child.bell.why")} />
       )}
       <Section title={t("child.bell.periods")}>
-        <TimeField control={control} name="bell.firstPeriod" label={t("child.bell.firstPeriod")} />
+        <TimeField
+          control={control}
+          name="bell.firstPeriod"
+          literal
+          label={t("child.bell.firstPeriod")}
+        />
         <FieldPair>
           {numberField("lessonMinutes")}
           {numberField("breakMinutes")}

@@ -42,6 +42,7 @@ function NoticeTimes() {
     <Section title={t("settings.notices")}>
       <TimeField
         control={form.control}
+        literal
         name="briefingTime"
         label={t("settings.briefing")}
         hint={t("settings.briefingHint")}

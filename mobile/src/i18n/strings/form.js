@@ -1,0 +1,20 @@
+export default {
+  en: {
+    readAs: "= {{time}}",
+    useTime: "Use {{time}}",
+    doubt: {
+      dawn: "That is before dawn.",
+      evening: "That is the morning.",
+      midnight: "A day ends at 23:59.",
+    },
+  },
+  ko: {
+    readAs: "= {{time}}",
+    useTime: "{{time}} 입력",
+    doubt: {
+      dawn: "새벽 시간이에요.",
+      evening: "아침 시간이에요.",
+      midnight: "하루는 23:59에 끝나요.",
+    },
+  },
+};
