@@ -5,7 +5,7 @@ import path from "node:path";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 import Database from "libsql";
-import { FAMILY_COLLECTIONS } from "#core";
+import { field } from "#core";
 import { createClient, signIn } from "../../scripts/lib/client.js";
 import { connectMongo } from "../src/db/mongoModels.js";
 import { addOneOfEach, createFamily } from "./support/index.js";
@@ -15,6 +15,8 @@ import { onMongo } from "./support/storage.js";
 
 const FORMATS = path.join(import.meta.dirname, "formats");
 const saved = fs.readdirSync(FORMATS);
+const SAVED_COLLECTIONS = field.names(`children academies events exceptions breaks absences payments
+  exams schoolDays arrivals notifications`);
 const options = { skip: onMongo && "these are SQLite files" };
 
 const unzip = (format, name) =>
@@ -35,7 +37,7 @@ for (const format of saved) {
       const now = opened.get(`${collection}/${id}`);
       assert.deepEqual(now, { ...now, ...fields }, `${collection}/${id}`);
     }
-    for (const collection of [...FAMILY_COLLECTIONS, "schoolDays", "arrivals", "notifications"]) {
+    for (const collection of SAVED_COLLECTIONS) {
       assert.ok(
         phone.records.some((row) => row.collection === collection),
         collection,

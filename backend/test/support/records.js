@@ -35,6 +35,8 @@ export async function addOneOfEach(parent) {
     exceptions: await parent.post("/exceptions", { ...day, start: "15:10" }),
     breaks: await parent.post("/breaks", { from: "2027-08-01", to: "2027-08-05" }),
     absences: await parent.post("/absences", { ...day, childId, date: "2027-03-18" }),
+    busyTimes: await parent.post("/busyTimes", { memberId: parent.member.id, from: "2027-08-01" }),
+    acceptedProblems: await parent.post("/acceptedProblems", { ...day, childId, start: "15:30" }),
     payments: await parent.post("/payments", {
       academyId: academies.id,
       periodMonth: "2027-03",

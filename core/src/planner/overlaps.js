@@ -34,3 +34,10 @@ export function findOverlaps(items, plus) {
   }
   return overlaps;
 }
+
+/** Whether one member taking both rides would give a `driver` or `travel` overlap. */
+export function ridesClash(a, b, plus) {
+  if (a.tripId !== null && a.tripId === b.tripId) return false;
+  const [first, second] = a.startMinute <= b.startMinute ? [a, b] : [b, a];
+  return first.endMinute + (plus ? second.travelMinutes : 0) > second.startMinute;
+}

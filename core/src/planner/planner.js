@@ -1,8 +1,13 @@
 import { isPlusActive } from "../records/records.js";
+import { setAcceptedAside } from "./accepted.js";
+import { busySpansOn } from "./busy.js";
 import { itemsOn } from "./dayItems.js";
 import { findGaps } from "./gaps.js";
 import { findOverlaps } from "./overlaps.js";
 import { indexRecords } from "./recordIndex.js";
+import { uncoveredFinder } from "./uncovered.js";
+
+const live = (records = []) => records.filter(({ deleted }) => !deleted);
 
 /**
  * Plans any date from a family's records. Days are remembered, so treat them as read-only, and
@@ -11,7 +16,12 @@ import { indexRecords } from "./recordIndex.js";
 export function createPlanner(records) {
   const index = indexRecords(records);
   const plus = Boolean(records.plus);
+  const findUncovered = uncoveredFinder(index.children, live(records.academies));
+  const busyTimes = live(records.busyTimes);
+  const acceptedProblems = live(records.acceptedProblems);
   const days = new Map();
+
+  const busy = (date) => busySpansOn(busyTimes, date);
 
   function day(date) {
     let planned = days.get(date);
@@ -21,14 +31,17 @@ export function createPlanner(records) {
         items,
         gaps: findGaps(index.children, items),
         overlaps: findOverlaps(items, plus),
+        uncovered: findUncovered(items, busy(date)),
+        accepted: [],
       };
+      if (acceptedProblems.length > 0) planned = setAcceptedAside(planned, date, acceptedProblems);
       days.set(date, planned);
     }
     return planned;
   }
 
   const item = (eventId, date) => day(date).items.find((entry) => entry.eventId === eventId);
-  return { plus, day, item };
+  return { plus, day, item, busy };
 }
 
 export const plannerFor = (data, nowMs) =>

@@ -17,6 +17,7 @@ export function datesToCheck(data, from) {
   }
   for (const { date } of data.exceptions) name(date);
   for (const { to } of data.breaks) nameWeek(to);
+  for (const { from: first } of data.busyTimes ?? []) if (first) nameWeek(first);
   return [...datesBetween(from, horizon), ...[...later].sort()];
 }
 

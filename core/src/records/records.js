@@ -12,9 +12,11 @@ export const REFERENCES = {
   academyId: "academies",
   mutedAcademyIds: "academies",
   eventId: "events",
+  otherEventId: "events",
   seriesId: "events",
   forEventId: "events",
   makeupOfAbsenceId: "absences",
+  memberId: "members",
   driverMemberId: "members",
   driversByWeekday: "members",
 };
@@ -47,8 +49,9 @@ export function applyChanges(data, changes) {
   const next = { ...data };
   for (const { collection, id, fields } of changes) {
     const { deleted, ...content } = fields;
-    const others = next[collection].filter((record) => record.id !== id);
-    const changed = { ...findRecord(next[collection], id), ...content, id };
+    const records = next[collection] ?? [];
+    const others = records.filter((record) => record.id !== id);
+    const changed = { ...findRecord(records, id), ...content, id };
     next[collection] = deleted ? others : [...others, changed];
   }
   return next;

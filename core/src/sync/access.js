@@ -23,9 +23,12 @@ export function isVisibleTo(member, collection, record) {
 
 /** The fields that the member may see of a record that is visible to them. */
 export function visibleFields(member, collection, record, plus) {
-  const { privateTo, guardianFields } = KINDS[collection];
+  const { privateTo, guardianFields, ownFields = [] } = KINDS[collection];
   if (privateTo) return record;
-  if (member.role !== "parent") return pick(record, ["id", "deleted", ...guardianFields]);
+  if (member.role !== "parent") {
+    const own = record.memberId === member.id ? ownFields : [];
+    return pick(record, ["id", "deleted", ...guardianFields, ...own]);
+  }
   if (collection !== "family" || plus) return record;
   const { guardianInviteCode, ...rest } = record;
   return rest;

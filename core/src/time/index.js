@@ -1,3 +1,4 @@
 export * from "./calendar.js";
 export * from "./dates.js";
 export * from "./format.js";
+export * from "./holidays.js";

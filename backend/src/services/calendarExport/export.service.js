@@ -1,8 +1,6 @@
 import { Piscina } from "piscina";
 import { DEFAULT_SETTINGS, findRecord, PLANNER_COLLECTIONS, valuesOf } from "#core";
 
-const IN_THE_FILE = [...PLANNER_COLLECTIONS, "academies"];
-
 // Years of history take most of a second to write out, which no one else's edit should wait for.
 const pool = new Piscina({
   filename: new URL("./export.worker.js", import.meta.url).href,
@@ -13,7 +11,7 @@ const pool = new Piscina({
 
 /** The family's .ics file, in this member's language. */
 export async function exportCalendar({ families, now }, familyId, memberId) {
-  const data = await families.read(familyId, IN_THE_FILE);
+  const data = await families.read(familyId, PLANNER_COLLECTIONS);
   const { language } = findRecord(data.settings, memberId) ?? DEFAULT_SETTINGS;
-  return pool.run({ data: valuesOf(data, IN_THE_FILE), nowMs: now(), language });
+  return pool.run({ data: valuesOf(data, PLANNER_COLLECTIONS), nowMs: now(), language });
 }

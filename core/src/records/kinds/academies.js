@@ -24,4 +24,5 @@ export default {
   schema,
   groups: [["lat", "lng"]],
   guardianFields: field.names(`name address lat lng color leftOn`),
+  plans: "family",
 };

@@ -39,6 +39,8 @@ const schema = z
     // Null until a parent confirms the hours: the preset for the school kind is then an estimate.
     bell: optional(bell),
     dismissalByWeekday: optional(field.byWeekday(field.time)),
+    // Null until a parent has said, which counts as false.
+    needsPickup: optional(field.flag),
   })
   .check(
     rule("grade", "required", (r) => !r.schoolCode || r.grade != null),
@@ -53,6 +55,6 @@ export default {
       schoolYear`),
   ],
   guardianFields: field.names(`name color grade classNo regionCode schoolCode schoolName schoolKind
-    schoolYear department bell dismissalByWeekday`),
+    schoolYear department bell dismissalByWeekday needsPickup`),
   plans: "family",
 };

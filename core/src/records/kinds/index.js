@@ -1,7 +1,9 @@
 import absences from "./absences.js";
 import academies from "./academies.js";
+import acceptedProblems from "./acceptedProblems.js";
 import arrivals from "./arrivals.js";
 import breaks from "./breaks.js";
+import busyTimes from "./busyTimes.js";
 import children from "./children.js";
 import events from "./events.js";
 import exams from "./exams.js";
@@ -26,6 +28,7 @@ export { DEFAULT_SETTINGS } from "./settings.js";
  * @property {string[][]} [groups] Fields that only make sense together, and so merge as one.
  * @property {(fields: object) => string | null} [idOf] The id that every phone reaches for it.
  * @property {string[]} [guardianFields] What a guardian sees: what the planner needs, and places.
+ * @property {string[]} [ownFields] What a guardian also sees of one whose `memberId` is theirs.
  * @property {string} [privateTo] The field that names the one member who sees it.
  * @property {string[]} [owners] Id fields that name what it belongs to, and is deleted with.
  * @property {"family" | "series"} [plans] A change may move any item, or those of one series.
@@ -50,6 +53,8 @@ export const KINDS = {
   exceptions,
   breaks,
   absences,
+  busyTimes,
+  acceptedProblems,
   payments,
   exams,
   schoolDays,
