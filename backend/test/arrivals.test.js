@@ -56,6 +56,49 @@ test("a quiet notice from the fence next door gives way to the one that was mean
   assert.deepEqual(await inbox(), [["피아노", false]]);
 });
 
+test("an arrival that is sent the next morning gives its date", async (t) => {
+  const { server, mom, dad, arrival } = await setUp(t);
+  await server.setTime("2027-03-11T08:00:00+09:00");
+  await mom.post("/arrivals", arrival);
+  const [{ body, date }] = await noticesOf(dad, "arrival");
+  assert.equal(body, "엄마, 3월 10일 15:26에 피아노에 도착했어요 (서연 15:30)");
+  assert.equal(date, "2027-03-10");
+});
+
+test("Undo withdraws the notice, survives a resend, and lets the real arrival through", async (t) => {
+  const { mom, dad, arrival } = await setUp(t);
+  const withdrawn = async () =>
+    (await noticesOf(dad, "arrival")).map((notice) => Boolean(notice.withdrawn)).sort();
+  await mom.post("/arrivals", arrival);
+  await dad.delete("/arrivals/a1");
+  assert.deepEqual(await withdrawn(), [false]);
+
+  await mom.delete("/arrivals/a1");
+  await mom.delete("/arrivals/a1");
+  assert.deepEqual((await mom.post("/arrivals", arrival)).eventIds, []);
+  assert.deepEqual(await withdrawn(), [true]);
+  await mom.post("/arrivals", { ...arrival, id: "a2", arrivedAt: at("15:29") });
+  assert.deepEqual(await withdrawn(), [false, true]);
+});
+
+test("a tap needs no academy, but must name one of the day's rides", async (t) => {
+  const { mom, dad, lesson } = await setUp(t);
+  const hours = { weekdays: [3], start: "15:30", end: "15:45" };
+  const fields = { childId: lesson.childId, kind: "ride", title: "유치원 하원", ...hours };
+  const tap = { id: "t1", arrivedAt: at("15:28") };
+  for (const [rideId, field] of [
+    [undefined, "academyId"],
+    [lesson.id, "rideId"],
+  ]) {
+    assert.equal((await mom.request("POST", "/arrivals", { ...tap, rideId })).error.field, field);
+  }
+  const ride = await mom.post("/events", fields);
+  await mom.post("/arrivals", { ...tap, rideId: ride.id });
+  const [{ body, params }] = await noticesOf(dad, "arrival");
+  assert.equal(body, "엄마, 15:28에 유치원 하원 장소에 도착했어요 (서연 15:30)");
+  assert.equal(params.rideId, ride.id);
+});
+
 test("each parent's arrival is their own", async (t) => {
   const { mom, dad, arrival } = await setUp(t);
   await mom.post("/arrivals", arrival);

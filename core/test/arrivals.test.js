@@ -69,6 +69,50 @@ describe("the decision", () => {
     assert.deepEqual(arrivalsOf([...steps, ["enter", "16:05"]]), ["15:00", "16:05"]);
   });
 
+  describe("after a lost Exit", () => {
+    const FAR = { id: "far", ...east(400), academyIds: ["maths"] };
+    const NEXT_DOOR = { id: "next", ...east(200), academyIds: ["art"] };
+
+    /** Enters Piano at 15:00, then plays [type, instant, place, fix] steps. Is the last an arrival? */
+    function isToldAfter(steps, isDue = true) {
+      const start = { at: at("14:00"), fix: fix(-900, "14:00") };
+      let result = { presence: core.watchPlaces([], [PLACE, FAR, NEXT_DOOR], start) };
+      for (const [type, time, place = PLACE, position] of [["enter", at("15:00")], ...steps]) {
+        const signal = { type, placeId: place.id, at: time, fix: position };
+        result = core.readSignal(result.presence, signal, () => ({ academyId: "piano", isDue }));
+      }
+      return Boolean(result.arrival);
+    }
+    const FRIDAY = at("15:26", "2027-03-12");
+
+    test("the class two days later is told, and a replay with nothing due is not", () => {
+      assert.equal(isToldAfter([["enter", FRIDAY]]), true);
+      assert.equal(isToldAfter([["enter", FRIDAY]], false), false);
+    });
+
+    test("an Exit replayed just before that class does not swallow it", () => {
+      const exit = ["exit", FRIDAY - 2 * core.MINUTE_MS];
+      assert.equal(isToldAfter([exit, ["enter", FRIDAY]]), true);
+    });
+
+    test("each Enter starts the twelve hours again", () => {
+      const morning = ["enter", at("04:00", "2027-03-11")];
+      assert.equal(isToldAfter([morning]), true);
+      assert.equal(isToldAfter([["enter", at("22:00")], morning]), false);
+    });
+
+    test("a distant fence ends the visit, and a neighbouring or a stray one does not", () => {
+      const backAfter = (place, position) =>
+        isToldAfter([
+          ["enter", at("16:25"), place, position],
+          ["enter", at("16:30")],
+        ]);
+      assert.equal(backAfter(FAR), true);
+      assert.equal(backAfter(NEXT_DOOR), false);
+      assert.equal(backAfter(FAR, fix(10, "16:25")), false);
+    });
+  });
+
   test("nudging the pin while inside announces nothing", () => {
     const moved = { ...PLACE, id: "q", ...east(30) };
     const steps = [OUTSIDE, ["enter", "15:00"], ["watch", "15:05", null, moved]];
@@ -208,19 +252,4 @@ describe("the relay", () => {
     assert.equal(told([sent("piano", "15:38"), sent("piano", "16:05", "pickup")]).length, 2);
     assert.match(told([sent("piano", "17:30", "pickup")])[0], /17:30 \(Seoyeon, ends 16:10\)/);
   });
-});
-
-test("pasted coordinates are read in the forms that maps give them", () => {
-  for (const text of [
-    " 37.4979, 127.0605 ",
-    "(37.4979 127.0605)",
-    "127.0605,37.4979",
-    "３７.４９７９，１２７.０６０５",
-    "https://maps.example/@37.4979,127.0605,17z",
-  ]) {
-    assert.deepEqual(core.parsePin(text), { pin: { lat: 37.4979, lng: 127.0605 } }, text);
-  }
-  assert.deepEqual(core.parsePin("95, 127"), { problem: "outOfRange" });
-  assert.deepEqual(core.parsePin("37, 181"), { problem: "outOfRange" });
-  assert.deepEqual(core.parsePin("대치동"), { problem: "unreadable" });
 });

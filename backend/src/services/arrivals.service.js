@@ -1,6 +1,16 @@
-import { activeMembers, DAY_MS, isPlusActive, koreanDate, MINUTE_MS, planRelay } from "#core";
+import {
+  activeMembers,
+  DAY_MS,
+  isPlusActive,
+  koreanDate,
+  MINUTE_MS,
+  planRelay,
+  stopHolding,
+  UNDONE,
+} from "#core";
 import { ApiError, refusal } from "../utils/ApiError.js";
 import { actingMember } from "./family/members.service.js";
+import { withdrawNotice } from "./notices/inbox.service.js";
 import { plannerFrom } from "./school/outline.js";
 
 /** Arrivals are kept this long. An older one could not be told from one that was already relayed. */
@@ -11,6 +21,10 @@ const refuse = (status, reason, field, text) =>
   new ApiError(status, reason, `${field}: ${text}`, { field, reason });
 
 const noticeId = (arrivalId, memberId) => `arrival:${arrivalId}:${memberId}`;
+
+/** Every id that a notice of these sent arrivals can have. */
+const noticeIdsOf = (draft, entries) =>
+  entries.flatMap(({ id }) => draft.data.members.map((member) => noticeId(id, member.id)));
 
 const membersWithAccess = ({ data, now }) =>
   activeMembers(data.members, isPlusActive(data.family, now));
@@ -29,9 +43,21 @@ function onServerClock({ arrivedAt, sentAt }, now) {
 }
 
 function checkOwnership(draft, member, { id, academyId }) {
-  if (!draft.get("academies", academyId)) throw refusal("unknownReference", "academyId");
+  if (academyId && !draft.get("academies", academyId))
+    throw refusal("unknownReference", "academyId");
   const owner = draft.get("arrivals", id)?.memberId ?? member.id;
   if (owner !== member.id) throw refuse(409, "idTaken", "id", "Another arrival has this id.");
+}
+
+/** The notice is the newest entry's, and replaces those of the entries before it. */
+function tellOthers(draft, { memberId, date, entries }, { params, quiet }) {
+  for (const id of noticeIdsOf(draft, entries.slice(0, -1))) draft.remove("notifications", id);
+  const late = date < koreanDate(draft.now);
+  for (const other of membersWithAccess(draft)) {
+    if (other.id === memberId) continue;
+    const notice = { type: "arrival", params: { ...params, late }, date, quiet };
+    draft.notify({ ...notice, id: noticeId(entries.at(-1).id, other.id), memberId: other.id });
+  }
 }
 
 /** Stores an arrival once, whatever is resent, and tells the other members. Gives its record. */
@@ -39,20 +65,23 @@ export const relayArrival = ({ families }, familyId, memberId, input) =>
   families.write(familyId, (draft) => {
     const member = actingMember(draft, memberId);
     checkOwnership(draft, member, input);
-    const { id, academyId, rideId = null } = input;
+    const { id, academyId = null, rideId = null } = input;
     const entry = { id, academyId, rideId, arrivedAt: onServerClock(input, draft.now) };
     const planner = plannerFrom(draft, koreanDate(Date.parse(entry.arrivedAt) - DAY_MS));
     const plan = planRelay(draft.data, planner, member, entry);
+    if (!plan) throw refusal("unknownReference", "rideId");
     const record = draft.put("arrivals", plan.id, plan.fields);
-    if (!plan.notice) return record;
-
-    for (const other of membersWithAccess(draft)) {
-      if (other.id === member.id) continue;
-      if (plan.id !== id) draft.remove("notifications", noticeId(plan.id, other.id));
-      const notice = { ...plan.notice, type: "arrival", date: record.date };
-      draft.notify({ ...notice, id: noticeId(id, other.id), memberId: other.id });
-    }
+    if (plan.notice) tellOthers(draft, record, plan.notice);
     return record;
+  });
+
+/** Takes back the member's arrival, and the others' notices of it. An unknown id is already gone. */
+export const undoArrival = ({ families }, familyId, memberId, id) =>
+  families.write(familyId, (draft) => {
+    const stop = stopHolding(draft.data.arrivals, actingMember(draft, memberId).id, id);
+    if (!stop) return;
+    draft.put("arrivals", stop.id, UNDONE);
+    for (const notice of noticeIdsOf(draft, stop.entries)) withdrawNotice(draft, notice);
   });
 
 /** Sends one member a notice that takes the same way as an arrival, and says that it is a test. */

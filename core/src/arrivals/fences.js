@@ -1,5 +1,6 @@
+import { findRecord } from "../records/records.js";
 import { addDays, datesBetween, instantOf, koreanDate } from "../time/dates.js";
-import { DUE_WINDOW_MS } from "./due.js";
+import { DUE_WINDOW_MS } from "./handovers.js";
 import { hasPin, isSamePlace } from "./geo.js";
 
 const LOOK_AHEAD_DAYS = 28;
@@ -39,20 +40,34 @@ function dueSoonest(places, limit, planner, now) {
   return places.filter((place) => chosen.has(place));
 }
 
+function stateOfAcademy(academy, { mutedAcademyIds, now }) {
+  if (academy.leftOn && academy.leftOn <= koreanDate(now)) return "left";
+  if (!hasPin(academy)) return "noPin";
+  return mutedAcademyIds.includes(academy.id) ? "muted" : "overLimit";
+}
+
+const placesWanted = (options) =>
+  groupIntoPlaces(options.academies.filter((one) => stateOfAcademy(one, options) === "overLimit"));
+
 /**
  * The places that a phone should watch, at most `limit`, and each academy's state in `stateOf`:
  * "watched", "overLimit", "muted", "noPin" or "left".
  */
-export function planFences({ academies, mutedAcademyIds, planner, now, limit }) {
-  const today = koreanDate(now);
-  const stateOf = {};
-  for (const academy of academies) {
-    if (academy.leftOn && academy.leftOn <= today) stateOf[academy.id] = "left";
-    else if (!hasPin(academy)) stateOf[academy.id] = "noPin";
-    else stateOf[academy.id] = mutedAcademyIds.includes(academy.id) ? "muted" : "overLimit";
-  }
-  const wanted = academies.filter(({ id }) => stateOf[id] === "overLimit");
-  const places = dueSoonest(groupIntoPlaces(wanted), limit, planner, now);
+export function planFences({ planner, limit, ...options }) {
+  const stateOf = Object.fromEntries(
+    options.academies.map((academy) => [academy.id, stateOfAcademy(academy, options)]),
+  );
+  const places = dueSoonest(placesWanted(options), limit, planner, options.now);
   for (const id of places.flatMap((place) => place.academyIds)) stateOf[id] = "watched";
   return { places, stateOf };
+}
+
+/** The ids of an academy and of those that share its fence or are pinned within 50 m of it. */
+export function buildingOf(options, academyId) {
+  const academy = findRecord(options.academies, academyId);
+  if (!academy) return [];
+  if (!hasPin(academy)) return [academyId];
+  const fence = placesWanted(options).find(({ academyIds }) => academyIds.includes(academyId));
+  const near = options.academies.filter((other) => hasPin(other) && isSamePlace(academy, other));
+  return [...new Set([...near.map(({ id }) => id), ...(fence?.academyIds ?? [])])];
 }

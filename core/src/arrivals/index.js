@@ -1,5 +1,7 @@
-export { FENCE_RADIUS, hasPin, parsePin, roundPin } from "./geo.js";
 export { planFences } from "./fences.js";
-export { GOOD_FIX, readSignal, sideOf, watchPlaces } from "./presence.js";
-export { nearestDue } from "./due.js";
-export { planRelay } from "./relay.js";
+export { FENCE_RADIUS, hasPin } from "./geo.js";
+export { isRideDue, nearestDue } from "./handovers.js";
+export { leaveRemindersAhead } from "./leaveReminders.js";
+export { parsePin, pinDoubt, roundPin } from "./pins.js";
+export { GOOD_FIX, isGoodFix, readSignal, sideOf, watchPlaces } from "./presence.js";
+export { planRelay, stopHolding, UNDONE } from "./relay.js";

@@ -7,26 +7,29 @@
 // A presence is a list of places `{ id, lat, lng, academyIds }`, each with:
 //   side    "inside", "outside" or "unknown"
 //   since   when the last visit ended (outside; null if none did), or the watch began (unknown)
+//   seenAt  when the phone was last known to be inside, if ever
 // A fix is `{ lat, lng, accuracy, at }` or null. Times are epoch milliseconds.
 import { MINUTE_MS } from "../time/dates.js";
-import { FENCE_RADIUS, isSamePlace, metresBetween } from "./geo.js";
+import { FENCE_RADIUS, fencesOverlap, isSamePlace, metresBetween } from "./geo.js";
 
 /** How long after a registration an Enter may still be its replay. */
 const REPLAY_MS = 10 * MINUTE_MS;
 /** A shorter time outside is jitter at the edge, or a turn around the block. */
 const MIN_AWAY_MS = 10 * MINUTE_MS;
+/** With no Enter for this long, the last visit is over whatever became of its Exit. */
+const LONGEST_VISIT_MS = 12 * 60 * MINUTE_MS;
 const CLEARLY_AWAY_METRES = 300;
 
 /** What a fix must meet to count as evidence. */
 export const GOOD_FIX = { maxAge: MINUTE_MS, requiredAccuracy: 100 };
 
-const isGood = (fix, at) =>
+export const isGoodFix = (fix, at) =>
   Number.isFinite(fix?.accuracy) &&
   fix.accuracy <= GOOD_FIX.requiredAccuracy &&
   at - fix.at < GOOD_FIX.maxAge;
 
 const isClearlyAway = (place, fix, at) =>
-  isGood(fix, at) && metresBetween(place, fix) > CLEARLY_AWAY_METRES;
+  isGoodFix(fix, at) && metresBetween(place, fix) > CLEARLY_AWAY_METRES;
 
 /** The side of a fence that a position is on; "unknown" when its error reaches across the edge. */
 export function sideOf(place, position) {
@@ -35,23 +38,39 @@ export function sideOf(place, position) {
   return metres - position.accuracy > FENCE_RADIUS ? "outside" : "unknown";
 }
 
+/** Nobody saw this visit end, so it counts as having ended when it was last seen. */
+const lapse = (place) => ({ ...place, side: "outside", since: place.seenAt ?? null });
+
+/** An Exit can be lost, so a good fix outside stands in for one. */
+function afterFix(place, { at, fix }) {
+  if (place.side !== "inside" || !isGoodFix(fix, at) || fix.at < place.seenAt) return place;
+  if (isClearlyAway(place, fix, at)) return lapse(place);
+  return sideOf(place, fix) === "outside" ? afterExit(place, { at }) : place;
+}
+
+/** So does an Enter of a fence too far away to be in both, unless a fix says otherwise. */
+function afterEnterOf(entered, place, signal) {
+  if (place.side !== "inside") return place;
+  const { at, fix } = signal;
+  const isStillHere = isGoodFix(fix, at) && sideOf(place, fix) === "inside";
+  return fencesOverlap(place, entered) || isStillHere ? afterFix(place, signal) : lapse(place);
+}
+
 function standingAtWatch(place, known, { at, fix }) {
-  // An Exit can be lost, and the place would then never announce again.
-  if (known?.side === "inside" && isClearlyAway(place, fix, at)) {
-    return { side: "outside", since: null };
-  }
   // A fix inside does not override "outside": the Enter for it may be minutes behind.
-  if (known && known.side !== "unknown") return { side: known.side, since: known.since };
-  const side = isGood(fix, at) ? sideOf(place, fix) : "unknown";
-  return { side, since: side === "unknown" ? at : null };
+  if (known && known.side !== "unknown") return afterFix({ ...known, ...place }, { at, fix });
+  const side = isGoodFix(fix, at) ? sideOf(place, fix) : "unknown";
+  const since = side === "unknown" ? at : null;
+  return { ...place, side, since, ...(side === "inside" && { seenAt: at }) };
 }
 
 /** The presence for fences that are about to be registered. A nudged pin keeps what was known. */
 export function watchPlaces(presence, places, { at, fix }) {
-  return places.map((place) => {
+  return places.map(({ id, lat, lng, academyIds }) => {
+    const place = { id, lat, lng, academyIds };
     const known =
-      presence.find(({ id }) => id === place.id) ?? presence.find((old) => isSamePlace(old, place));
-    return { ...place, ...standingAtWatch(place, known, { at, fix }) };
+      presence.find((old) => old.id === id) ?? presence.find((old) => isSamePlace(old, place));
+    return standingAtWatch(place, known, { at, fix });
   });
 }
 
@@ -72,18 +91,24 @@ function isNewVisit({ side, since }, at) {
  * of a place is meant and whether anything is on there: `{ academyId, isDue }`.
  */
 export function readSignal(presence, signal, dueAt) {
-  const place = presence.find(({ id }) => id === signal.placeId);
+  const { at, fix } = signal;
+  const index = presence.findIndex(({ id }) => id === signal.placeId);
   const unchanged = { presence, arrival: null };
-  if (!place) return unchanged;
-  const withPlace = (next) => presence.map((other) => (other === place ? next : other));
-  if (signal.type === "exit")
-    return { presence: withPlace(afterExit(place, signal)), arrival: null };
+  if (index < 0) return unchanged;
+  const withPlace = (places, next) => places.map((other, each) => (each === index ? next : other));
+  if (signal.type === "exit") {
+    return { presence: withPlace(presence, afterExit(presence[index], signal)), arrival: null };
+  }
 
-  const inside = withPlace({ ...place, side: "inside", since: null });
-  if (!isNewVisit(place, signal.at)) return { presence: inside, arrival: null };
+  const known = presence.map((other) => afterEnterOf(presence[index], other, signal));
+  const place = known[index];
+  const inside = withPlace(known, { ...place, side: "inside", since: null, seenAt: at });
+  const isLongUnseen = at - place.seenAt >= LONGEST_VISIT_MS;
+  if (!isNewVisit(place, at) && !isLongUnseen) return { presence: inside, arrival: null };
 
-  const { academyId, isDue } = dueAt(place.academyIds, signal.at);
+  const { academyId, isDue } = dueAt(place.academyIds, at);
+  if (isDue) return { presence: inside, arrival: { academyId, at } };
   // A stray Enter is dropped only on good evidence, and never when someone is expected.
-  if (!isDue && isClearlyAway(place, signal.fix, signal.at)) return unchanged;
-  return { presence: inside, arrival: { academyId, at: signal.at } };
+  if (isClearlyAway(place, fix, at)) return unchanged;
+  return { presence: inside, arrival: isNewVisit(place, at) ? { academyId, at } : null };
 }

@@ -102,14 +102,15 @@ export function nextNoticeAt(data, nowMs) {
 }
 
 /**
- * What one parent's phone should have scheduled.
+ * What one member's phone should have scheduled, with the phone's own `reminders`.
  * Past the limit, the furthest reminders wait for a later sync; briefings and radars never do.
  */
-export function noticesAhead(data, memberId, nowMs) {
+export function noticesAhead(data, memberId, nowMs, reminders = []) {
   const untilMs = nowMs + DAYS_AHEAD * DAY_MS;
-  const isReminder = ({ type }) => Number(type === "tuition" || type === "exam");
+  const isReminder = ({ type }) => Number(type !== "briefing" && type !== "radar");
   return noticesBetween(data, nowMs, untilMs)
     .filter((notice) => notice.memberId === memberId && nowMs < notice.at && notice.at <= untilMs)
+    .concat(reminders)
     .sort((a, b) => isReminder(a) - isReminder(b) || a.at - b.at)
     .slice(0, MOST_PENDING);
 }

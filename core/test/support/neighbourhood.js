@@ -6,6 +6,7 @@ const CENTRE = { lat: 37.4979, lng: 127.0605 };
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
 export const MOM = { id: "mom", displayName: "Mom", role: "parent" };
+export const DAD = { id: "dad", displayName: "Dad", role: "parent" };
 
 /** The point this many metres east of the neighbourhood's centre. */
 export function east(metres) {
@@ -27,12 +28,19 @@ export const lesson = (academyId, start, end, more) => ({
   ...more,
 });
 
-export const ride = (id, forEventId, start, end) =>
-  lesson(null, start, end, { id, kind: "ride", title: id, forEventId, driverMemberId: MOM.id });
+export const ride = (id, forEventId, start, end, more) =>
+  lesson(null, start, end, {
+    id,
+    kind: "ride",
+    title: id,
+    forEventId,
+    driverMemberId: MOM.id,
+    ...more,
+  });
 
 export const familyWith = (academies, events = []) => ({
   family: { plan: "free" },
-  members: [MOM],
+  members: [MOM, DAD],
   children: [
     { id: "seoyeon", name: "Seoyeon" },
     { id: "minjun", name: "Minjun" },
@@ -43,15 +51,16 @@ export const familyWith = (academies, events = []) => ({
   breaks: [],
   absences: [],
   schoolDays: [],
+  settings: [],
   arrivals: [],
 });
 
-/** Relays sent arrivals as the backend does, and gives the records and the recipient's notices. */
+/** Relays sent arrivals (Mom's, unless `by` another) as the backend does, and gives the records and the recipient's notices. */
 export function relayAll(family, entries, planner = plannerFor(family, 0)) {
   const records = new Map();
   const notices = new Map();
-  for (const entry of entries) {
-    const plan = planRelay({ ...family, arrivals: [...records.values()] }, planner, MOM, entry);
+  for (const { by = MOM, ...entry } of entries) {
+    const plan = planRelay({ ...family, arrivals: [...records.values()] }, planner, by, entry);
     records.set(plan.id, { ...records.get(plan.id), ...plan.fields, id: plan.id });
     if (plan.notice) notices.set(plan.id, plan.notice);
   }

@@ -5,6 +5,7 @@ import {
   formatDate,
   koreanDate,
   koreanTime,
+  leaveRemindersAhead,
   noticesAhead,
   noticeText,
 } from "@family-planner/core";
@@ -29,14 +30,17 @@ function wantedNotices(state, now) {
   const data = selectFamilyData(state);
   const planner = selectPlanner(state);
   const synced = syncLine(state.copy.syncedAt);
+  const { id: memberId } = selectMe(state).member;
+  const toLeave = leaveRemindersAhead(data, planner, memberId, now);
   // One that has already shown must not come again when its time is moved later.
-  return noticesAhead(data, selectMe(state).member.id, now)
+  return noticesAhead(data, memberId, now, toLeave)
     .filter(({ id }) => !findRecord(data.notifications, id) && !(shownAt(id) <= now))
     .map(({ id, type, at, date, params }) => {
-      const { title, body } = noticeText({ type, params: params(planner) }, i18n.language);
+      const notice = { type, date, params: params(planner) };
+      const { title, body } = noticeText(notice, i18n.language);
       // A newer sync time alone is worth redoing only the next day's.
       const version = JSON.stringify([at, title, body, at - now < DAY_MS && synced]);
-      return { id, at, link: linkOf({ type, date }), title, body: `${body}\n${synced}`, version };
+      return { id, at, link: linkOf(notice), title, body: `${body}\n${synced}`, version };
     });
 }
 

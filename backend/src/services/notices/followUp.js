@@ -1,4 +1,5 @@
 import { collectionsWhere, PLANNER_COLLECTIONS, seriesIdOf } from "#core";
+import { notifyDoneRides } from "../doneRides.js";
 import { notifyOverlaps } from "./overlapNotices.js";
 import { notifyRideChanges, updateUnseenRides } from "./rideNotices.js";
 import { rideScheduleOf } from "./rideSchedule.js";
@@ -32,5 +33,6 @@ const mayBeRideNotice = ({ collection, record }) =>
 /** Writes the notices that a transaction's changes call for, whoever made them, as part of it. */
 export function writeFollowUpNotices(draft) {
   if (draft.touches(PLANNER_COLLECTIONS)) writeRideNotices(draft);
+  notifyDoneRides(draft);
   if (draft.changedRows.some(mayBeRideNotice)) updateUnseenRides(draft);
 }

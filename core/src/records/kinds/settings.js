@@ -18,6 +18,8 @@ const schema = z.object({
   briefingTime: withDefault(field.time, DEFAULT_SETTINGS.briefingTime),
   radarTime: withDefault(field.time, DEFAULT_SETTINGS.radarTime),
   arrivalAlerts: withDefault(field.flag, DEFAULT_SETTINGS.arrivalAlerts),
+  // Minutes before a ride for "time to leave", which is off while this is not set.
+  leaveMinutes: field.optional(field.whole(0, 120)),
   maskNames: withDefault(field.flag, DEFAULT_SETTINGS.maskNames),
   language: withDefault(field.oneOf(LANGUAGES), DEFAULT_SETTINGS.language),
   mutedAcademyIds: withDefault(z.array(field.recordId, "badId").max(LIMITS.academies, "badId"), []),

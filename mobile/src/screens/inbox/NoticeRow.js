@@ -11,6 +11,7 @@ const LOOKS = {
   radar: { icon: "moon", color: colors.primary },
   overlap: { icon: "warning", color: colors.alert },
   arrival: { icon: "location", color: colors.success },
+  done: { icon: "checkmark-circle", color: colors.success },
   tuition: { icon: "wallet", color: colors.warning },
   exam: { icon: "school", color: colors.primary },
   ride: { icon: "car", color: colors.primary },

@@ -7,9 +7,10 @@ import api from "../api";
 
 /** What a tap on a notice needs. It is plain data, which the system keeps with a notification. */
 export const linkOf = ({ type, date, params }) =>
-  type === "overlap" ? { type, date, pair: params.key } : { type, date };
+  type === "overlap" ? { type, date, pair: params.key } : { type, date, rideId: params?.rideId };
 
-export function openLink({ type, date, pair }) {
+export function openLink({ type, date, pair, rideId }) {
+  if (rideId) return router.push({ pathname: "/event/[id]", params: { id: rideId, date } });
   if (type === "overlap") return router.push({ pathname: "/overlap", params: { date, pair } });
   if (type === "exam") return router.push("/exam");
   const tab = type === "tuition" ? "/tuition" : { pathname: "/", params: { date } };
