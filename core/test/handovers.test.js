@@ -102,6 +102,15 @@ describe("in one building", () => {
     assert.deepEqual(marked(muting(street(20), "Piano"), [fence("Maths", "15:25")]), [["toMaths"]]);
   });
 
+  test("of one child's classes with no rides, the nearest is meant", () => {
+    const family = familyWith(
+      [academy("Piano", 0), academy("Art", 10)],
+      [lesson("Piano", "15:30", "16:30"), lesson("Art", "17:00", "18:00")],
+    );
+    assert.match(told(family, [fence("Piano", "16:55")])[0], /at Art/);
+    assert.match(told(family, [fence("Art", "16:35")])[0], /at Piano/);
+  });
+
   test("a child who only changes rooms is not handed over then", () => {
     const family = familyWith(
       [academy("Piano", 0), academy("Art", 10)],

@@ -57,7 +57,7 @@ function handoversOn(planner, date) {
   return [...rides, ...items.filter(isAcademyClass).flatMap(endsWithNoRide)];
 }
 
-const gapTo = ({ from, to }, at) => Math.max(from - at, at - to, 0);
+export const gapTo = ({ from, to }, at) => Math.max(from - at, at - to, 0);
 
 export const isDueAt = (handover, at) => gapTo(handover, at) <= DUE_WINDOW_MS;
 

@@ -1,6 +1,6 @@
 // Whose handovers an arrival is about.
 import { MINUTE_MS, koreanDate } from "../time/dates.js";
-import { handoverOf, handoversDue, isDueAt } from "./handovers.js";
+import { gapTo, handoverOf, handoversDue, isDueAt } from "./handovers.js";
 
 /** Signs of one member at one place within this time are one stop. */
 export const SAME_STOP_MS = 10 * MINUTE_MS;
@@ -46,7 +46,13 @@ function nextOf(ofChild, memberId, at) {
   // A short class's pickup is already due during the drop-off.
   if (last?.memberId === memberId && Math.abs(at - last.at) < SAME_STOP_MS) return [];
   const open = ofChild.slice(lastDone + 1).filter(({ duty }) => duty === "mine");
-  return open.find((handover) => !isChangeover(handover, ofChild)) ?? open[0] ?? [];
+  const atTheDoor = open.filter((handover) => !isChangeover(handover, ofChild));
+  const likely = atTheDoor.length > 0 ? atTheDoor : open;
+  // With no ride entered, nothing says that the member came for that class and not a nearer one.
+  const yields = (one) =>
+    !one.ride &&
+    likely.some((other) => other.lesson !== one.lesson && gapTo(other, at) < gapTo(one, at));
+  return likely.find((handover) => !yields(handover)) ?? [];
 }
 
 const placeKeyOf = ({ academyId, lesson, ride }) => academyId ?? (lesson ?? ride).title;
