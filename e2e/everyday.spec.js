@@ -51,15 +51,16 @@ test("tuition rolls when paid, skips a month, undoes, and goes overdue", async (
   await openTab(mom, "Tuition");
   const card = mom.getByTestId("tuition-keys");
   const total = mom.getByTestId("tuition-total");
-  await expect(card).toContainText("₩150,000 · due 25 Mar");
-  await button(card, /^Mark paid/).click();
+  await expect(card).toContainText("김민준₩150,000 · due 25 Mar");
+  await button(card, /^Mark paid: March/).dblclick();
   await expect(card).toContainText("due 25 Apr");
   await expect(total).toContainText("₩150,000 paid · ₩0 to pay");
 
   await family.dad.api.patch("/academies/keys", { monthlyFee: 180_000 });
   await expect(card).toContainText("₩180,000 · due 25 Apr");
-  await expect(card).toContainText("March 2027: paid ₩150,000");
-  await button(card, /^Skip month/).click();
+  await expect(card).toContainText("March: paid ₩150,000");
+  await button(card, /^Adjust or skip/).click();
+  await button(mom, /^Skip month: April/).click();
   await expect(card).toContainText("due 25 May");
   await button(card, /^Undo/).click();
   await expect(card).toContainText("due 25 Apr");
@@ -67,6 +68,11 @@ test("tuition rolls when paid, skips a month, undoes, and goes overdue", async (
   await setTime("2027-05-02T12:00:00+09:00");
   await expect(card).toContainText("Overdue");
   await expect(total).toContainText("₩180,000 overdue from earlier months");
+
+  await button(card, /^Adjust or skip/).click();
+  await textbox(mom, /^Amount paid/).fill("15만5천원");
+  await button(mom.getByRole("dialog"), /^Mark paid: April/).click();
+  await expect(card).toContainText("April: paid ₩155,000");
 });
 
 test("a new fee leaves an overdue month alone, unless it is a correction", async ({
@@ -103,6 +109,8 @@ test("nothing is overdue from before an academy or its fee was entered", async (
   await expect(mom.getByTestId("tuition-art")).toContainText("Paid already?");
 
   await setTime("2027-05-02T12:00:00+09:00");
+  await button(mom, "Not yet, Art House").click();
+  await expect(mom.getByTestId("tuition-art")).toContainText("2 months overdue");
   await button(mom, /^Judo Hall/).click();
   await textbox(mom, /^Monthly fee/).fill("120,000원");
   await button(mom, "Save").click();

@@ -38,7 +38,7 @@ test("marking tuition paid rolls its due date, in Korean", async () => {
   await renderApp("/tuition", { language: "ko" });
   const card = screen.getByTestId("tuition-taekwondo");
   expect(card).toHaveTextContent(/150,000원 · 3월 10일까지/);
-  await press(/^납부 처리/, within(card));
+  await press(/^3월분 납부 처리/, within(card));
   expect(card).toHaveTextContent(/150,000원 · 4월 10일까지/);
 });
 

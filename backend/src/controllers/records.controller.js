@@ -1,22 +1,31 @@
-import { absenceStatus, canRead, findRecord, koreanDate, makeupFor } from "#core";
+import { absenceStatus, canRead, findRecord, koreanDate, makeupFor, overdueFeesOf } from "#core";
 import { presenterFor } from "../services/family/present.js";
 import { createRecord, updateRecord } from "../services/records.service.js";
 import { refusal } from "../utils/ApiError.js";
 import { reply } from "../utils/reply.js";
 
-const withProgress = (absence, data, today) => ({
-  ...absence,
-  status: absenceStatus(absence, data, today),
-  makeupEventId: makeupFor(absence, data)?.id ?? null,
-});
+/** Fields that a reply works out from other records, and the bulky collections that it `needs`. */
+const DERIVED = {
+  absences: {
+    fieldsOf: (absence, data, today) => ({
+      status: absenceStatus(absence, data, today),
+      makeupEventId: makeupFor(absence, data)?.id ?? null,
+    }),
+  },
+  academies: {
+    needs: ["payments"],
+    fieldsOf: (academy, data) => ({ overdueFees: overdueFeesOf(data, academy) }),
+  },
+};
 
 export default function createRecordsController(context, collection) {
   const targetOf = (req) => ({ familyId: req.family.id, memberId: req.member.id, collection });
+  const { needs = [], fieldsOf } = DERIVED[collection] ?? {};
+  const read = (req) => context.families.read(req.family.id, [collection, ...needs]);
 
   function present(req, data, record) {
     const nowMs = context.now();
-    const whole =
-      collection === "absences" ? withProgress(record, data, koreanDate(nowMs)) : record;
+    const whole = { ...record, ...fieldsOf?.(record, data, koreanDate(nowMs)) };
     return presenterFor(req.member, data.family, nowMs)(collection, whole);
   }
 
@@ -27,7 +36,7 @@ export default function createRecordsController(context, collection) {
     },
 
     async list(req, res) {
-      const data = await context.families.read(req.family.id, [collection]);
+      const data = await read(req);
       reply(
         res,
         data[collection].map((record) => present(req, data, record)),
@@ -35,26 +44,26 @@ export default function createRecordsController(context, collection) {
     },
 
     async show(req, res) {
-      const data = await context.families.read(req.family.id, [collection]);
+      const data = await read(req);
       const record = findRecord(data[collection], req.params.id);
       if (!record) throw refusal("notFound");
       reply(res, present(req, data, record));
     },
 
     async create(req, res) {
-      const { record, data } = await createRecord(context, targetOf(req), req.body);
-      reply(res, present(req, data, record), 201);
+      const record = await createRecord(context, targetOf(req), req.body);
+      reply(res, present(req, await read(req), record), 201);
     },
 
     async update(req, res) {
-      const { record, data } = await updateRecord(context, targetOf(req), req.params.id, req.body);
-      reply(res, present(req, data, record));
+      const record = await updateRecord(context, targetOf(req), req.params.id, req.body);
+      reply(res, present(req, await read(req), record));
     },
 
     async remove(req, res) {
       const { id } = req.params;
-      const { record, data } = await updateRecord(context, targetOf(req), id, { deleted: true });
-      reply(res, { ...present(req, data, record), deleted: true });
+      const record = await updateRecord(context, targetOf(req), id, { deleted: true });
+      reply(res, { ...present(req, await read(req), record), deleted: true });
     },
   };
 }

@@ -13,7 +13,7 @@ function write({ families }, { familyId, memberId, collection }, changeFor) {
     editAs(draft, { memberId }, (apply) => {
       const { id, fields } = changeFor(draft);
       apply({ collection, id, fields, baseRev: draft.rev, at: draft.now });
-      return { record: draft.row(collection, id)?.record ?? { id }, data: draft.data };
+      return draft.row(collection, id)?.record ?? { id };
     }),
   );
 }

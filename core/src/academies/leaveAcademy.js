@@ -1,9 +1,11 @@
 import * as z from "zod";
-import { endSeries, segmentOn } from "../edits/seriesEdits.js";
+import { endSeries } from "../edits/seriesEdits.js";
 import { seriesIdOf } from "../planner/recordIndex.js";
 import * as field from "../records/fields.js";
 import { addMonths, monthOf } from "../time/calendar.js";
-import { billFor, paymentsOf, skipBill } from "./tuition.js";
+import { eventsHeldAt } from "./attendance.js";
+import { skipBill } from "./billEdits.js";
+import { billFor, paymentsOf } from "./tuition.js";
 
 export const leaveDateSchema = z.object({ date: field.date });
 
@@ -11,10 +13,7 @@ const setLeftOn = ({ id }, leftOn) => ({ collection: "academies", id, fields: { 
 
 /** From `date` on, the academy has no classes, rides, dues or fence. What came before stays. */
 export function leaveAcademy(data, academy, date) {
-  // A series that has since moved to another academy is no longer this one's.
-  const isStillHeld = (event) =>
-    event.startsOn >= date || event === segmentOn(data, seriesIdOf(event), date);
-  const held = data.events.filter((event) => event.academyId === academy.id && isStillHeld(event));
+  const held = eventsHeldAt(data, academy, date);
   const endings = held.flatMap((event) => endSeries(data, seriesIdOf(event), date));
   // A ride is reached both through its class and through its own academy.
   const byId = new Map(endings.map((change) => [change.id, change]));

@@ -5,7 +5,8 @@ import { DEFAULT_SETTINGS } from "../records/kinds/index.js";
 import { DAY_MS, MINUTE_MS, addDays, datesBetween, instantOf, koreanDate } from "../time/dates.js";
 import { monthOf } from "../time/calendar.js";
 import { briefingParams, radarParams } from "./dayDigest.js";
-import { billFor, dueDateIn, paymentsOf } from "../academies/tuition.js";
+import { dueDateIn } from "../academies/terms.js";
+import { billFor, paymentsOf } from "../academies/tuition.js";
 
 const HOUR_MS = 60 * MINUTE_MS;
 const REMINDER_TIME = "09:00";

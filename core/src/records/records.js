@@ -1,3 +1,4 @@
+import { koreanDate } from "../time/dates.js";
 import { errorText } from "./errorText.js";
 import { KINDS, recordSchemas } from "./kinds/index.js";
 
@@ -28,6 +29,10 @@ export const schoolChildId = (eventId) =>
 
 /** The id that both parents' phones reach for the same record, or null where ids are random. */
 export const derivedId = (collection, fields) => KINDS[collection].idOf?.(fields) ?? null;
+
+/** The record `after` an edit made at `atMs`, with the fields that follow from when that was. */
+export const stamped = (collection, before, after, atMs) =>
+  KINDS[collection].stamp?.(before, after, koreanDate(atMs)) ?? after;
 
 /** `{ ok, fields }` with typed input cleaned and unknown fields dropped, or `{ ok, error }`. */
 export function checkInput(schema, input) {

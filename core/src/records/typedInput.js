@@ -4,7 +4,9 @@ import { toClock } from "../time/dates.js";
 
 const TIME = /^(오전|오후)?(\d{1,2}?)(?:[:.시]?(\d\d)분?|시(\d)분|시(반)?)?(am|pm)?$/;
 const DATE = /^(\d{4})(?:[-./년](\d{1,2})[-./월](\d{1,2})[.일]?|(\d\d)(\d\d))$/;
-const NUMBER = /^₩?(\d{1,3}(?:,\d{3})+|\d+|\d+\.\d+(?=만))(만)?(?:원|won|분|min|일|학년)?$/;
+const NUMBER = /^₩?(\d{1,3}(?:,\d{3})+|\d+)(?:원|won|분|min|일|학년)?$/;
+// "15만5" is refused: it may be 150,005 or, as it is spoken, 155,000.
+const IN_UNITS = /^₩?(?:([\d,]+(?:\.\d+)?)만)?(?:(\d{0,3})천)?(?:(\d?)백)?(\d,?\d{3}|\d{3})?원?$/;
 
 const squeeze = (text) => text.normalize("NFKC").replace(/\s/g, "").toLowerCase();
 const forText = (parse) => (value) =>
@@ -27,10 +29,15 @@ export const parseDate = forText((text) => {
   return year && `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
 });
 
-/** "150,000원", "15만원" and "20분" become numbers. */
+const scaled = (digits, zeros) =>
+  digits === undefined ? 0 : Number(`${digits.replaceAll(",", "") || 1}e${zeros}`);
+
+/** "150,000원", "15만5천원" and "20분" become numbers. */
 export const parseNumber = forText((text) => {
-  const [, digits, tenThousands] = NUMBER.exec(text) ?? [];
-  return digits && Number(`${digits.replaceAll(",", "")}e${tenThousands ? 4 : 0}`);
+  const [, digits] = NUMBER.exec(text) ?? [];
+  if (digits) return scaled(digits, 0);
+  const parts = /[만천백]/.test(text) ? IN_UNITS.exec(text)?.slice(1) : null;
+  return parts?.reduce((sum, part, index) => sum + scaled(part, [4, 3, 2, 0][index]), 0);
 });
 
 export const parseInviteCode = forText((text) => text.replaceAll("-", "").toUpperCase());

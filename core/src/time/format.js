@@ -10,13 +10,14 @@ const PATTERNS = {
   full: { en: "EEE d MMM yyyy", ko: "yyyy년 M월 d일 (EEE)" },
   day: { en: "d MMM", ko: "M월 d일" },
   month: { en: "MMMM yyyy", ko: "yyyy년 M월" },
+  monthName: { en: "MMMM", ko: "M월" },
   weekday: { en: "EEEE", ko: "EEEE" },
   weekdayShort: { en: "EEE", ko: "EEE" },
 };
 
 export const LANGUAGES = ["ko", "en"];
 
-/** `style` is long, short, full, day, month (which also takes "YYYY-MM"), weekday or weekdayShort. */
+/** `style` is one of PATTERNS. The month styles also take "YYYY-MM". */
 export const formatDate = (date, language, style = "short") =>
   format(parseISO(date), PATTERNS[style][language], { locale: language === "ko" ? ko : undefined });
 

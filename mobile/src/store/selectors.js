@@ -7,6 +7,7 @@ import {
   isPlusActive,
   PLANNER_COLLECTIONS,
   plannerFor,
+  stamped,
 } from "@family-planner/core";
 import { lruMemoize } from "@reduxjs/toolkit";
 
@@ -19,9 +20,9 @@ const sameItems = (a, b) => a.length === b.length && a.every((item, index) => it
 /** One collection of the server's copy with the outbox replayed over it, deleted records too. */
 export function replay(collection, entriesById = {}, changes) {
   const records = new Map(Object.values(entriesById).map(({ record }) => [record.id, record]));
-  for (const { id, fields } of changes) {
+  for (const { id, fields, editedAt } of changes) {
     const before = records.get(id);
-    const after = { ...before, ...fields, id };
+    const after = stamped(collection, before, { ...before, ...fields, id }, Date.parse(editedAt));
     // An edit to a record that the server has since lost must not show as half a record.
     const appears = !after.deleted && (!before || before.deleted);
     if (!appears || checkRecord(collection, after).ok) records.set(id, after);

@@ -1,6 +1,6 @@
 // The one path for members' edits, from the sync call and the REST routes alike: authorise,
 // validate, merge, store.
-import { DAY_MS, isSameDevice, koreanDate, mergeChange, recordSchemas, valuesOf } from "#core";
+import { DAY_MS, isSameDevice, mergeChange, recordSchemas, stamped, valuesOf } from "#core";
 import { refusal } from "../../utils/ApiError.js";
 import { actingMember } from "../family/members.service.js";
 import { isLive } from "../family/state.js";
@@ -51,13 +51,11 @@ function applyChange(draft, member, change) {
   if (!stored && fields.deleted) return [];
 
   const merged = mergeChange(collection, stored, { ...change, fields, rev: draft.rev + 1 });
-  const record = checkMerged(collection, id, merged.record);
+  const editedAt = Math.max(change.at, draft.now - LONGEST_BACKDATING_MS);
+  const checked = checkMerged(collection, id, merged.record);
+  const record = stamped(collection, stored?.record, checked, editedAt);
   checkReferences(draft, fields);
   if (!record.deleted && !isLive(row)) checkRoomFor(draft, collection);
-  // Tuition is owed from the day that an academy was added.
-  if (collection === "academies") {
-    record.createdOn ??= koreanDate(Math.max(change.at, draft.now - LONGEST_BACKDATING_MS));
-  }
   if (merged.applied) {
     const deletedAt = record.deleted ? (row.deletedAt ?? draft.now) : undefined;
     draft.setRow({ collection, id, record, writes: merged.writes, deletedAt });

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { stampAcademy } from "../../academies/terms.js";
 import { RECORD_COLORS } from "../colors.js";
 import * as field from "../fields.js";
 
@@ -14,7 +15,7 @@ const schema = z
     dueDay: withDefault(field.whole(1, 28), 1),
     color: withDefault(field.color, RECORD_COLORS[0]),
     feesFrom: optional(field.month),
-    // By month, the fees that were overdue when the fee last changed.
+    // By month, amounts that a parent or a program set outright.
     overdueFees: optional(z.record(field.month, field.won, "badMonth")),
     leftOn: optional(field.date),
   })
@@ -22,6 +23,7 @@ const schema = z
 
 export default {
   schema,
+  stamp: stampAcademy,
   groups: [["lat", "lng"]],
   guardianFields: field.names(`name address lat lng color leftOn`),
   plans: "family",

@@ -27,6 +27,8 @@ export { DEFAULT_SETTINGS } from "./settings.js";
  * @property {boolean} [serverMade] Only the server makes and ends one. Other kinds have CRUD routes.
  * @property {string[][]} [groups] Fields that only make sense together, and so merge as one.
  * @property {(fields: object) => string | null} [idOf] The id that every phone reaches for it.
+ * @property {(before: object | undefined, after: object, date: string) => object} [stamp] Adds the
+ *   fields that follow from the date of an edit, on the server and in a phone's outbox alike.
  * @property {string[]} [guardianFields] What a guardian sees: what the planner needs, and places.
  * @property {string[]} [ownFields] What a guardian also sees of one whose `memberId` is theirs.
  * @property {string} [privateTo] The field that names the one member who sees it.

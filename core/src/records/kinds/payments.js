@@ -7,6 +7,8 @@ const schema = z.object({
   academyId: field.recordId,
   periodMonth: field.month,
   amount: field.won,
+  // What was asked, where `amount` is what was paid.
+  billedAmount: optional(field.won),
   dueDate: optional(field.date),
   paidAt: optional(field.instant),
   skipped: optional(field.flag),
@@ -14,7 +16,7 @@ const schema = z.object({
 
 export default {
   schema,
-  groups: [["amount", "paidAt", "skipped"]],
+  groups: [["amount", "billedAmount", "paidAt", "skipped"]],
   idOf: ({ academyId, periodMonth }) => `${academyId}:${periodMonth}`,
   owners: ["academyId"],
   bulky: true,

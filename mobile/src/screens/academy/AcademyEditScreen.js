@@ -1,10 +1,9 @@
 import {
-  feeFields,
+  billsKeepingFee,
+  correctBills,
   findRecord,
   hasPin,
   LIMITS,
-  overdueBills,
-  parseNumber,
   RECORD_COLORS,
   recordSchemas,
   refusalText,
@@ -31,11 +30,7 @@ import { useText } from "@/i18n";
 import { newId, saveChanges, saveWithUndo } from "@/services/edits.service";
 import FeeChangeSheet from "./FeeChangeSheet";
 import LeaveAcademy from "./LeaveAcademy";
-
-function tidyFee(typed) {
-  const amount = parseNumber(typed);
-  return Number.isInteger(amount) ? amount.toLocaleString("en-US") : typed;
-}
+import WonField, { tidyWon } from "./WonField";
 
 function formValues(academy, academies) {
   const freeColor = RECORD_COLORS.find((free) => academies.every((other) => other.color !== free));
@@ -44,7 +39,7 @@ function formValues(academy, academies) {
     address: academy?.address ?? "",
     lat: academy?.lat ?? null,
     lng: academy?.lng ?? null,
-    monthlyFee: academy?.monthlyFee ? tidyFee(academy.monthlyFee) : "",
+    monthlyFee: academy?.monthlyFee ? tidyWon(academy.monthlyFee) : "",
     dueDay: String(academy?.dueDay ?? ""),
     color: academy?.color ?? freeColor ?? RECORD_COLORS[0],
   };
@@ -109,22 +104,21 @@ function AcademyForm({ academy, academies }) {
   const payments = useRecords("payments");
   const [unsaved, setUnsaved] = useState(null);
 
-  function save(fields) {
+  const keeping = ({ monthlyFee }) => billsKeepingFee({ payments }, academy, monthlyFee, today);
+
+  function save(fields, isCorrection) {
     setUnsaved(null);
-    saveChanges([{ collection: "academies", id: academy?.id ?? newId(), fields }]);
+    saveChanges([
+      { collection: "academies", id: academy?.id ?? newId(), fields },
+      ...(isCorrection ? correctBills(academy, keeping(fields), fields.monthlyFee) : []),
+    ]);
     showToast(t("common.saved"));
     leave();
   }
 
-  function saveWithFee(fields, correction) {
-    const change = { monthlyFee: fields.monthlyFee, correction, today };
-    save({ ...fields, ...feeFields({ payments }, academy, change) });
-  }
-
   const handleSave = form.handleSubmit((_values, fields) => {
-    if (!academy || !("monthlyFee" in fields)) save(fields);
-    else if (overdueBills({ payments }, academy, today).length > 0) setUnsaved(fields);
-    else saveWithFee(fields, false);
+    if (academy && "monthlyFee" in fields && keeping(fields).length > 0) setUnsaved(fields);
+    else save(fields);
   });
 
   return (
@@ -143,14 +137,7 @@ function AcademyForm({ academy, academies }) {
       <TextField control={control} name="address" label={t("academy.address")} />
       <PinField control={control} academyId={academy?.id} />
       <FieldPair>
-        <TextField
-          control={control}
-          name="monthlyFee"
-          label={t("academy.fee")}
-          placeholder="0"
-          inputMode="numeric"
-          tidy={tidyFee}
-        />
+        <WonField control={control} name="monthlyFee" label={t("academy.fee")} />
         <TextField
           control={control}
           name="dueDay"
@@ -169,7 +156,7 @@ function AcademyForm({ academy, academies }) {
       {unsaved ? (
         <FeeChangeSheet
           fee={unsaved.monthlyFee}
-          onChoose={(correction) => saveWithFee(unsaved, correction)}
+          onChoose={(correction) => save(unsaved, correction)}
           onClose={() => setUnsaved(null)}
         />
       ) : null}

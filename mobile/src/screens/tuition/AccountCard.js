@@ -1,14 +1,15 @@
-import { formatDate, formatWon, payBill, reopenBill, skipBill } from "@family-planner/core";
+import { isAhead, needsConfirming, oweBill, reopenBill } from "@family-planner/core";
 import { router } from "expo-router";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge, Button, ButtonPair, Card, Icon, IconTile, Text, Touchable } from "@/components/ui";
+import { useRecords } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
-import { saveWithUndo } from "@/services/edits.service";
 import { colors, space, tint, TOUCH_SIZE } from "@/theme";
+import billActions, { payNow } from "./billActions";
+import BillSheet from "./BillSheet";
 
-const TONES = { paid: "success", skipped: "neutral", due: "warning", unconfirmed: "info" };
-
-const payNow = (bill) => payBill(bill, Date.now());
+const TONES = { paid: "success", skipped: "neutral", due: "warning" };
 
 function StateBadge({ account: { current, overdue } }) {
   const { t } = useText();
@@ -16,35 +17,33 @@ function StateBadge({ account: { current, overdue } }) {
     const key = overdue.length > 1 ? "monthsOverdue" : "state.overdue";
     return <Badge tone="danger" title={t(`tuition.${key}`, { number: overdue.length })} />;
   }
-  if (!current) return null;
+  if (!TONES[current?.state]) return null;
   return <Badge tone={TONES[current.state]} title={t(`tuition.state.${current.state}`)} />;
 }
 
-function dueText({ academy, next }, today, { t, language }) {
-  if (!next) return t(academy.leftOn ? "tuition.nothingLeft" : "tuition.noFee");
-  const isThisYear = next.dueDate.slice(0, 4) === today.slice(0, 4);
-  return t("tuition.due", {
-    amount: formatWon(next.amount, language),
-    date: formatDate(next.dueDate, language, isThisYear ? "day" : "full"),
-  });
-}
-
-export default function AccountCard({ account, today }) {
+export default function AccountCard({ account, attendees, today }) {
   const text = useText();
-  const { t, language } = text;
-  const { academy, next, lastSettled } = account;
+  const { t } = text;
+  const { academy, unconfirmed, next, lastSettled } = account;
+  const payments = useRecords("payments");
+  const [openBill, setOpenBill] = useState(null);
+  const actionsOf = (bill) => billActions(academy, bill, today, text);
 
-  const about = (bill) => ({
-    academy: academy.name,
-    month: formatDate(bill.periodMonth, language, "month"),
-    amount: formatWon(bill.amount, language),
-  });
-  const action = (name, bill, changeFor) => ({
-    title: t(`tuition.${name}.action`),
-    label: `${t(`tuition.${name}.action`)}: ${academy.name}, ${about(bill).month}`,
-    onPress: () => saveWithUndo([changeFor(bill)], t(`tuition.${name}.toast`, about(bill))),
-  });
+  function payButton(bill) {
+    const { button, save } = actionsOf(bill);
+    const handlePay = () =>
+      needsConfirming({ payments }, bill, Date.now())
+        ? setOpenBill(bill)
+        : save("pay", payNow(bill));
+    if (!isAhead(bill, today)) return button("pay", handlePay);
+    return { ...button("payAhead", handlePay), variant: "plain" };
+  }
+  function changeButton(name, bill, changeFor) {
+    const { button, save } = actionsOf(bill);
+    return button(name, () => save(name, changeFor(bill, academy)));
+  }
   const handleOpen = () => router.push({ pathname: "/academy/[id]", params: { id: academy.id } });
+  const nothingDue = academy.leftOn ? "tuition.nothingLeft" : "tuition.noFee";
 
   return (
     <Card testID={`tuition-${academy.id}`} style={styles.card}>
@@ -52,21 +51,44 @@ export default function AccountCard({ account, today }) {
         <IconTile icon="book" color={academy.color} fill={tint(academy.color, 0.12)} />
         <View style={styles.text}>
           <Text variant="heading">{academy.name}</Text>
-          <Text>{dueText(account, today, text)}</Text>
+          {attendees.length > 0 ? (
+            <Text variant="caption">{attendees.map(({ name }) => name).join(", ")}</Text>
+          ) : null}
+          <Text>{next ? t("tuition.due", actionsOf(next).about) : t(nothingDue)}</Text>
           <StateBadge account={account} />
         </View>
         <Icon name="chevron-forward" color={colors.textMuted} />
       </Touchable>
       {next ? (
-        <ButtonPair quiet={action("skip", next, skipBill)} main={action("pay", next, payNow)} />
+        <ButtonPair
+          quiet={actionsOf(next).button("adjust", () => setOpenBill(next))}
+          main={payButton(next)}
+        />
+      ) : null}
+      {unconfirmed ? (
+        <View style={styles.question}>
+          <Text variant="label">{t("tuition.unconfirmed", actionsOf(unconfirmed).about)}</Text>
+          <ButtonPair
+            quiet={changeButton("owe", unconfirmed, oweBill)}
+            main={payButton(unconfirmed)}
+          />
+        </View>
       ) : null}
       {lastSettled ? (
         <View style={[styles.line, styles.settled]}>
           <Text variant="caption" style={styles.text}>
-            {t(`tuition.last.${lastSettled.state}`, about(lastSettled))}
+            {t(`tuition.last.${lastSettled.state}`, actionsOf(lastSettled).about)}
           </Text>
-          <Button variant="plain" {...action("reopen", lastSettled, reopenBill)} />
+          <Button variant="plain" {...changeButton("reopen", lastSettled, reopenBill)} />
         </View>
+      ) : null}
+      {openBill ? (
+        <BillSheet
+          academy={academy}
+          bill={openBill}
+          today={today}
+          onClose={() => setOpenBill(null)}
+        />
       ) : null}
     </Card>
   );
@@ -76,5 +98,6 @@ const styles = StyleSheet.create({
   card: { gap: space.sm },
   line: { minHeight: TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: space.md },
   text: { flex: 1, gap: 2 },
+  question: { gap: space.sm, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
   settled: { marginBottom: -space.md, borderTopWidth: 1, borderColor: colors.border },
 });

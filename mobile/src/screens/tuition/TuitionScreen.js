@@ -1,4 +1,4 @@
-import { formatDate, formatWon, tuitionOverview } from "@family-planner/core";
+import { childrenAttending, formatDate, formatWon, tuitionOverview } from "@family-planner/core";
 import { router } from "expo-router";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
@@ -38,13 +38,20 @@ export default function TuitionScreen() {
   const { t } = useText();
   const academies = useRecords("academies");
   const payments = useRecords("payments");
+  const children = useRecords("children");
+  const events = useRecords("events");
   const today = useToday();
   const overview = useMemo(
     () => tuitionOverview({ academies, payments }, today),
     [academies, payments, today],
   );
   const renderAccount = (account) => (
-    <AccountCard key={account.academy.id} account={account} today={today} />
+    <AccountCard
+      key={account.academy.id}
+      account={account}
+      attendees={childrenAttending({ children, events }, account.academy, today)}
+      today={today}
+    />
   );
 
   return (
