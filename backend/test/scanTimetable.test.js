@@ -2,10 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { field } from "#core";
-import { proposeEvents } from "../src/services/scan/timetable.js";
+import { readTimetable, whyNoEvents } from "../src/services/scan/timetable.js";
 
 /** Lays cells out as the reader would find them. "\n" makes two lines in a cell. */
-function eventsIn(rows) {
+function linesOf(rows) {
   const lines = rows.flatMap((row, rowIndex) =>
     row.flatMap((cell, columnIndex) =>
       cell.split("\n").map((text, index, all) => {
@@ -14,12 +14,15 @@ function eventsIn(rows) {
       }),
     ),
   );
-  return proposeEvents(lines.filter(({ text }) => text)).map(
-    ({ title, weekdays, start, end }) => `${title} ${weekdays.join("")} ${start}-${end}`,
-  );
+  return lines.filter(({ text }) => text);
 }
 
-for (const [line, event] of [
+const eventsIn = (rows) =>
+  readTimetable(linesOf(rows)).events.map(
+    ({ title, weekdays, start, end }) => `${title} ${weekdays.join("")} ${start}-${end}`,
+  );
+
+for (const [line, ...events] of [
   ["월ㆍ수ㆍ금오후 4:00~5:30 영어", "영어 135 16:00-17:30"],
   ["월 초등 4:00~5:00 영어", "초등 영어 1 16:00-17:00"],
   ["수학 화목 3:00-4:30", "수학 24 15:00-16:30"],
@@ -30,8 +33,20 @@ for (const [line, event] of [
   ["3월 특강 일 저녁 8시부터 9시 20분까지", "3월 특강 0 20:00-21:20"],
   ["Piano Tue/Thu 9:00-9:50 PM", "Piano 24 21:00-21:50"],
   ["낮 12:10~1:00 중국어", "중국어  12:10-13:00"],
+  ["피아노 월 16:00~17:00 / 수 17:00~18:00", "피아노 1 16:00-17:00", "피아노 3 17:00-18:00"],
+  ["피아노 월 4~5시 수,금 5~6시", "피아노 1 16:00-17:00", "피아노 35 17:00-18:00"],
+  ["월 4:00~5:00 미술, 수/금 5:00~6:00 바둑", "미술 1 16:00-17:00", "바둑 35 17:00-18:00"],
+  ["월 4:00~5:00 미술 수 5:00~6:00 바둑", "미술 1 16:00-17:00", "바둑 3 17:00-18:00"],
+  ["수영 목 5시 (50분)", "수영 4 17:00-17:50"],
+  ["수영 화 4시 (50분) 목 5시 (50분)", "수영 2 16:00-16:50", "수영 4 17:00-17:50"],
+  ["축구 토 10:00 1시간 30분", "축구 6 10:00-11:30"],
+  ["논술 금 16:00~16:50 (50분)", "논술 5 16:00-16:50"],
+  ["10분 독서 금 16:00~16:50", "10분 독서 5 16:00-16:50"],
+  ["영어 월 04:30~06:00", "영어 1 16:30-18:00"],
+  ["영어 월 ４：３０ ～ ５：２０", "영어 1 16:30-17:20"],
+  ["영어 월 4–5시", "영어 1 16:00-17:00"],
 ]) {
-  test(`the line "${line}"`, () => assert.deepEqual(eventsIn([[line]]), [event]));
+  test(`the line "${line}"`, () => assert.deepEqual(eventsIn([[line]]), events));
 }
 
 test("a grid joins a class's weekdays, leaves out lunch and runs on into the evening", () => {
@@ -87,6 +102,47 @@ test("a weekday or a title may head the lines below it", () => {
   assert.deepEqual(eventsIn(rows), ["영어 1 15:00-16:00", "코딩 5 17:00-18:00"]);
 });
 
+test("opening hours are no class, and what was not understood is given back", () => {
+  const rows = [
+    ["영어 월 4~5시"],
+    ["수영 목 5시"],
+    ["운영시간 13:00~22:00"],
+    ["상담 시간", "평일 2~6시"],
+  ];
+  assert.deepEqual(eventsIn(rows), ["영어 1 16:00-17:00"]);
+  assert.deepEqual(readTimetable(linesOf(rows)).unread, [
+    "수영 목 5시",
+    "운영시간 13:00~22:00",
+    "상담 시간 평일 2~6시",
+  ]);
+});
+
+test("a footer under a grid takes no class with it", () => {
+  const rows = [
+    ["시간", "월", "화"],
+    ["2:00~2:50", "미술", ""],
+    ["3:00~3:50", "", ""],
+    ["", "운영시간 13:00~22:00", ""],
+  ];
+  assert.deepEqual(eventsIn(rows), ["미술 1 14:00-14:50"]);
+  assert.deepEqual(readTimetable(linesOf(rows)).unread, ["운영시간 13:00~22:00"]);
+});
+
+test("a timetable that gives no event is refused for its real cause", () => {
+  const periods = [
+    ["", "월", "화"],
+    ["1", "국어", "수학"],
+  ];
+  const pictures = [periods, [["1교시 국어"]], [["수영 목 5시"]], [["ㅁㄴ 뷁"]], []];
+  assert.deepEqual(pictures.map(linesOf).map(whyNoEvents), [
+    "noClockTimes",
+    "noClockTimes",
+    "noEndTimes",
+    "unreadablePhoto",
+    "unreadablePhoto",
+  ]);
+});
+
 test("dates, prices and phone numbers are not classes", () => {
   assert.deepEqual(
     eventsIn([["2027.03.10 ~ 2027.04.20 월"], ["수강료 150,000원 02-555-0142"]]),
@@ -103,7 +159,7 @@ test("any jumble of lines gives only events with a title and an end after their 
   const line = fc.record({ text, left: place, top: place, width: place, height: fc.constant(30) });
   fc.assert(
     fc.property(fc.array(line, { maxLength: 25, size: "max" }), (lines) =>
-      proposeEvents(lines).every(
+      readTimetable(lines).events.every(
         ({ title, start, end }) =>
           title && start < end && [start, end].every((time) => field.time.safeParse(time).success),
       ),

@@ -29,6 +29,16 @@ export default {
     en: "There is too much text in this photo. Crop it to the timetable.",
     ko: "사진에 글자가 너무 많아요. 시간표 부분만 잘라서 다시 해 주세요.",
   },
+  noClockTimes: {
+    status: 422,
+    en: "This timetable shows periods or subjects but no clock times. Choose one with times. School lessons are filled in from the child's school.",
+    ko: "교시나 과목만 있고 시각이 없는 시간표예요. 시각이 적힌 시간표를 골라 주세요. 학교 수업은 아이의 학교를 등록하면 자동으로 채워져요.",
+  },
+  noEndTimes: {
+    status: 422,
+    en: "This timetable shows when classes start, but not when they end. Add them from the calendar.",
+    ko: "시작 시각만 있고 끝나는 시각이 없는 시간표예요. 달력에서 직접 추가해 주세요.",
+  },
   unreadablePhoto: {
     status: 422,
     en: "No classes with times could be read. Try a sharper, straight-on photo that shows the times.",

@@ -1,6 +1,7 @@
-// Turns lines of text with their places into classes `{ title, weekdays, start, end }` (minutes).
-// A line is `{ text, x, y, width, height }`, with `x` and `y` at its middle.
-import { findTimes, findWeekdays, titleFrom } from "./phrases.js";
+// Turns lines of text with their places into classes `{ title, weekdays, start, end, lines }`, with
+// times in minutes and the `lines` that each was read from.
+// A line is `{ id, text, x, y, width, height }`, with `x` and `y` at its middle.
+import { clausesOf, findTimes, findWeekdays, titleFrom } from "./phrases.js";
 
 const FIRST_PERIOD = 8 * 60;
 const FIRST_ACADEMY_CLASS = 9 * 60;
@@ -8,8 +9,8 @@ const FIRST_ACADEMY_CLASS = 9 * 60;
 const CELL_BREAK = "||||";
 const TITLE_HEADING = /^(과목|수업|강좌|프로그램|subject|class)(명|이름)?$/i;
 
-const hasTime = (line) => findTimes(line.text).start !== undefined;
-const textOf = (lines) => lines.map((line) => line.text).join(" ");
+export const hasTime = (line) => findTimes(line.text).start !== undefined;
+export const textOf = (lines) => lines.map((line) => line.text).join(" ");
 const nearest = (items, distanceTo) => items.toSorted((a, b) => distanceTo(a) - distanceTo(b))[0];
 const nearestInHeight = (items, line) => nearest(items, (item) => Math.abs(item.y - line.y));
 
@@ -19,7 +20,7 @@ function headedDays(line) {
   return hasTime(line) || titleFrom(findWeekdays(rest).rest) ? [] : weekdays;
 }
 
-function rowsOf(lines) {
+export function rowsOf(lines) {
   const rows = [];
   for (const line of lines.toSorted((a, b) => a.y - b.y)) {
     const last = rows.at(-1)?.at(-1);
@@ -81,31 +82,35 @@ function readGrid(lines, { needsSide }) {
         (line) => nearestInHeight(slots, line) === slot && Math.abs(line.y - slot.y) < slot.reach,
       );
       const title = titleFrom(findTimes(textOf(rowsOf(cell).flat())).rest);
-      return { title, weekdays, start: slot.start, end: slot.end };
+      return { title, weekdays, start: slot.start, end: slot.end, lines: cell };
     });
   });
 }
 
-/** One class a row, as in a list or a table. Its weekdays or title may head it on a line above. */
+/** Classes row by row, as in a list or a table. Their weekdays or title may head them from above. */
 function readRows(lines) {
   const titleColumn = lines.find((line) => TITLE_HEADING.test(line.text));
-  const above = { weekdays: [], title: "" };
-  const classes = [];
-  for (const row of rowsOf(lines)) {
-    const {
-      start,
-      end,
-      rest: untimed,
-    } = findTimes(row.map((line) => line.text).join(CELL_BREAK), FIRST_ACADEMY_CLASS);
-    const { weekdays, rest } = findWeekdays(untimed);
+  const above = { weekdays: [], title: "", lines: [] };
+  return rowsOf(lines).flatMap((row) => {
     const titleCell = titleColumn && nearest(row, (line) => Math.abs(line.x - titleColumn.x));
-    const headed = titleCell && rest.includes(titleCell.text) ? [titleCell.text] : [];
-    const title = [...headed, ...rest.split(CELL_BREAK)].map(titleFrom).find(Boolean);
-    if (weekdays.length) above.weekdays = weekdays;
-    if (end) classes.push({ title: title ?? above.title, weekdays: above.weekdays, start, end });
-    else if (title) above.title = title;
-  }
-  return classes;
+    const clauses = clausesOf(row.map((line) => line.text).join(CELL_BREAK)).map((clause) => {
+      const { start, end, rest: untimed } = findTimes(clause, FIRST_ACADEMY_CLASS);
+      const { weekdays, rest } = findWeekdays(untimed);
+      const headed = titleCell && rest.includes(titleCell.text) ? [titleCell.text] : [];
+      const title = [...headed, ...rest.split(CELL_BREAK)].map(titleFrom).find(Boolean);
+      return { title, weekdays, start, end };
+    });
+    let title = clauses.find((clause) => clause.title)?.title;
+    if (title && clauses[0].start === undefined) Object.assign(above, { title, lines: row });
+    // A row that is only partly understood is shown to the parent as well.
+    const understood = clauses.every(({ end }) => end) ? row : [];
+    return clauses.map(({ weekdays, start, end, ...clause }) => {
+      title = clause.title ?? title;
+      if (weekdays.length) above.weekdays = weekdays;
+      const sources = title ? understood : [...understood, ...above.lines];
+      return { title: title ?? above.title, weekdays: above.weekdays, start, end, lines: sources };
+    });
+  });
 }
 
 const transposed = (line) => ({ ...line, x: line.y, y: line.x, height: line.width / 2 });

@@ -4,7 +4,7 @@ import { refusal } from "../../utils/ApiError.js";
 import { actingMember } from "../family/members.service.js";
 import { planOf } from "../family/plan.service.js";
 import { readPhoto } from "./readPhoto.js";
-import { proposeEvents } from "./timetable.js";
+import { readTimetable, whyNoEvents } from "./timetable.js";
 
 // Each waiting photo is held in memory.
 const MAX_WAITING = 8;
@@ -27,9 +27,9 @@ export function createScanner({ families, now }) {
     const onProgress = (progress) => Object.assign(status, { progress });
     const result = await readPhoto(bytes, { signal, onProgress });
     if (result.refusal) throw refusal(result.refusal, "photo");
-    const events = proposeEvents(result.lines);
-    if (events.length === 0) throw refusal("unreadablePhoto", "photo");
-    return events;
+    const { events, unread } = readTimetable(result.lines);
+    if (events.length === 0) throw refusal(whyNoEvents(result.lines), "photo");
+    return { events, ...(unread.length > 0 && { unread }) };
   }
 
   // Checked and counted in one transaction, so that two scans at once cannot pass the limit.
@@ -42,15 +42,15 @@ export function createScanner({ families, now }) {
   }
 
   return {
-    /** `{ events, remaining }`. A scan that fails or is aborted does not count. */
+    /** `{ events, unread, remaining }`. A scan that fails or is aborted does not count. */
     async scan({ familyId, memberId, bytes, signal }) {
       if (inTurn.pendingCount >= MAX_WAITING) throw refusal("busy");
       const entry = { memberId, status: { step: "waiting", progress: 0 } };
       running.add(entry);
       try {
-        const events = await inTurn(read, familyId, bytes, entry.status, signal);
+        const timetable = await inTurn(read, familyId, bytes, entry.status, signal);
         const remaining = await families.write(familyId, (draft) => count(draft, memberId));
-        return { events, remaining };
+        return { ...timetable, remaining };
       } finally {
         running.delete(entry);
       }
