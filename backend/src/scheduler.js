@@ -1,8 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { Cron } from "croner";
 import pLimit from "p-limit";
-import { NotLoaded } from "./services/family/state.js";
-import { isDue } from "./services/family/wakes.js";
+import { isDue } from "./engine/wakes.js";
 
 // Small batches share a disk flush, and leave the API a turn between them.
 const BATCH_SIZE = 10;
@@ -30,13 +29,13 @@ export function createScheduler(context, jobs) {
     refreshes.set(key, done);
   }
 
-  function runDueJobs(draft) {
+  async function runDueJobs(draft) {
     const due = jobs.filter((job) => isDue(draft, job));
+    await draft.load(due.flatMap((job) => job.reads ?? []));
     for (const job of due) {
       try {
-        job.run?.(draft);
+        await job.run?.(draft);
       } catch (error) {
-        if (error instanceof NotLoaded) throw error;
         // One job's fault must not silence the others, or leave the family due for ever.
         log.error(error);
       }
@@ -49,7 +48,7 @@ export function createScheduler(context, jobs) {
 
     async function wake(familyId) {
       try {
-        const due = await families.write(familyId, runDueJobs, { woken: true });
+        const due = await families.write(familyId, runDueJobs, { reads: [], woken: true });
         for (const job of due) queueRefresh(job, familyId);
       } catch (error) {
         failed.add(familyId);

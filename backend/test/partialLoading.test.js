@@ -4,8 +4,8 @@ import test from "node:test";
 import fc from "fast-check";
 import { createPlanner, datesBetween } from "#core";
 import { createFamilies } from "../src/services/family/families.service.js";
-import { Draft } from "../src/services/family/draft.js";
-import { COLLECTIONS, emptyState, withRows } from "../src/services/family/state.js";
+import { Draft } from "../src/engine/draft.js";
+import { COLLECTIONS, emptyState, withRows } from "../src/engine/state.js";
 import { plannerFrom, updateOutline } from "../src/services/school/outline.js";
 import { pull } from "../src/services/sync/pull.js";
 import { push } from "../src/services/sync/push.js";
@@ -52,10 +52,16 @@ test("an edit that adds to a collection and then reads it sees all of it, once",
   };
   await server.context.families.write(id, (draft) => draft.notify(notice));
 
-  const seen = await restarted(t, server).families.write(id, (draft) => {
-    draft.notify(notice);
-    return draft.data.notifications.length;
-  });
+  const seen = await restarted(t, server).families.write(
+    id,
+    async (draft) => {
+      draft.notify(notice);
+      assert.throws(() => draft.data.notifications.length, /not loaded/);
+      await draft.load(["notifications"]);
+      return draft.data.notifications.length;
+    },
+    { reads: [] },
+  );
   assert.deepEqual([seen, (await mom.get("/notifications")).length], [2, 2]);
 });
 

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import test from "node:test";
 import { createScheduler } from "../src/scheduler.js";
 import { createFamilies } from "../src/services/family/families.service.js";
-import { RETRY_WAKE_MS } from "../src/services/family/wakes.js";
+import { RETRY_WAKE_MS } from "../src/engine/wakes.js";
 import { createFamily } from "../src/services/family/members.service.js";
 import { openStore } from "../src/db/index.js";
 import { readConfig } from "../src/config/env.js";

@@ -1,6 +1,6 @@
 // Morning briefings, evening radars, and tuition and exam reminders.
 import { DAY_MS, findRecord, nextNoticeAt, noticesDue } from "#core";
-import { INTERNAL, ROSTER } from "../services/family/state.js";
+import { INTERNAL, ROSTER } from "../engine/state.js";
 import { plannerFrom } from "../services/school/outline.js";
 
 // Notice ids are derived, and this note lists the recent ones that are written. It is saved in the
@@ -17,6 +17,7 @@ const unwritten = (draft) =>
 export default {
   name: "dailyNotices",
   watches: [...ROSTER, "settings", "children", "academies", "payments", "exams"],
+  reads: ["payments"],
 
   // An edit can make a notice due at once, as when an exam is added the day before it.
   nextAt: (draft) =>

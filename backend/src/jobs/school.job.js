@@ -5,6 +5,7 @@ import { refreshSchoolDays } from "../services/school/schoolDays.service.js";
 export default {
   name: "school",
   watches: ["children", "schoolDays"],
+  reads: ["schoolDays"],
 
   nextAt({ data, now }) {
     if (obsoleteDays(data, now).length > 0) return now;

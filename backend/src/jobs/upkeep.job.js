@@ -2,7 +2,7 @@
 import { crc32 } from "node:zlib";
 import { addDays, DAY_MS, instantOf, KINDS, koreanDate, MINUTE_MS } from "#core";
 import { ARRIVAL_LIFE_MS } from "../services/arrivals.service.js";
-import { INTERNAL } from "../services/family/state.js";
+import { COLLECTIONS, INTERNAL } from "../engine/state.js";
 import { inboxOf } from "../services/notices/inbox.service.js";
 import { notifyOverlaps } from "../services/notices/overlapNotices.js";
 import { rideScheduleOf } from "../services/notices/rideSchedule.js";
@@ -51,6 +51,7 @@ function purgeDeleted(draft, nowMs) {
 export default {
   name: "upkeep",
   watches: [],
+  reads: COLLECTIONS,
 
   nextAt({ data, now: nowMs }) {
     const delay = (crc32(data.family.id) % SPREAD_MINUTES) * MINUTE_MS;

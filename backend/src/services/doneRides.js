@@ -46,17 +46,18 @@ function tellOfCar(draft, marks) {
   }
 }
 
-function withdrawUndone(draft) {
+async function withdrawUndone(draft) {
+  await draft.load(["notifications"]);
   const isDone = (id) => draft.get("exceptions", id)?.doneAt;
   for (const { id, type, params } of draft.data.notifications) {
     if (type === "done" && !params.exceptionIds.some(isDone)) withdrawNotice(draft, id);
   }
 }
 
-export function notifyDoneRides(draft) {
+export async function notifyDoneRides(draft) {
   if (!draft.author) return;
   const { marked, unmarked } = changedMarks(draft);
-  if (unmarked) withdrawUndone(draft);
+  if (unmarked) await withdrawUndone(draft);
   const keyOf = ({ date, doneAt }) => `${date} ${doneAt}`;
   for (const key of new Set(marked.map(keyOf))) {
     tellOfCar(

@@ -9,13 +9,13 @@ import { cleanFields } from "./sync/validation.js";
 const idSchema = z.object({ id: field.recordId });
 
 function write({ families }, { familyId, memberId, collection }, changeFor) {
-  return families.write(familyId, (draft) =>
-    editAs(draft, { memberId }, (apply) => {
+  const edit = (draft) =>
+    editAs(draft, { memberId }, [{ collection }], (apply) => {
       const { id, fields } = changeFor(draft);
       apply({ collection, id, fields, baseRev: draft.rev, at: draft.now });
       return draft.row(collection, id)?.record ?? { id };
-    }),
-  );
+    });
+  return families.write(familyId, edit, { reads: [] });
 }
 
 /** Posting a record that is there already, by its own or its derived id, updates it. */

@@ -31,8 +31,10 @@ const mayBeRideNotice = ({ collection, record }) =>
   collection === "notifications" && (record.type === "ride" || record.deleted);
 
 /** Writes the notices that a transaction's changes call for, whoever made them, as part of it. */
-export function writeFollowUpNotices(draft) {
+export async function writeFollowUpNotices(draft) {
   if (draft.touches(PLANNER_COLLECTIONS)) writeRideNotices(draft);
-  notifyDoneRides(draft);
-  if (draft.changedRows.some(mayBeRideNotice)) updateUnseenRides(draft);
+  await notifyDoneRides(draft);
+  if (!draft.changedRows.some(mayBeRideNotice)) return;
+  await draft.load(["notifications"]);
+  updateUnseenRides(draft);
 }

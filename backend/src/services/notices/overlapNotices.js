@@ -1,5 +1,5 @@
 import { activeMembers, koreanDate, overlapParams, upcomingOverlaps } from "#core";
-import { INTERNAL } from "../family/state.js";
+import { INTERNAL } from "../../engine/state.js";
 
 const ANNOUNCED_ID = "overlaps";
 // The soonest ones. Later pairs are announced as these are fixed or pass.

@@ -2,7 +2,7 @@
 // most of a family's bytes. One note holds those facts, so that a write need not load the days.
 // It is text, which costs next to nothing to load until a day of it is wanted.
 import { findRecord, plannerFor } from "#core";
-import { INTERNAL } from "../family/state.js";
+import { INTERNAL } from "../../engine/state.js";
 
 const OUTLINE_ID = "schoolOutline";
 
@@ -40,7 +40,7 @@ export function updateOutline(draft) {
 export function outlinedSchoolDays(data, childIds, from) {
   if (childIds.length === 0) return [];
   const outline = findRecord(data[INTERNAL], OUTLINE_ID);
-  if (!outline) return data.schoolDays;
+  if (!outline) return [];
   return outline.children
     .filter(({ id }) => childIds.includes(id))
     .flatMap(({ id, days }) =>

@@ -1,9 +1,19 @@
 // The one path for members' edits, from the sync call and the REST routes alike: authorise,
 // validate, merge, store.
-import { DAY_MS, isSameDevice, mergeChange, recordSchemas, stamped, valuesOf } from "#core";
+import {
+  COLLECTIONS,
+  FAMILY_COLLECTIONS,
+  LIMITS,
+  DAY_MS,
+  isSameDevice,
+  mergeChange,
+  recordSchemas,
+  stamped,
+  valuesOf,
+} from "#core";
 import { refusal } from "../../utils/ApiError.js";
 import { actingMember } from "../family/members.service.js";
-import { isLive } from "../family/state.js";
+import { isLive } from "../../engine/state.js";
 import { notifyLostEdits } from "../notices/lostEdits.js";
 import { checkPermission } from "./permissions.js";
 import { reconcileSeries } from "./series.js";
@@ -31,6 +41,16 @@ function asExceptionFields(id, fields) {
   const [, eventId, date] = EXCEPTION_ID.exec(id) ?? [];
   return { eventId, date, deleted: false, ...fields };
 }
+
+/** Loads what these changes, not yet checked, can read. */
+const loadFor = (draft, changes) =>
+  draft.load(
+    COLLECTIONS.filter(
+      (name) =>
+        changes.some(({ collection }) => collection === name) ||
+        (draft.rev + changes.length * 2 >= LIMITS.records && FAMILY_COLLECTIONS.includes(name)),
+    ),
+  );
 
 function applyChange(draft, member, change) {
   const { collection, id } = change;
@@ -68,14 +88,20 @@ function applyChange(draft, member, change) {
  * `{ collection, id, fields, baseRev, at }`, and if it refuses, it has written nothing. `seenRev` is
  * the family's revision as the device last pulled it; without it, the member has seen everything.
  */
-export function editAs(draft, { memberId, deviceId = null, seenRev = Infinity }, work) {
+export async function editAs(
+  draft,
+  { memberId, deviceId = null, seenRev = Infinity },
+  changes,
+  work,
+) {
   const member = actingMember(draft, memberId);
+  await loadFor(draft, changes);
   const losses = [];
   draft.author = member;
   const apply = (change) => {
     losses.push(...applyChange(draft, member, { ...change, memberId, deviceId }));
   };
-  const result = work(apply);
+  const result = await work(apply);
   const knows = (write) => write.rev <= seenRev || isSameDevice(write, { memberId, deviceId });
   notifyLostEdits(draft, [...losses, ...reconcileSeries(draft, knows)]);
   return result;

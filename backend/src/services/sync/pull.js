@@ -1,6 +1,6 @@
 import { isPlusActive, isVisibleTo, visibleFields } from "#core";
 import { refusal } from "../../utils/ApiError.js";
-import { INTERNAL, isLive } from "../family/state.js";
+import { INTERNAL, isLive } from "../../engine/state.js";
 
 const PAGE_SIZE = 500;
 

@@ -35,23 +35,27 @@ export async function push({ families, now }, { familyId, memberId, call, positi
     }
   }
 
-  function applyAll(draft, receipts) {
+  async function applyAll(draft, receipts) {
     const known = new Map(receipts.map(({ id, result }) => [id, result]));
-    const results = editAs(draft, { memberId, deviceId, seenRev: position?.rev }, (apply) =>
-      changes.map((change) => {
-        const receiptId = receiptIdOf(change);
-        if (!known.has(receiptId)) {
-          // A refusal is kept too: sent again, the change could overtake the ones behind it.
-          known.set(receiptId, resultOf(apply, change));
-          draft.keepReceipt(receiptId, known.get(receiptId));
-        }
-        return { changeId: change.changeId, ...known.get(receiptId) };
-      }),
+    const results = await editAs(
+      draft,
+      { memberId, deviceId, seenRev: position?.rev },
+      changes,
+      (apply) =>
+        changes.map((change) => {
+          const receiptId = receiptIdOf(change);
+          if (!known.has(receiptId)) {
+            // A refusal is kept too: sent again, the change could overtake the ones behind it.
+            known.set(receiptId, resultOf(apply, change));
+            draft.keepReceipt(receiptId, known.get(receiptId));
+          }
+          return { changeId: change.changeId, ...known.get(receiptId) };
+        }),
     );
     return { results, draft };
   }
 
   const receiptIds = changes.map(receiptIdOf);
-  const { results, draft } = await families.write(familyId, applyAll, { receiptIds });
+  const { results, draft } = await families.write(familyId, applyAll, { reads: [], receiptIds });
   return { results, rev: draft.rev };
 }

@@ -1,5 +1,5 @@
 import { carriedEdits, checkRecord, makingOf, mergeChange, seriesIdOf } from "#core";
-import { isLive } from "../family/state.js";
+import { isLive } from "../../engine/state.js";
 
 function rowsBySeries(events, rowOf) {
   const series = new Map();

@@ -1,5 +1,6 @@
-// When each job next has work for a family. A job is `{ name, watches, nextAt, run?, refresh? }`,
-// and is asked for its `nextAt(draft)` again only after a run or a write to what it `watches`.
+// When each job next has work for a family. A job is
+// `{ name, watches, reads?, nextAt, run?, refresh? }`. It is asked for its `nextAt(draft)` again only
+// after a run or a write to what it `watches`, and `reads` are the bulky collections that it needs.
 import { INTERNAL } from "./state.js";
 
 const WAKES_ID = "wakes";
@@ -11,19 +12,21 @@ const plannedFor = (draft, job) => draft.get(INTERNAL, WAKES_ID)?.[job.name];
 
 export const isDue = (draft, job) => (plannedFor(draft, job) ?? 0) <= draft.now;
 
-function wakeOf(draft, job, woken) {
+async function wakeOf(draft, job, woken) {
   const planned = plannedFor(draft, job);
   const hasRun = woken && isDue(draft, job);
   // A write must not put off a wake that is due and not yet served.
   const stands = planned <= draft.now || (planned !== undefined && !draft.touches(job.watches));
   if (stands && !hasRun) return planned;
+  await draft.load(job.reads ?? []);
   const next = Math.min(job.nextAt(draft), NEVER);
   return next > draft.now ? next : draft.now + (hasRun ? RETRY_WAKE_MS : 0);
 }
 
 /** Notes each job's next time in the draft, and gives the earliest. */
-export function planWakes(draft, jobs, woken) {
-  const times = Object.fromEntries(jobs.map((job) => [job.name, wakeOf(draft, job, woken)]));
+export async function planWakes(draft, jobs, woken) {
+  const times = {};
+  for (const job of jobs) times[job.name] = await wakeOf(draft, job, woken);
   draft.put(INTERNAL, WAKES_ID, times);
   return Math.min(...Object.values(times));
 }

@@ -9,17 +9,10 @@ export const ROSTER = ["family", "members"];
 export const COLLECTIONS = [...Object.keys(KINDS), INTERNAL];
 export const ALWAYS_LOADED = COLLECTIONS.filter((name) => !KINDS[name]?.bulky);
 
-/** Thrown by any use of a collection that is not loaded, so that none passes for empty. */
-export class NotLoaded extends Error {
-  constructor(collection) {
-    super(`The family's ${collection} are not loaded.`);
-    this.collection = collection;
-  }
-}
-
+// Any use of a collection that is not loaded throws, so that none passes for empty.
 function placeholderFor(collection) {
   const refuse = () => {
-    throw new NotLoaded(collection);
+    throw new Error(`The family's ${collection} are not loaded. Name them in "reads".`);
   };
   return new Proxy([], { get: refuse, has: refuse, ownKeys: refuse });
 }

@@ -6,6 +6,7 @@ import { isLive, isLoaded, refreshData } from "./state.js";
 /** One transaction's working copy of a family. The state that it starts from stays untouched. */
 export class Draft {
   #base;
+  #extend;
   #data;
   #touched = new Set();
   #stale = new Set();
@@ -18,7 +19,8 @@ export class Draft {
   /** The member whose edits these are, if they are not the server's own. */
   author = null;
 
-  constructor(state, now) {
+  constructor(state, now, extend) {
+    this.#extend = extend;
     this.#base = state;
     this.#data = state.data;
     this.tables = { ...state.tables };
@@ -45,6 +47,20 @@ export class Draft {
 
   get changedRows() {
     return [...this.#changed.values()];
+  }
+
+  /** Loads more collections. Rows that were already added to them stay. */
+  async load(collections) {
+    const missing = collections.filter((name) => !isLoaded(this, name));
+    if (missing.length === 0) return;
+    this.#base = await this.#extend(this.#base, missing);
+    for (const name of missing) {
+      this.tables[name] = this.#base.tables[name];
+      this.#data = { ...this.#data, [name]: this.#base.data[name] };
+    }
+    for (const row of this.#changed.values()) {
+      if (missing.includes(row.collection)) this.#place(row);
+    }
   }
 
   touches(collections) {
@@ -84,10 +100,8 @@ export class Draft {
     const stored = { collection, id, rev: this.rev, record, writes, deletedAt };
     this.#changed.set(`${collection}/${id}`, stored);
     this.#touched.add(collection);
-    // Adding to a collection does not load it. A later read does, and then the edit runs again.
-    if (!isLoaded(this, collection)) return;
-    this.#ownTable(collection).set(id, stored);
-    this.#stale.add(collection);
+    // Adding to a collection does not need it loaded.
+    if (isLoaded(this, collection)) this.#place(stored);
   }
 
   /** The server's own write: merges `fields` into the live record, or makes it. */
@@ -142,6 +156,11 @@ export class Draft {
   /** Deletes the whole family instead of saving it. */
   erase() {
     this.erased = true;
+  }
+
+  #place(row) {
+    this.#ownTable(row.collection).set(row.id, row);
+    this.#stale.add(row.collection);
   }
 
   #ownTable(collection) {
