@@ -3,10 +3,12 @@ import path from "node:path";
 import { buildMap, mapArchivePath } from "../mobile/map/build.js";
 import { expo } from "./lib/expo.js";
 import { filesUnder, MOBILE, ROOT, whenChanged } from "./lib/project.js";
+import { writeServiceWorker } from "./lib/serviceWorker.js";
 
 const SOURCES = [
   "package-lock.json",
   "core/src",
+  "scripts/lib/serviceWorker.js",
   ...["app", "assets", "generated", "public", "src"].map((folder) => `mobile/${folder}`),
   ...["app.json", "app.config.js", "babel.config.js", "index.js", "metro.config.js"].map(
     (file) => `mobile/${file}`,
@@ -31,5 +33,8 @@ await whenChanged(
     stamp: path.join(MOBILE, "dist/.sources"),
     files: SOURCES.flatMap((source) => filesUnder(path.join(ROOT, source))),
   },
-  () => expo(["export", "--platform", "web"]),
+  async () => {
+    await expo(["export", "--platform", "web"]);
+    await writeServiceWorker(path.join(MOBILE, "dist"));
+  },
 );

@@ -1,4 +1,4 @@
-// Draws the app's icons into mobile/assets: a house inside a day ring. Run: node scripts/icons.js
+// Draws the app's icons into mobile/: a house inside a day ring. Run: node scripts/icons.js
 import path from "node:path";
 import sharp from "sharp";
 import { MOBILE } from "./lib/project.js";
@@ -37,11 +37,15 @@ function save(name, shapes, pixels = SIZE) {
   return sharp(Buffer.from(svg))
     .resize(pixels)
     .png({ palette: true })
-    .toFile(path.join(MOBILE, "assets", name));
+    .toFile(path.join(MOBILE, name));
 }
 
-await save("icon.png", drawGround(0) + drawMark({ scale: 1 }));
-await save("favicon.png", drawGround(220) + drawMark({ scale: 1.1 }), 96);
+await save("assets/icon.png", drawGround(0) + drawMark({ scale: 1 }));
+await save("assets/favicon.png", drawGround(220) + drawMark({ scale: 1.1 }), 96);
 // Android masks an adaptive icon down to a circle of 61% of its width.
-await save("android-icon-foreground.png", drawMark({ scale: 0.68 }));
-await save("android-icon-monochrome.png", drawMark({ scale: 0.68, ink: "#FFF" }));
+await save("assets/android-icon-foreground.png", drawMark({ scale: 0.68 }));
+await save("assets/android-icon-monochrome.png", drawMark({ scale: 0.68, ink: "#FFF" }));
+// For a browser's home screen. The mark lies within the 80% that a mask leaves.
+for (const pixels of [192, 512]) {
+  await save(`public/icon-${pixels}.png`, drawGround(0) + drawMark({ scale: 1 }), pixels);
+}

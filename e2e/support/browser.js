@@ -16,6 +16,8 @@ export async function newPhone(browser, url, { language = "en", ...options } = {
     locale: LOCALES[language],
     timezoneId: "Asia/Seoul",
     viewport: PHONE,
+    // It would fill a cache for every test, and hide requests from `page.route`.
+    serviceWorkers: "block",
     ...options,
   });
   return context.newPage();

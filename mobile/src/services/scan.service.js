@@ -1,12 +1,22 @@
+import { LIMITS } from "@family-planner/core";
 import {
   UIImagePickerPreferredAssetRepresentationMode,
   launchImageLibraryAsync,
 } from "expo-image-picker";
 import api from "./api";
+import { resizePhoto } from "./resizePhoto";
 
 const POLL_MS = 500;
 const SCAN_TIMEOUT_MS = 5 * 60_000;
 const UPLOAD_SHARE = 0.1;
+// More than the server reads, and far under its limits.
+const LONGEST_SIDE = 3000;
+
+function shrink(photo) {
+  const scale = Math.min(1, LONGEST_SIDE / Math.max(photo.width, photo.height));
+  const isTooLarge = scale < 1 || photo.fileSize > LIMITS.photoBytes;
+  return isTooLarge ? resizePhoto(photo, Math.round(photo.width * scale)) : photo;
+}
 
 /** A photo from the system's picker, which needs no permission, or null if none was chosen. */
 export async function pickPhoto() {
@@ -16,7 +26,7 @@ export async function pickPhoto() {
     // An iPhone then hands over JPEG instead of HEIC, which the server cannot decode.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
-  return assets?.[0] ?? null;
+  return assets ? shrink(assets[0]) : null;
 }
 
 /** Resolves to `{ events, remaining }`. `onProgress` hears `{ step, share }`, a share of 0 to 1. */

@@ -14,6 +14,7 @@ import {
   useSaveWarnings,
 } from "@/hooks/useSession";
 import { useText } from "@/i18n";
+import { keepAppOffline } from "@/services/offlineApp";
 import { openStore } from "@/services/session.service";
 import { store } from "@/store";
 import { colors } from "@/theme";
@@ -40,6 +41,7 @@ function Background() {
   usePageLanguage();
   useArrivals();
   useNotices();
+  useEffect(() => keepAppOffline(), []);
   return null;
 }
 

@@ -1,0 +1,2 @@
+/** A native app already is on the phone. */
+export const keepAppOffline = () => undefined;
