@@ -8,6 +8,7 @@ export * from "./notices/index.js";
 export * from "./planner/index.js";
 export * from "./records/index.js";
 export * from "./refusals/index.js";
+export * from "./scans/review.js";
 export * from "./school/schoolYear.js";
 export * from "./sharing/index.js";
 export * from "./sync/index.js";

@@ -129,7 +129,10 @@ test("booking any suggestion takes the class's length and makes no overlap", () 
 
 test("a typed time takes the class's length unless it has an end", () => {
   const check = (input) =>
-    core.checkInput(core.makeupTimeSchema(50), { date: "20270311", ...input });
+    core.checkInput(core.makeupTimeSchema({ date: "2027-03-08", minutes: 50 }, TODAY), {
+      date: "20270311",
+      ...input,
+    });
   assert.deepEqual(check({ start: "930", end: "" }).fields, {
     date: "2027-03-11",
     start: "09:30",
@@ -137,4 +140,48 @@ test("a typed time takes the class's length unless it has an end", () => {
   });
   assert.equal(check({ start: "16:00", end: "15:00" }).error.reason, "endNotAfterStart");
   assert.equal(check({ start: "25:00" }).error.reason, "badTime");
+});
+
+test("a make-up may precede a planned absence, but not be past and before it", () => {
+  const accepts = (missedOn) => (date) =>
+    core
+      .makeupTimeSchema({ date: missedOn, minutes: 50 }, TODAY)
+      .safeParse({ date, start: "16:00" }).success;
+  const dates = ["2026-03-11", "2027-03-07", "2027-03-09", TODAY];
+  assert.deepEqual(dates.map(accepts("2027-03-08")), [false, false, true, true]);
+  assert.deepEqual(dates.map(accepts("2027-03-15")), [false, false, false, true]);
+});
+
+const itemOf = (data, eventId, date) => plannerFor(data, NOW).item(eventId, date);
+
+for (const [edit, status] of [
+  [core.attendAfterAll, "on"],
+  [core.cancelDay, "cancelled"],
+  [core.cancelFrom, undefined],
+]) {
+  test(`${edit.name} on an absent class leaves nothing owed, and no make-up`, () => {
+    const data = book(missPiano());
+    const changes = edit(data, itemOf(data, "piano", "2027-03-08"), "2027-03-08");
+    assert.deepEqual(core.makeupsRemovedBy(data, changes), [data.events[1]]);
+    const after = applyChanges(data, changes);
+    assert.equal(itemOf(after, "piano", "2027-03-08")?.status, status);
+    assert.deepEqual([statuses(after), plannerFor(after, NOW).day(THURSDAY.date).items], [[], []]);
+  });
+}
+
+test("cancelling, rebooking and restoring leaves one make-up", () => {
+  let data = book(missPiano());
+  const first = () => itemOf(data, "makeup1:piano:2027-03-08", THURSDAY.date);
+  data = applyChanges(data, core.cancelDay(data, first(), THURSDAY.date));
+  data = book(data, { ...THURSDAY, date: "2027-03-12" });
+  data = applyChanges(data, core.putBackOn(data, plannerFor(data, NOW), first(), THURSDAY.date));
+  assert.equal(first().status, "on");
+  assert.deepEqual(plannerFor(data, NOW).day("2027-03-12").items, []);
+});
+
+test("leaving an academy names the make-ups that go with it", () => {
+  const data = book(missPiano());
+  const removedFrom = (date) =>
+    core.makeupsRemovedBy(data, core.leaveAcademy(data, data.academies[0], date)).length;
+  assert.deepEqual([removedFrom("2027-03-11"), removedFrom("2027-03-12")], [1, 0]);
 });

@@ -1,2 +1,3 @@
 export * from "./makeups.js";
 export * from "./makeupSlots.js";
+export * from "./attendanceEdits.js";

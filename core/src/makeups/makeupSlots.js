@@ -59,10 +59,21 @@ export function makeupSlots(data, planner, lesson, nowMs) {
   return [...slots.filter((slot) => !isEarly(slot)), ...slots.filter(isEarly)];
 }
 
-/** A typed `{ date, start, end }`. Without an end, the make-up is as long as the missed class. */
-export const makeupTimeSchema = (minutes) =>
+/** A make-up may come ahead of a planned absence, but cannot have been held before the absence. */
+export const earliestMakeupDate = (absenceDate, today) =>
+  absenceDate < today ? absenceDate : today;
+
+/** A typed `{ date, start, end }`. Without an end, the make-up is as long as the missed `lesson`. */
+export const makeupTimeSchema = ({ date: missedOn, minutes }, today) =>
   z
-    .object({ date: field.date, start: field.time, end: field.optional(field.time) })
+    .object({
+      date: field.date.refine(
+        (date) => date >= earliestMakeupDate(missedOn, today),
+        "beforeAbsence",
+      ),
+      start: field.time,
+      end: field.optional(field.time),
+    })
     .transform(({ date, start, end }) => ({
       date,
       start,

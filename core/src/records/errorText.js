@@ -34,6 +34,10 @@ const REASONS = {
     en: "The first period must start by 18:00.",
     ko: "1교시는 18:00 전에 시작해야 해요.",
   },
+  beforeAbsence: {
+    en: "That day has passed, and is before the absence.",
+    ko: "결석한 날보다 앞선, 이미 지난 날짜예요.",
+  },
   endNotAfterStart: {
     en: "The end must be after the start.",
     ko: "끝나는 시간은 시작 시간보다 늦어야 해요.",

@@ -34,6 +34,7 @@ export default {
       explain:
         "From this date its classes, their rides, its dues and its arrival alerts end. Past days and payments stay.",
       date: "First day without it",
+      makeups: "These make-ups are removed, and become pending again",
       confirm: "Leave from this date",
       toast: "Left {{name}}",
       left: "Not attending from {{date}}",
@@ -76,6 +77,7 @@ export default {
       explain:
         "이날부터 수업과 라이드, 학원비, 도착 알림이 끝나요. 지난 일정과 납부 기록은 남아요.",
       date: "안 가는 첫날",
+      makeups: "아래 보강도 삭제되고, 다시 보강 대기로 돌아가요",
       confirm: "이날부터 그만두기",
       toast: "{{name}} 일정을 정리했어요",
       left: "{{date}}부터 다니지 않아요",

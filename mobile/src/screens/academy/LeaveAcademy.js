@@ -1,5 +1,12 @@
-import { formatDate, leaveAcademy, leaveDateSchema, rejoinAcademy } from "@family-planner/core";
+import {
+  formatDate,
+  leaveAcademy,
+  leaveDateSchema,
+  makeupsRemovedBy,
+  rejoinAcademy,
+} from "@family-planner/core";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { DateField, useCheckedForm } from "@/components/form";
 import { Banner, Button, Sheet, Text } from "@/components/ui";
 import { useFamilyData } from "@/hooks/useFamily";
@@ -8,9 +15,13 @@ import { useText } from "@/i18n";
 import { saveWithUndo } from "@/services/edits.service";
 
 function LeaveSheet({ academy, onClose }) {
-  const { t } = useText();
+  const { t, language } = useText();
   const data = useFamilyData();
   const { control, handleSubmit } = useCheckedForm(leaveDateSchema, { date: useToday() });
+  const typed = leaveDateSchema.safeParse(useWatch({ control })).data;
+  const makeups = typed ? makeupsRemovedBy(data, leaveAcademy(data, academy, typed.date)) : [];
+  const describe = ({ title, date, startsOn }) =>
+    `${title} ${formatDate(date ?? startsOn, language)}`;
   const handleLeave = ({ date }) => {
     saveWithUndo(
       leaveAcademy(data, academy, date),
@@ -22,6 +33,13 @@ function LeaveSheet({ academy, onClose }) {
     <Sheet title={t("academy.leave.action")} onClose={onClose}>
       <Text>{t("academy.leave.explain")}</Text>
       <DateField control={control} name="date" label={t("academy.leave.date")} />
+      {makeups.length > 0 ? (
+        <Banner
+          tone="warning"
+          title={t("academy.leave.makeups")}
+          message={makeups.map(describe).join(", ")}
+        />
+      ) : null}
       <Button
         variant="danger"
         title={t("academy.leave.confirm")}

@@ -32,7 +32,8 @@ function Choices({ absence, lesson }) {
   const data = useFamilyData();
   const { now, today } = useNow();
   const slots = makeupSlots(data, usePlanner(), lesson, now);
-  const form = useCheckedForm(makeupTimeSchema(lesson.minutes), {
+  const schema = makeupTimeSchema(lesson, today);
+  const form = useCheckedForm(schema, {
     date: today,
     start: "",
     end: "",
@@ -62,7 +63,7 @@ function Choices({ absence, lesson }) {
       </Section>
       <Section title={t("makeups.typed")}>
         <AfterFirstPaint>
-          <TypedTimeForm form={form} lesson={lesson} onBook={handleBook} />
+          <TypedTimeForm form={form} schema={schema} lesson={lesson} onBook={handleBook} />
         </AfterFirstPaint>
       </Section>
     </>

@@ -1,4 +1,4 @@
-import { clashesWith, formatSpan, makeupTimeSchema } from "@family-planner/core";
+import { clashesWith, formatSpan } from "@family-planner/core";
 import { useWatch } from "react-hook-form";
 import { itemTitle } from "@/components/day";
 import { DateField, FieldPair, TimeField } from "@/components/form";
@@ -7,11 +7,11 @@ import { usePlanner } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 
 /** For a time that the academy has already named. It warns of a clash, and still books. */
-export default function TypedTimeForm({ form, lesson, onBook }) {
+export default function TypedTimeForm({ form, schema, lesson, onBook }) {
   const { t } = useText();
   const planner = usePlanner();
   const { control, handleSubmit } = form;
-  const typed = makeupTimeSchema(lesson.minutes).safeParse(useWatch({ control }));
+  const typed = schema.safeParse(useWatch({ control }));
   const clashes = typed.success ? clashesWith(planner, lesson.childId, typed.data) : [];
   return (
     <Card>
@@ -21,6 +21,7 @@ export default function TypedTimeForm({ form, lesson, onBook }) {
         <TimeField
           control={control}
           name="end"
+          after="start"
           label={t("makeups.end")}
           placeholder={typed.data?.end ?? "--:--"}
         />

@@ -1,92 +1,44 @@
-import { findRecord, recordSchemas } from "@family-planner/core";
+import { compareScan, eventsFromScan, findRecord, scanReviewSchema } from "@family-planner/core";
 import { router } from "expo-router";
 import { useFieldArray, useWatch } from "react-hook-form";
-import { Image, StyleSheet, View } from "react-native";
-import * as z from "zod";
-import {
-  ChoiceField,
-  FieldPair,
-  TextField,
-  TimeField,
-  useCheckedForm,
-  useLeaveGuard,
-  WeekdaysField,
-} from "@/components/form";
-import { Banner, Button, IconButton, Screen } from "@/components/ui";
-import { useRecords } from "@/hooks/useFamily";
+import { Image, StyleSheet } from "react-native";
+import { ChoiceField, DateField, useCheckedForm, useLeaveGuard } from "@/components/form";
+import { Banner, Button, Screen } from "@/components/ui";
+import { usePlanner, useRecords } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { newId, saveWithUndo } from "@/services/edits.service";
-import { colors, radius, space } from "@/theme";
+import { colors, radius } from "@/theme";
+import ScannedEvent from "./ScannedEvent";
 
 const KINDS = ["academy", "school", "other"];
 const BLANK_EVENT = { title: "", weekdays: [], start: "", end: "" };
 
-// Each row is checked as the event that it will become.
-const reviewSchema = z.preprocess(
-  ({ events, childId, kind, academyId }) => ({
-    childId,
-    events: events.map((event) => ({
-      ...event,
-      childId,
-      kind,
-      academyId: kind === "academy" ? academyId : null,
-      source: "scan",
-    })),
-  }),
-  z.object({ childId: z.string("noChild"), events: z.array(recordSchemas.events) }),
-);
-
-function EventFields({ control, index, onRemove }) {
-  const { t } = useText();
-  const fieldOf = (name) => ({
-    control,
-    name: `events.${index}.${name}`,
-    label: t(`scan.field.${name}`),
-  });
-  return (
-    <View role="group" aria-label={t("scan.event", { number: index + 1 })} style={styles.event}>
-      <View style={styles.head}>
-        <View style={styles.title}>
-          <TextField {...fieldOf("title")} />
-        </View>
-        <IconButton
-          icon="trash-outline"
-          label={t("scan.remove", { number: index + 1 })}
-          onPress={onRemove}
-        />
-      </View>
-      <WeekdaysField {...fieldOf("weekdays")} />
-      <FieldPair>
-        <TimeField {...fieldOf("start")} />
-        <TimeField {...fieldOf("end")} />
-      </FieldPair>
-    </View>
-  );
-}
-
-export default function ScanReview({ subtitle, events, photo }) {
+export default function ScanReview({ subtitle, events, unread = [], photo }) {
   const { t } = useText();
   const today = useToday();
   const children = useRecords("children");
   const academies = useRecords("academies");
-  const { control, formState, handleSubmit } = useCheckedForm(reviewSchema, {
+  const planner = usePlanner();
+  const { control, formState, handleSubmit } = useCheckedForm(scanReviewSchema, {
     childId: children.length === 1 ? children[0].id : null,
     kind: "academy",
     academyId: null,
+    startsOn: today,
+    endsOn: "",
     events,
   });
   const { fields: rows, append, remove } = useFieldArray({ control, name: "events" });
-  const [kind, childId] = useWatch({ control, name: ["kind", "childId"] });
+  const values = useWatch({ control });
+  const { kind, childId } = values;
+  const findings = compareScan(planner, values);
+  const total = findings.filter((found) => found?.newDays.length !== 0).length;
   const doublesSchool = kind === "school" && findRecord(children, childId)?.schoolCode;
   const leave = useLeaveGuard(true);
 
   const handleSave = handleSubmit((review) => {
-    const changes = review.events.map((event) => ({
-      collection: "events",
-      id: newId(),
-      fields: { ...event, startsOn: today },
-    }));
+    const asChange = (fields) => ({ collection: "events", id: newId(), fields });
+    const changes = eventsFromScan(planner, review).map(asChange);
     saveWithUndo(changes, t("scan.saved", { total: changes.length }));
     leave(() => router.dismissTo("/"));
   });
@@ -101,8 +53,8 @@ export default function ScanReview({ subtitle, events, photo }) {
         />
       ) : null}
       <Button
-        title={t("scan.save", { total: rows.length })}
-        disabled={rows.length === 0 || formState.isSubmitSuccessful}
+        title={t("scan.save", { total })}
+        disabled={total === 0 || formState.isSubmitSuccessful}
         onPress={handleSave}
       />
     </>
@@ -137,8 +89,19 @@ export default function ScanReview({ subtitle, events, photo }) {
           options={[{ value: null, title: t("scan.noAcademy") }, ...academies.map(asOption)]}
         />
       ) : null}
+      <DateField control={control} name="startsOn" label={t("scan.field.startsOn")} />
+      <DateField control={control} name="endsOn" label={t("scan.field.endsOn")} />
+      {unread.length > 0 ? (
+        <Banner tone="warning" title={t("scan.unread")} message={unread.join("\n")} />
+      ) : null}
       {rows.map((row, index) => (
-        <EventFields key={row.id} control={control} index={index} onRemove={() => remove(index)} />
+        <ScannedEvent
+          key={row.id}
+          control={control}
+          index={index}
+          findings={findings[index]}
+          onRemove={() => remove(index)}
+        />
       ))}
       <Button
         variant="secondary"
@@ -152,12 +115,4 @@ export default function ScanReview({ subtitle, events, photo }) {
 
 const styles = StyleSheet.create({
   photo: { width: "100%", maxHeight: 360, borderRadius: radius.card, backgroundColor: colors.fill },
-  event: {
-    gap: space.md,
-    paddingTop: space.lg,
-    borderTopWidth: 1,
-    borderTopColor: colors.borderStrong,
-  },
-  head: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
-  title: { flex: 1 },
 });

@@ -75,7 +75,7 @@ export default function ScanScreen() {
   const remaining = result?.remaining ?? Math.max(0, LIMITS.scansPerYear - (family.scansUsed ?? 0));
   const subtitle = plus ? t("scan.remaining", { remaining }) : null;
 
-  if (result) return <ScanReview subtitle={subtitle} events={result.events} photo={result.photo} />;
+  if (result) return <ScanReview subtitle={subtitle} {...result} />;
   return (
     <Screen back title={t("scan.title")} subtitle={subtitle}>
       {error ? (
