@@ -29,7 +29,7 @@ test("a thumb that lands beside a ten-minute ride opens it, and a gap starts an 
     await button(page, "Back").click();
   }
   await page.touchscreen.tap(...(await clockPoint(page, "19:30")));
-  await expect(textbox(page, "Start")).toHaveValue("17:00");
+  await expect(textbox(page, "Start")).toHaveValue("19:30");
 });
 
 test("the centre follows Korean time in Los Angeles, and the day turns at Korean midnight", async ({
@@ -114,7 +114,7 @@ test("labels never collide or clip, from one child to six on a small phone", asy
       weekly(`${id}-${index}`, id, span, { title: index % 2 ? "WWW Math Olympiad" : LONG_TITLE }),
     );
     await family.mom.api.save([child(id, `남궁하늘별님${number}`), ...events]);
-    await expect(shown(page, `item-${id}-0`)).toBeVisible();
+    await expect(shown(page, `item-${id}-2`)).toBeVisible();
     const { count, problems } = await shown(page, "clock").evaluate(findCollisions);
     expect(problems).toEqual([]);
     expect(count).toBeGreaterThan(26);

@@ -1,7 +1,7 @@
-import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 
 import { Banner } from "@/components/ui";
+import useIsSlow from "@/hooks/useIsSlow";
 import { useText } from "@/i18n";
 import { flushStore } from "@/services/session.service";
 import { syncNow } from "@/services/sync.service";
@@ -10,25 +10,12 @@ import RefusedEdits from "./RefusedEdits";
 // An edit usually leaves within a blink, and a sign that flashed would only distract.
 const SLOW_MS = 3000;
 
-function useIsSlow(waiting) {
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    if (!waiting) return undefined;
-    const timer = setTimeout(() => setSlow(true), SLOW_MS);
-    return () => {
-      clearTimeout(timer);
-      setSlow(false);
-    };
-  }, [waiting]);
-  return slow;
-}
-
 /** Renders nothing while all is stored and sent. */
 export default function SyncStatus() {
   const { t } = useText();
   const { offline, storageFailed } = useSelector((state) => state.status);
   const unsent = useSelector((state) => state.outbox.pending.length);
-  const slow = useIsSlow(unsent > 0);
+  const slow = useIsSlow(unsent > 0, SLOW_MS);
   const parts = [offline && t("sync.offline"), unsent && t("sync.unsent", { unsent })];
 
   return (

@@ -34,3 +34,9 @@ export function useNow() {
 
 /** Renders again only at Korean midnight. */
 export const useToday = () => useSyncExternalStore(subscribe, currentDate);
+
+/** The minute of the day now, or null when `date` is not today. */
+export function useMinuteOn(date) {
+  const { today, minutes } = useNow();
+  return date === today ? minutes : null;
+}

@@ -5,14 +5,29 @@ import { angleOf, radialPath, sectorPath } from "./geometry";
 
 export const HATCH_ID = "hatch";
 
-/** Fill and label colour for each kind of arc, in a child's colour. */
-export function arcColors({ item }, color) {
-  if (!item) return { fill: tint(color, 0.14), ink: colors.textSoft };
-  if (item.status === "unknown") return { fill: tint(color, 0.22), ink: colors.text };
-  if (item.kind === "school") return { fill: tint(color, 0.42), ink: colors.text };
-  if (item.kind === "other") return { fill: colors.surface, ink: color };
-  return { fill: item.kind === "ride" ? colors.textSoft : color, ink: colors.onSolid };
-}
+const EDGE_INSETS = { makeup: 2, other: 1.25 };
+
+// Rides have no child's colour, and differ as solid, outlined and dashed, which needs none at all.
+const PAINTS = {
+  free: (color) => ({ fill: tint(color, 0.13), ink: colors.textSoft }),
+  unknown: (color) => ({ fill: tint(color, 0.22), ink: colors.text }),
+  school: (color) => ({ fill: tint(color, 0.38), ink: colors.text }),
+  academy: (color) => ({ fill: color, ink: colors.onSolid }),
+  makeup: (color) => ({ fill: color, ink: colors.onSolid, edge: colors.onSolid, dashes: "3 2" }),
+  other: (color) => ({ fill: colors.surface, ink: color, edge: color }),
+  mine: () => ({ fill: colors.text, ink: colors.onSolid }),
+  theirs: () => ({ fill: colors.otherRide, ink: colors.text, edge: colors.textSoft }),
+  unescorted: () => ({
+    fill: colors.surface,
+    ink: colors.textSoft,
+    edge: colors.textSoft,
+    dashes: "2 2",
+  }),
+  nobody: () => ({ fill: colors.dangerTint, ink: colors.danger, edge: colors.alert }),
+};
+
+/** `{ fill, ink, edge, dashes }` of an arc on the ring of a child with this colour. */
+export const paintOf = ({ look }, color) => PAINTS[look](color);
 
 function inset(arc, points) {
   const minutes = Math.min(points / (angleOf(1) * arc.inner), (arc.to - arc.from) / 3);
@@ -34,34 +49,32 @@ function schoolTicks(arc, child) {
     .join("");
 }
 
-/** What tells the kinds apart without colour. */
-function Marking({ arc, child }) {
-  const { kind, status } = arc.item;
-  const line = { fill: "none", stroke: colors.onSolid, strokeWidth: 1 };
-  if (status === "unknown") return <Path d={sectorPath(arc)} fill={`url(#${HATCH_ID})`} />;
-  if (kind === "school") return <Path {...line} strokeWidth={1.5} d={schoolTicks(arc, child)} />;
-  if (kind === "makeup")
-    return <Path {...line} strokeDasharray="3 2" d={sectorPath(inset(arc, 2))} />;
-  if (kind === "other")
-    return (
-      <Path {...line} stroke={child.color} strokeWidth={1.5} d={sectorPath(inset(arc, 1.25))} />
-    );
-  if (kind !== "ride") return null;
-  const road = radialPath((arc.from + arc.to) / 2, arc.inner + 3, arc.outer - 3);
-  return <Path {...line} strokeDasharray="3 3" d={road} />;
-}
-
 export default function Arc({ arc, child }) {
+  const { item, gap, look } = arc;
+  const { fill, edge, dashes } = paintOf(arc, child.color);
+  const isRide = item?.kind === "ride";
+  const d = sectorPath(arc);
   return (
     <>
       <Path
-        testID={arc.item ? `arc-${arc.item.eventId}` : `gap-${child.id}-${arc.gap.start}`}
-        d={sectorPath(arc)}
-        fill={arcColors(arc, child.color).fill}
-        stroke={colors.surface}
-        strokeWidth={arc.item?.kind === "ride" ? 0 : 1}
+        testID={item ? `arc-${item.eventId}` : gap && `gap-${child.id}-${gap.start}`}
+        d={d}
+        fill={fill}
+        stroke={isRide ? undefined : colors.surface}
       />
-      {arc.item ? <Marking arc={arc} child={child} /> : null}
+      {edge ? (
+        <Path
+          d={sectorPath(inset(arc, EDGE_INSETS[look] ?? 0.5))}
+          fill="none"
+          stroke={edge}
+          strokeWidth={look === "other" ? 1.5 : 1}
+          strokeDasharray={dashes}
+        />
+      ) : null}
+      {look === "unknown" ? <Path d={d} fill={`url(#${HATCH_ID})`} /> : null}
+      {look === "school" ? (
+        <Path d={schoolTicks(arc, child)} stroke={colors.onSolid} strokeWidth={1.5} />
+      ) : null}
     </>
   );
 }

@@ -1,10 +1,10 @@
-import { formatDuration } from "@family-planner/core";
+import { findRecord, formatDuration } from "@family-planner/core";
 import { useMemo } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 import { itemTitle } from "@/components/day";
-import { useFamilyData } from "@/hooks/useFamily";
-import { useNow } from "@/hooks/useNow";
+import { useFamilyData, useMe } from "@/hooks/useFamily";
+import { useMinuteOn } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import Centre from "./Centre";
 import { centreLines } from "./centreLines";
@@ -13,24 +13,30 @@ import { layOutDial } from "./dialLayout";
 import { findTapped } from "./hitTest";
 import useDialGestures from "./useDialGestures";
 
-/** One ring for each of `shownChildren`. `onPick` gets `{ child, item }` or `{ child, gap }`. */
+function rideWord({ driverMemberId, mode }, { members, memberId, t }) {
+  if (!driverMemberId) return mode === "car" ? "?" : t(`common.mode.${mode}`);
+  if (driverMemberId === memberId) return t("today.me");
+  return findRecord(members, driverMemberId).displayName;
+}
+
+/** One ring for each of `shownChildren`. `onPick` gets what `findTapped` finds. */
 export default function DayClock({ size, date, day, shownChildren, onPick, onSwipe }) {
   const { t, language } = useText();
   const data = useFamilyData();
-  const { today, minutes } = useNow();
-  const minute = date === today ? minutes : null;
+  const { members } = data;
+  const memberId = useMe().member?.id;
+  const minute = useMinuteOn(date);
 
   const dial = useMemo(() => {
     const words = {
       item: (item) => itemTitle(item, t),
+      ride: (item) => rideWord(item, { members, memberId, t }),
       gap: (length) => formatDuration(length, language),
     };
-    return layOutDial({ size, children: shownChildren, day, words });
-  }, [size, shownChildren, day, t, language]);
+    return layOutDial({ size, children: shownChildren, day, memberId, words });
+  }, [size, shownChildren, day, members, memberId, t, language]);
 
-  const items = day.items.filter((item) => shownChildren.some(({ id }) => id === item.childId));
-  const namesChild = shownChildren.length > 1;
-  const centre = centreLines({ items, date, minute, data, namesChild, t, language });
+  const centre = centreLines({ day, date, minute, shownChildren, memberId, data, t, language });
   const spoken = centre.lines.map(({ text, suffix = "" }) => `${text} ${suffix}`.trim());
 
   const gestures = useDialGestures({

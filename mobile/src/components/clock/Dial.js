@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 import { Circle, Defs, G, Path, Pattern, Text } from "react-native-svg";
 import { overlapTone } from "@/components/day";
 import { colors, outlines } from "@/theme";
-import Arc, { arcColors, HATCH_ID } from "./Arc";
+import Arc, { HATCH_ID, paintOf } from "./Arc";
 import { RIM } from "./dialLayout";
 import { lengthOf, pointAt, radialPath, sectorPath } from "./geometry";
 
@@ -14,10 +14,10 @@ const FONT = Platform.select({
   web: "-apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif",
 });
 
-function Label({ text, x, y, rotation = 0, fontSize, color, weight = "700" }) {
+function Label({ text, x, y, rotation = 0, squeeze = 1, fontSize, color, weight = "700" }) {
   return (
     <Text
-      transform={`translate(${x} ${y}) rotate(${rotation})`}
+      transform={`translate(${x} ${y}) rotate(${rotation}) scale(${squeeze} 1)`}
       y={fontSize * 0.36}
       textAnchor="middle"
       fontFamily={FONT}
@@ -132,7 +132,7 @@ export const Lettering = memo(function Lettering({ dial, day }) {
               <Label
                 key={index}
                 {...arc.label}
-                color={arcColors(arc, child.color).ink}
+                color={paintOf(arc, child.color).ink}
                 weight={arc.gap ? "500" : "700"}
               />
             ) : null,

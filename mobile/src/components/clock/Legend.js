@@ -1,45 +1,43 @@
-import { EVENT_KINDS } from "@family-planner/core";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg from "react-native-svg";
 import { Text } from "@/components/ui";
 import { useText } from "@/i18n";
-import { space } from "@/theme";
-import Arc from "./Arc";
+import { colors } from "@/theme";
+import { paintOf } from "./Arc";
 
-// A sliver at the top of a large dial, which looks like a small tile.
-const SWATCH = { inner: 300, outer: 314, from: -6, to: 6 };
-const RIDE_SWATCH = { ...SWATCH, from: -3, to: 3 };
-const VIEW_BOX = "-9 -315 18 16";
+/** The looks that an arc's own label does not explain. */
+export const EXPLAINED_LOOKS = ["mine", "theirs", "unescorted", "nobody", "free"];
 
-/** Names the patterns in `kinds`, a comma-separated list, so that an unchanged one is not redrawn. */
-export default memo(function Legend({ kinds, color }) {
+/** Names `looks`, a comma-separated list, so that an unchanged one is not drawn again. */
+export default memo(function Legend({ looks, color }) {
   const { t } = useText();
-  const entries = [...EVENT_KINDS.filter((kind) => kinds.includes(kind)), "gap"];
   return (
-    <View aria-hidden style={styles.legend}>
-      {entries.map((kind) => (
-        <View key={kind} style={styles.entry}>
-          <Svg width={18} height={16} viewBox={VIEW_BOX}>
-            <Arc
-              child={{ id: "legend", color }}
-              arc={{
-                ...(kind === "ride" ? RIDE_SWATCH : SWATCH),
-                ...(kind === "gap" ? { gap: {} } : { item: { kind } }),
-              }}
+    <View aria-hidden testID="legend" style={styles.legend}>
+      {looks.split(",").map((look) => {
+        const { fill, edge = fill, dashes } = paintOf({ look }, color);
+        return (
+          <View key={look} style={styles.entry}>
+            <View
+              style={[
+                styles.swatch,
+                { backgroundColor: fill, borderColor: edge },
+                dashes && styles.dashed,
+              ]}
             />
-          </Svg>
-          <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.name}>
-            {kind === "gap" ? t("today.free") : t(`common.kind.${kind}`)}
-          </Text>
-        </View>
-      ))}
+            <Text maxFontSizeMultiplier={1.3} style={styles.name}>
+              {t(`today.legend.${look}`)}
+            </Text>
+          </View>
+        );
+      })}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: space.sm },
-  entry: { flexDirection: "row", alignItems: "center", gap: 2 },
-  name: { fontSize: 12 },
+  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: 10 },
+  entry: { flexDirection: "row", alignItems: "center", gap: 4 },
+  swatch: { width: 10, height: 13, borderWidth: 1, borderRadius: 1 },
+  dashed: { borderStyle: "dashed" },
+  name: { fontSize: 12, color: colors.textMuted },
 });

@@ -4,9 +4,11 @@ import { DAY_MINUTES, pointAt, polarOf } from "./geometry";
 const LONGEST_LABEL = 24;
 const SHORTEST_CUT = 2;
 const PADDING = 0.5;
+const SQUEEZES = [1, 0.85];
+const TIGHTEST_SQUEEZE = 0.75;
 
 /** SVG cannot measure text, so this errs on the wide side for bold system fonts. */
-export function textWidth(text, fontSize) {
+function textWidth(text, fontSize) {
   let ems = 0;
   for (const letter of text) {
     if (letter.codePointAt(0) > 0x2600 && letter.codePointAt(0) < 0x2c00) ems += 1.3;
@@ -49,32 +51,32 @@ function placements(sector) {
     : [at(0.5, 0), at(0.5, upright(degrees + 90)), at(0.7, upright(degrees + 90)), along];
 }
 
-/** The whole text, then its leading words, then ever shorter cuts. */
-function wordings(text, mayCut) {
-  const letters = [...text];
-  const forms = letters.length <= LONGEST_LABEL ? [text] : [];
-  if (!mayCut) return forms;
-  for (let length = Math.min(letters.length - 1, LONGEST_LABEL); length >= SHORTEST_CUT; length--) {
-    const start = letters.slice(0, length).join("");
-    const tooShortToRead = textWidth(start, 1) < SHORTEST_CUT;
-    if (letters[length] === " " && !tooShortToRead) forms.push(start);
-    else if (!start.endsWith(" ") && !tooShortToRead) forms.push(`${start}…`);
-  }
-  // Two Hangul letters still name a class, where there is no room for the dots.
-  return /^[가-힣]{3}/.test(text) ? [...forms, text.slice(0, SHORTEST_CUT)] : forms;
+/** Ever shorter beginnings of a text, each with dots to show that it is cut. */
+export function cutsOf(text) {
+  const letters = [...text].slice(0, LONGEST_LABEL);
+  return letters
+    .map((_, index) => letters.slice(0, letters.length - 1 - index).join(""))
+    .filter((start) => !start.endsWith(" ") && textWidth(start, 1) >= SHORTEST_CUT)
+    .map((start) => `${start}…`);
 }
 
-/** `{ text, fontSize, x, y, rotation }`, or null when the sector is too small for any of it. */
-export function fitLabel(sector, text, { fontSizes, mayCut = true }) {
-  const spots = placements(sector);
-  const smallest = fontSizes[fontSizes.length - 1];
-  const usable = spots.filter((spot) => boxFits(sector, spot, smallest, smallest));
-  for (const wording of usable.length ? wordings(text, mayCut) : []) {
-    for (const fontSize of fontSizes) {
-      const width = textWidth(wording, fontSize);
-      const spot = usable.find((candidate) => boxFits(sector, candidate, width, fontSize));
-      if (spot) return { ...spot, text: wording, fontSize };
-    }
+/**
+ * The first of `wordings` that fits, as `{ text, fontSize, squeeze, x, y, rotation }`, or null.
+ * Narrowed letters read better than smaller ones, so each size is also tried squeezed.
+ */
+export function fitLabel(sector, wordings, fontSizes) {
+  const smallest = fontSizes.at(-1);
+  const usable = placements(sector).filter((spot) => boxFits(sector, spot, smallest, smallest));
+  const fonts = [
+    ...fontSizes.flatMap((fontSize) => SQUEEZES.map((squeeze) => ({ fontSize, squeeze }))),
+    { fontSize: smallest, squeeze: TIGHTEST_SQUEEZE },
+  ];
+  for (const text of usable.length ? wordings : []) {
+    const ems = textWidth(text, 1);
+    const spotFor = ({ fontSize, squeeze }) =>
+      usable.find((spot) => boxFits(sector, spot, ems * fontSize * squeeze, fontSize));
+    const font = ems <= LONGEST_LABEL && spotFor(fonts.at(-1)) && fonts.find(spotFor);
+    if (font) return { ...spotFor(font), ...font, text };
   }
   return null;
 }

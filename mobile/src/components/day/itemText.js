@@ -31,22 +31,29 @@ export function overlapTone(day, item) {
   return own.every(({ estimated }) => estimated) ? "warning" : "danger";
 }
 
+export function problemBadges({ item, day, t }) {
+  const tone = overlapTone(day, item);
+  return [
+    tone && { title: t(`common.item.${tone === "danger" ? "overlaps" : "checkDismissal"}`), tone },
+    item.needsDriver && { title: t("common.item.needsDriver"), tone: "warning" },
+  ].filter(Boolean);
+}
+
 export function itemBadges({ item, day, date, data, t }) {
   const badge = (key, tone, values) => ({ title: t(`common.item.${key}`, values), tone });
   if (item.status === "absent") return [badge("absent", "warning")];
   if (item.status === "cancelled") return [badge(OFF_TEXTS[item.offBecause] ?? "cancelled")];
 
-  const tone = overlapTone(day, item);
   const driver = findRecord(data.members, item.driverMemberId);
+  const isShared = item.tripId && tripOf(day, item).length > 1;
   const arrivals = data.arrivals.filter(
     (arrival) => arrival.date === date && arrival.eventIds?.includes(item.eventId),
   );
   return [
-    tone && badge(tone === "danger" ? "overlaps" : "checkDismissal", tone),
-    item.status === "unknown" && badge("unknown", "warning"),
-    item.needsDriver && badge("needsDriver", "warning"),
+    ...problemBadges({ item, day, t }),
+    item.status === "unknown" && item.schoolDay && badge("unknown", "warning"),
     driver?.unseenRideIds?.includes(item.eventId) && badge("notSeen", "warning"),
-    item.tripId && tripOf(day, item).length > 1 && badge("sharedCar", "info"),
+    isShared && badge(item.mode === "car" ? "sharedCar" : "together", "info"),
     item.doneAt && badge("done", "success"),
     ...arrivals.map(({ memberId, arrivedAt }) =>
       badge("arrived", "success", {

@@ -2,19 +2,31 @@ import { addDays, takesTime } from "@family-planner/core";
 import { router } from "expo-router";
 import { useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import DayClock from "@/components/clock/DayClock";
-import { MOST_RINGS } from "@/components/clock/dialLayout";
-import Legend from "@/components/clock/Legend";
+import { lookOf, MOST_RINGS } from "@/components/clock/dialLayout";
+import Legend, { EXPLAINED_LOOKS } from "@/components/clock/Legend";
 import { itemLink } from "@/components/day";
-import { AfterFirstPaint, Button, Card, Chip, Chips, IconButton } from "@/components/ui";
+import { Button, Card, Chip, Chips, IconButton } from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { colors, space } from "@/theme";
 import addEventIn from "./addEventIn";
 
 const LARGEST_CLOCK = 440;
+const SMALLEST_CLOCK = 310;
+// The header, chips, a banner, the legend, three of My rides and the tabs.
+const BESIDE_CLOCK = 480;
 // The screen's padding and the card's border, on both sides, and a little air.
 const AROUND_CLOCK = 2 * space.md + 6;
+
+/** As wide as the screen, unless that would push My rides off it. */
+function useClockSize() {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const tallest = Math.max(height - top - bottom - BESIDE_CLOCK, SMALLEST_CLOCK);
+  return Math.min(width - AROUND_CLOCK, tallest, LARGEST_CLOCK);
+}
 
 /** Even pages: six children are three and three, not five and one. */
 function inPages(children) {
@@ -25,19 +37,19 @@ function inPages(children) {
 
 export default function ClockCard({ date, today, day, shownChildren, onDateChange }) {
   const { t } = useText();
-  const { isParent } = useMe();
-  const size = Math.min(useWindowDimensions().width - AROUND_CLOCK, LARGEST_CLOCK);
+  const { isParent, member } = useMe();
+  const size = useClockSize();
   const pages = useMemo(() => inPages(shownChildren), [shownChildren]);
   const [pageIndex, setPageIndex] = useState(0);
   const page = pages[pageIndex] ?? pages[0];
-  const kinds = day.items
+  const looks = day.items
     .filter((item) => takesTime(item) && page.some(({ id }) => id === item.childId))
-    .map(({ kind }) => kind);
+    .map((item) => lookOf(item, member?.id));
 
   const handleStep = (days) => onDateChange(addDays(date, days));
-  const handlePick = ({ child, item, gap }) => {
+  const handlePick = ({ child, item, gap, minute }) => {
     if (item) router.push(itemLink(item, date));
-    else if (isParent) addEventIn(gap, child.id, date);
+    else if (isParent) addEventIn({ gap, minute, childId: child.id, date });
   };
   const arrow = (days, icon, label, style) => (
     <View style={[styles.corner, style]}>
@@ -72,12 +84,10 @@ export default function ClockCard({ date, today, day, shownChildren, onDateChang
           onPress={() => onDateChange(today)}
         />
       )}
-      <AfterFirstPaint>
-        <Legend
-          kinds={[...new Set(kinds)].sort().join()}
-          color={page.length === 1 ? page[0].color : colors.primary}
-        />
-      </AfterFirstPaint>
+      <Legend
+        looks={EXPLAINED_LOOKS.filter((look) => look === "free" || looks.includes(look)).join()}
+        color={page[0].color}
+      />
       {pages.length > 1 ? (
         <View style={styles.pages}>
           <Chips>
@@ -97,7 +107,7 @@ export default function ClockCard({ date, today, day, shownChildren, onDateChang
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingHorizontal: 0, paddingTop: space.xs, paddingBottom: 10 },
+  card: { gap: 2, paddingHorizontal: 0, paddingTop: 2, paddingBottom: space.sm },
   corner: { position: "absolute", top: 0 },
   left: { left: 0 },
   right: { right: 0 },

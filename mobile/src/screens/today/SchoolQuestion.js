@@ -2,14 +2,26 @@ import { changeDay, findRecord } from "@family-planner/core";
 import { StyleSheet, View } from "react-native";
 import { Banner, Button } from "@/components/ui";
 import { useRecords } from "@/hooks/useFamily";
+import useIsSlow from "@/hooks/useIsSlow";
 import { useText } from "@/i18n";
 import { newId, saveWithUndo } from "@/services/edits.service";
 import { colors, space } from "@/theme";
 
+// A timetable that has not come by then is not about to, and the parent knows the answer.
+const LOADING_MS = 20_000;
+
 /** Asked when the school service has neither periods nor a closure for a weekday. */
-export default function SchoolQuestion({ item, date }) {
+export default function SchoolQuestion({ item, date, today }) {
   const { t } = useText();
   const { name } = findRecord(useRecords("children"), item.childId);
+  const isLoading = !useRecords("schoolDays").some(
+    (day) => day.childId === item.childId && day.date >= today,
+  );
+  const isOverdue = useIsSlow(isLoading, LOADING_MS);
+  if (isLoading && !isOverdue) {
+    return <Banner tone="neutral" icon="time" title={t("today.school.loading", { name })} />;
+  }
+
   const handleYes = () =>
     saveWithUndo([changeDay(item.eventId, date, { cancelled: false })], t("common.saved"));
   const handleNo = () => {

@@ -1,24 +1,26 @@
 import { daysBetween, findRecord, formatDate, KOREA_OFFSET_MINUTES } from "@family-planner/core";
 import { router } from "expo-router";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
 import { ChildChips } from "@/components/day";
 import { PickerButton } from "@/components/form";
 import NoChildren from "@/components/NoChildren";
 import SyncStatus from "@/components/SyncStatus";
-import { AfterFirstPaint, IconButton, Screen } from "@/components/ui";
+import { IconButton, Screen } from "@/components/ui";
 import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
 import { useUnreadCount } from "@/hooks/useInbox";
 import { useText } from "@/i18n";
 import { refreshAll } from "@/services/sync.service";
-import { colors } from "@/theme";
+import { colors, space } from "@/theme";
 import CachedSchoolData from "./CachedSchoolData";
 import ClockCard from "./ClockCard";
 import DayList from "./DayList";
 import FirstSteps from "./FirstSteps";
+import MyRides from "./MyRides";
 import NewSchoolYearBanner from "./NewSchoolYearBanner";
 import NextOverlap from "./NextOverlap";
 import SchoolQuestion from "./SchoolQuestion";
-import useShownDate from "./useShownDate";
+import useShownDay from "./useShownDay";
 
 const NEAR_DAYS = { "-1": "today.yesterday", 0: "today.title", 1: "today.tomorrow" };
 
@@ -63,15 +65,14 @@ export default function TodayScreen() {
   const text = useText();
   const { isParent } = useMe();
   const children = useRecords("children");
-  const { date, today, setDate } = useShownDate();
+  const { date, today, setDate, childId, setChildId } = useShownDay();
+  const hasRides = useRecords("events").some(({ kind }) => kind === "ride");
   const day = usePlanner().day(date);
-  const [chosenId, setChosenId] = useState(null);
-  const child = children.length === 1 ? children[0] : findRecord(children, chosenId);
+  const child = children.length === 1 ? children[0] : findRecord(children, childId);
   const shownChildren = useMemo(() => (child ? [child] : children), [child, children]);
   const items = day.items.filter((item) => !child || item.childId === child.id);
-  // The clock paints first; the list, mostly below the fold, follows a moment later.
-  const listDate = useDeferredValue(date);
-  const listChildId = useDeferredValue(child?.id);
+  const banner = <NextOverlap date={date} today={today} />;
+  const myRides = <MyRides date={date} onDateChange={setDate} />;
 
   return (
     <Screen
@@ -90,12 +91,13 @@ export default function TodayScreen() {
       {children.length === 0 ? (
         <NoChildren />
       ) : (
-        <>
+        <View style={styles.stack}>
+          {isParent ? null : banner}
+          {isParent ? null : myRides}
           {children.length > 1 ? (
-            <ChildChips options={children} value={child?.id} onChange={setChosenId} />
+            <ChildChips options={children} value={child?.id} onChange={setChildId} />
           ) : null}
-          <NextOverlap date={date} today={today} />
-          <NewSchoolYearBanner />
+          {isParent ? banner : null}
           <ClockCard
             date={date}
             today={today}
@@ -104,17 +106,19 @@ export default function TodayScreen() {
             onDateChange={setDate}
           />
           {isParent ? <FirstSteps /> : null}
+          {isParent && hasRides ? myRides : null}
+          <NewSchoolYearBanner />
           <CachedSchoolData items={items} date={date} today={today} />
           {items
             .filter(({ status }) => status === "unknown" && isParent && date >= today)
             .map((item) => (
-              <SchoolQuestion key={item.eventId} item={item} date={date} />
+              <SchoolQuestion key={item.eventId} item={item} date={date} today={today} />
             ))}
-          <AfterFirstPaint>
-            <DayList date={listDate} childId={listChildId} />
-          </AfterFirstPaint>
-        </>
+          <DayList date={date} childId={child?.id} />
+        </View>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ stack: { gap: space.sm } });
