@@ -40,6 +40,7 @@ test("bad input is explained at its field, and what was typed stays", async ({ m
   await button(mom, "Back").click();
   await textbox(mom, "Date").fill("20270310");
   await button(mom, "Save").click();
+  await button(mom, /^Earlier today/).click();
   await expect(shown(mom, "day-list")).toContainText("Ballet");
 });
 

@@ -81,7 +81,8 @@ test("two new parents enter a three-child week with eight academies, and fix its
   await button(dad, "가족에 참여하기").click();
 
   for (const lesson of WEEK) await addClass(mom, lesson);
-  await expect(shown(dad, "day-list").getByRole("button")).toHaveCount(14);
+  await button(dad, /^지난 일정/).click();
+  await expect(shown(dad, "day-list").getByTestId(/^item-/)).toHaveCount(14);
   await expect(shown(dad, "overlap-banner")).toContainText("엄마 라이드가 16:40–16:50에 겹쳐요");
   await shown(dad, "overlap-banner").click();
   await button(dad, "하준 라이드를 아빠에게: 매주 수요일").click();

@@ -140,6 +140,7 @@ test("an overlap with estimated school hours asks for the dismissal time", async
   await expect(banner(mom)).toContainText("Check dismissal time for Cy");
   await banner(mom).click();
   await button(mom, "School ends at 13:30: Every Wednesday").click();
+  await button(mom, /^Earlier today/).click();
   await expect(shown(mom, "item-school:cy")).toContainText("09:00–13:30");
   await expect(banner(mom)).toHaveCount(0);
 });

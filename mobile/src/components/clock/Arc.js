@@ -24,6 +24,7 @@ const PAINTS = {
     dashes: "2 2",
   }),
   nobody: () => ({ fill: colors.dangerTint, ink: colors.danger, edge: colors.alert }),
+  maybeNobody: () => ({ fill: colors.warningTint, ink: colors.warning }),
 };
 
 /** `{ fill, ink, edge, dashes }` of an arc on the ring of a child with this colour. */

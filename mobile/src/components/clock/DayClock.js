@@ -20,7 +20,7 @@ function rideWord({ driverMemberId, mode }, { members, memberId, t }) {
 }
 
 /** One ring for each of `shownChildren`. `onPick` gets what `findTapped` finds. */
-export default function DayClock({ size, date, day, shownChildren, onPick, onSwipe }) {
+export default function DayClock({ size, date, day, problems, shownChildren, onPick, onSwipe }) {
   const { t, language } = useText();
   const data = useFamilyData();
   const { members } = data;
@@ -33,8 +33,8 @@ export default function DayClock({ size, date, day, shownChildren, onPick, onSwi
       ride: (item) => rideWord(item, { members, memberId, t }),
       gap: (length) => formatDuration(length, language),
     };
-    return layOutDial({ size, children: shownChildren, day, memberId, words });
-  }, [size, shownChildren, day, members, memberId, t, language]);
+    return layOutDial({ size, children: shownChildren, day, problems, memberId, words });
+  }, [size, shownChildren, day, problems, members, memberId, t, language]);
 
   const centre = centreLines({ day, date, minute, shownChildren, memberId, data, t, language });
   const spoken = centre.lines.map(({ text, suffix = "" }) => `${text} ${suffix}`.trim());
@@ -57,9 +57,9 @@ export default function DayClock({ size, date, day, shownChildren, onPick, onSwi
       {...gestures}
     >
       <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
-        <Rings dial={dial} day={day} />
+        <Rings dial={dial} />
         {minute === null ? null : <NowHand dial={dial} minute={minute} />}
-        <Lettering dial={dial} day={day} />
+        <Lettering dial={dial} />
       </Svg>
       <Centre radius={dial.hole} {...centre} />
     </View>

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { Platform } from "react-native";
 import { Circle, Defs, G, Path, Pattern, Text } from "react-native-svg";
-import { overlapTone } from "@/components/day";
+import { toneOf } from "@/components/day";
 import { colors, outlines } from "@/theme";
 import Arc, { HATCH_ID, paintOf } from "./Arc";
 import { RIM } from "./dialLayout";
@@ -30,15 +30,27 @@ function Label({ text, x, y, rotation = 0, squeeze = 1, fontSize, color, weight 
   );
 }
 
+const keyOf = ({ item, problem, from }) => item?.eventId ?? problem?.key ?? from;
+
+/** The white under it keeps a red line clear of a rust or pink arc. */
+function Outline({ arc }) {
+  const line = { d: sectorPath(arc), fill: "none", strokeLinejoin: "round" };
+  return (
+    <>
+      <Path {...line} stroke={colors.surface} strokeWidth={3.5} />
+      <Path
+        {...line}
+        testID={`outline-${arc.tone}-${keyOf(arc)}`}
+        stroke={outlines[arc.tone]}
+        strokeWidth={2}
+      />
+    </>
+  );
+}
+
 /** The rings and their arcs. */
-export const Rings = memo(function Rings({ dial, day }) {
-  const outlined = dial.rings
-    .flatMap(({ arcs }) => arcs)
-    .map((arc) => ({
-      arc,
-      tone: arc.item && (overlapTone(day, arc.item) ?? (arc.item.needsDriver && "warning")),
-    }))
-    .filter(({ tone }) => tone);
+export const Rings = memo(function Rings({ dial }) {
+  const outlined = dial.rings.flatMap(({ arcs }) => arcs).filter(({ tone }) => tone);
   return (
     <>
       <Defs>
@@ -55,48 +67,37 @@ export const Rings = memo(function Rings({ dial, day }) {
             strokeWidth={outer - inner}
           />
           {arcs.map((arc) => (
-            <Arc key={arc.item?.eventId ?? arc.from} arc={arc} child={child} />
+            <Arc key={keyOf(arc)} arc={arc} child={child} />
           ))}
         </G>
       ))}
-      {outlined.map(({ arc, tone }) => (
-        <Path
-          key={arc.item.eventId}
-          testID={`outline-${tone}-${arc.item.eventId}`}
-          d={sectorPath(arc)}
-          fill="none"
-          stroke={outlines[tone]}
-          strokeWidth={2.5}
-          strokeLinejoin="round"
-        />
+      {outlined.map((arc) => (
+        <Outline key={keyOf(arc)} arc={arc} />
       ))}
     </>
   );
 });
 
-/** One mark on the rim for each overlap of a shown child, leaving out any that would touch. */
-function overlapMarks(dial, day, radius) {
+/** A mark on the rim for each problem of a shown child, worst first, but none that would touch. */
+function problemMarks(dial, radius) {
   const shown = new Set(dial.rings.map(({ child }) => child.id));
   const marks = [];
-  for (const { eventIds, estimated } of [...day.overlaps].sort(
-    (a, b) => !b.estimated - !a.estimated,
-  )) {
-    const items = eventIds.map((id) => day.items.find(({ eventId }) => eventId === id));
-    const minute = items[1].startMinute;
+  for (const problem of dial.problems) {
+    const minute = (problem.startMinute + problem.endMinute) / 2;
     const isClear = marks.every(
       (mark) => lengthOf(Math.abs(mark.minute - minute), radius) > 2 * BADGE_RADIUS,
     );
-    if (isClear && items.some(({ childId }) => shown.has(childId))) {
-      marks.push({ minute, color: outlines[estimated ? "warning" : "danger"] });
+    if (isClear && problem.items.some(({ childId }) => shown.has(childId))) {
+      marks.push({ minute, color: outlines[toneOf([problem])] });
     }
   }
   return marks;
 }
 
 /** Everything written on the dial, which lies above the hand. */
-export const Lettering = memo(function Lettering({ dial, day }) {
+export const Lettering = memo(function Lettering({ dial }) {
   const rim = dial.outer + RIM / 2 + 1;
-  const marks = overlapMarks(dial, day, rim);
+  const marks = problemMarks(dial, rim);
   const isUncovered = (hour) =>
     marks.every(({ minute }) => lengthOf(Math.abs(minute - hour * 60), rim) > 17);
   const ticks = HOURS.map((hour) => radialPath(hour * 60, dial.outer + 0.5, dial.outer + 3)).join(

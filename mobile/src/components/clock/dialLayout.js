@@ -1,5 +1,6 @@
 // Where every ring, arc and label of a day goes. Drawing and tapping both read this.
 import { subjectOf, takesTime, toMinutes } from "@family-planner/core";
+import { problemsOf, toneOf } from "@/components/day";
 import { DAY_MINUTES } from "./geometry";
 import { cutsOf, fitLabel } from "./labelFit";
 
@@ -73,13 +74,17 @@ function titleLabel(arc, title, fontSizes) {
   return isEasy ? whole : fitLabel(arc, [subject, ...cutsOf(subject)], fontSizes);
 }
 
+// It is drawn as the ride that is not there, and the item before it is not at fault.
+const isMissingPickup = ({ type }) => type === "noPickup";
+
 /** `words` gives the labels: `{ item(item), ride(item), gap(minutes) }`. */
-export function layOutDial({ size, children, day, memberId, words }) {
+export function layOutDial({ size, children, day, problems, memberId, words }) {
   const outer = size / 2 - RIM;
   const hole = outer * HOLE_SHARES[children.length - 1];
   const step = (outer - hole + RING_SPACING) / children.length;
   const alone = children.length === 1;
   const fontSizes = alone ? [14, 12, 11, 10] : [12, 11, 10, 9];
+  const outlined = problems.filter((problem) => !isMissingPickup(problem));
   const labelOf = (arc) =>
     arc.item.kind === "ride"
       ? fitLabel(arc, [words.ride(arc.item)], [11, 10, 9])
@@ -90,16 +95,27 @@ export function layOutDial({ size, children, day, memberId, words }) {
     const itemArcs = inLanes(items, band).map((arc) => ({
       ...arc,
       look: lookOf(arc.item, memberId),
+      tone: toneOf(problemsOf(arc.item, outlined, day)),
       label: labelOf(arc),
     }));
+    const pickupArcs = problems
+      .filter((problem) => isMissingPickup(problem) && problem.items[0].childId === child.id)
+      .map((problem) => ({
+        ...band,
+        problem,
+        from: problem.startMinute,
+        to: problem.endMinute,
+        look: problem.estimated ? "maybeNobody" : "nobody",
+        tone: toneOf([problem]),
+      }));
     const gapArcs = day.gaps[child.id].map((gap) => {
       const arc = { ...band, gap, from: toMinutes(gap.start), to: toMinutes(gap.end) };
       const label = alone && fitLabel(arc, [words.gap(arc.to - arc.from)], [12, 11, 10]);
       return { ...arc, look: "free", label };
     });
-    const arcs = [...gapArcs, ...itemArcs];
+    const arcs = [...gapArcs, ...pickupArcs, ...itemArcs];
     const name = fitLabel(nightSector(band, arcs), [child.name, ...cutsOf(child.name)], fontSizes);
     return { ...band, child, arcs, name };
   });
-  return { size, outer, hole, rings };
+  return { size, outer, hole, rings, problems };
 }

@@ -22,7 +22,7 @@ const nearest = (options, distance) =>
     null,
   );
 
-/** `{ child, minute }` with the `item` or `gap` at `point`, or null when nothing is near. */
+/** `{ child, minute }` with the `item`, `gap` or `problem` at `point`, or null when nothing is near. */
 export function findTapped(dial, point) {
   const { minute, radius } = polarOf(point);
   if (radius < dial.hole - THUMB_REACH / 2 || radius > dial.outer + THUMB_REACH) return null;
@@ -32,5 +32,5 @@ export function findTapped(dial, point) {
     ({ from, to }) => lengthOf(distanceOutside(minute, from, to), onRing) <= THUMB_REACH,
   );
   const arc = nearest(inReach, (option) => distanceTo(option, minute, onRing));
-  return arc && { child: ring.child, minute, item: arc.item, gap: arc.gap };
+  return arc && { child: ring.child, minute, item: arc.item, gap: arc.gap, problem: arc.problem };
 }

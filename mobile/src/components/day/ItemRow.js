@@ -3,9 +3,11 @@ import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { Badge, Row, Text } from "@/components/ui";
 import { useFamilyData, usePlanner } from "@/hooks/useFamily";
+import useProblems from "@/hooks/useProblems";
 import { useText } from "@/i18n";
 import { colors, outlines, space } from "@/theme";
-import { itemBadges, itemIcon, itemLink, itemTitle, overlapTone, rideText } from "./itemText";
+import { itemBadges, itemIcon, itemLink, itemTitle, rideText } from "./itemText";
+import { problemsOf, toneOf } from "./problemMarks";
 
 /** One planner item on `date`. It opens the item's detail, unless `linked` is false. */
 export default function ItemRow({ item, date, linked = true }) {
@@ -14,8 +16,9 @@ export default function ItemRow({ item, date, linked = true }) {
   const day = usePlanner().day(date);
   const child = findRecord(data.children, item.childId);
   const active = takesTime(item);
-  const badges = itemBadges({ item, day, date, data, t });
-  const outline = outlines[overlapTone(day, item)];
+  const problems = problemsOf(item, useProblems(date), day);
+  const badges = itemBadges({ item, day, problems, date, data, t });
+  const outline = outlines[toneOf(problems)];
   const subjects = active
     ? item.schoolDay?.periods?.map(({ subject }) => subject).filter(Boolean)
     : null;

@@ -1,4 +1,5 @@
 export { default as ChildChips } from "./ChildChips";
 export { default as ItemRow } from "./ItemRow";
 export * from "./itemText";
-export { default as OverlapBanner } from "./OverlapBanner";
+export { default as ProblemBanner } from "./ProblemBanner";
+export * from "./problemMarks";

@@ -1,5 +1,6 @@
 // How a planner item is named and flagged, the same in every list and on the clock.
 import { findRecord, koreanTime, tripOf } from "@family-planner/core";
+import { problemBadges } from "./problemMarks";
 
 const KIND_ICONS = { school: "school", academy: "book", makeup: "refresh", other: "star" };
 const MODE_ICONS = { car: "car", walk: "walk", shuttle: "bus", other: "navigate" };
@@ -24,22 +25,7 @@ export function rideText(item, members, t) {
   return name ? `${mode} · ${t("common.item.goesWith", { name })}` : mode;
 }
 
-/** "danger" for a real overlap, "warning" for one that rests on estimated hours, else null. */
-export function overlapTone(day, item) {
-  const own = day.overlaps.filter(({ eventIds }) => eventIds.includes(item.eventId));
-  if (own.length === 0) return null;
-  return own.every(({ estimated }) => estimated) ? "warning" : "danger";
-}
-
-export function problemBadges({ item, day, t }) {
-  const tone = overlapTone(day, item);
-  return [
-    tone && { title: t(`common.item.${tone === "danger" ? "overlaps" : "checkDismissal"}`), tone },
-    item.needsDriver && { title: t("common.item.needsDriver"), tone: "warning" },
-  ].filter(Boolean);
-}
-
-export function itemBadges({ item, day, date, data, t }) {
+export function itemBadges({ item, day, problems, date, data, t }) {
   const badge = (key, tone, values) => ({ title: t(`common.item.${key}`, values), tone });
   if (item.status === "absent") return [badge("absent", "warning")];
   if (item.status === "cancelled") return [badge(OFF_TEXTS[item.offBecause] ?? "cancelled")];
@@ -50,7 +36,7 @@ export function itemBadges({ item, day, date, data, t }) {
     (arrival) => arrival.date === date && arrival.eventIds?.includes(item.eventId),
   );
   return [
-    ...problemBadges({ item, day, t }),
+    ...problemBadges(problems, t),
     item.status === "unknown" && item.schoolDay && badge("unknown", "warning"),
     driver?.unseenRideIds?.includes(item.eventId) && badge("notSeen", "warning"),
     isShared && badge(item.mode === "car" ? "sharedCar" : "together", "info"),

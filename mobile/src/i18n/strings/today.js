@@ -16,7 +16,7 @@ export default {
       mine: "Mine",
       theirs: "Someone else",
       unescorted: "Shuttle, walk",
-      nobody: "No driver",
+      nobody: "Nobody",
       free: "Free",
     },
     rides: {
@@ -34,7 +34,6 @@ export default {
       title: "The whole day",
       fromNow: "From now",
       past: "Earlier today ({{number}})",
-      over: "Nothing more today.",
     },
     freeFor: "{{length}} free",
     nothing: "Nothing is planned for this day.",
@@ -79,7 +78,7 @@ export default {
       mine: "내 라이드",
       theirs: "다른 가족",
       unescorted: "셔틀·도보",
-      nobody: "운전자 없음",
+      nobody: "담당 없음",
       free: "빈 시간",
     },
     rides: {
@@ -97,7 +96,6 @@ export default {
       title: "하루 일정",
       fromNow: "남은 일정",
       past: "지난 일정 {{number}}개",
-      over: "오늘 남은 일정이 없어요.",
     },
     freeFor: "빈 시간 {{length}}",
     nothing: "이날은 일정이 없어요.",

@@ -7,7 +7,7 @@ import { ChildChips } from "@/components/day";
 import SyncStatus from "@/components/SyncStatus";
 import { AfterFirstPaint, Chip, IconButton, Screen, Text } from "@/components/ui";
 import { useMe, useRecords } from "@/hooks/useFamily";
-import { useToday } from "@/hooks/useNow";
+import { useNow } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { refreshAll } from "@/services/sync.service";
 import { space } from "@/theme";
@@ -39,7 +39,8 @@ function OnceVisited({ children }) {
 export default function CalendarScreen() {
   const { t, language } = useText();
   const { isParent } = useMe();
-  const today = useToday();
+  const now = useNow();
+  const { today } = now;
   const children = useRecords("children");
   const [view, setView] = useState("month");
   const [childId, setChildId] = useState(null);
@@ -103,7 +104,7 @@ export default function CalendarScreen() {
           onPress={() => handleStep(1)}
         />
       </View>
-      <Days selected={date} today={today} shown={shown} onSelect={handleSelect} />
+      <Days selected={date} now={now} shown={shown} onSelect={handleSelect} />
       <OnceVisited>
         <DayAgenda date={date} shown={shown} onAdd={isParent ? handleAdd : undefined} />
       </OnceVisited>

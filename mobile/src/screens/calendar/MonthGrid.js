@@ -40,7 +40,7 @@ function DayCell({ date, marks, selected, isToday, inMonth, t, language, onSelec
 
 const MemoDayCell = memo(DayCell);
 
-export default function MonthGrid({ selected, today, shown, onSelect }) {
+export default function MonthGrid({ selected, now, shown, onSelect }) {
   const { t, language } = useText();
   // Edits are made on other screens, which should not wait for this one.
   const planner = useDeferredValue(usePlanner());
@@ -48,9 +48,9 @@ export default function MonthGrid({ selected, today, shown, onSelect }) {
   const weeks = useMemo(
     () =>
       weeksOf(month).map((week) =>
-        week.map((date) => ({ date, marks: dayMarks(planner.day(date), shown) })),
+        week.map((date) => ({ date, marks: dayMarks(planner, date, { shown, now }) })),
       ),
-    [month, planner, shown],
+    [month, planner, shown, now],
   );
   return (
     <View style={styles.grid}>
@@ -67,7 +67,7 @@ export default function MonthGrid({ selected, today, shown, onSelect }) {
             <MemoDayCell
               key={date}
               selected={date === selected}
-              isToday={date === today}
+              isToday={date === now.today}
               inMonth={monthOf(date) === month}
               {...{ date, marks, t, language, onSelect }}
             />

@@ -1,6 +1,6 @@
 import { formatDate, weekOf } from "@family-planner/core";
 import { StyleSheet, View } from "react-native";
-import { overlapTone } from "@/components/day";
+import { problemsOf, toneOf } from "@/components/day";
 import { Card, Text, Touchable } from "@/components/ui";
 import { usePlanner } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
@@ -21,8 +21,8 @@ function scaleFor(days) {
   return { width, left: (minute) => width(minute - from) };
 }
 
-function barStyle(item, child, day, scale) {
-  const outline = outlines[overlapTone(day, item)];
+function barStyle(item, child, { day, problems }, scale) {
+  const outline = outlines[toneOf(problemsOf(item, problems, day))];
   const strength = item.status === "unknown" ? 0.2 : item.kind === "school" ? 0.45 : 1;
   return [
     styles.bar,
@@ -35,12 +35,12 @@ function barStyle(item, child, day, scale) {
   ];
 }
 
-export default function WeekBars({ selected, today, shown, onSelect }) {
+export default function WeekBars({ selected, now, shown, onSelect }) {
   const { t, language } = useText();
   const planner = usePlanner();
   const days = weekOf(selected).map((date) => ({
     date,
-    marks: dayMarks(planner.day(date), shown),
+    marks: dayMarks(planner, date, { shown, now }),
   }));
   const scale = scaleFor(days);
   return (
@@ -66,7 +66,7 @@ export default function WeekBars({ selected, today, shown, onSelect }) {
         >
           <Text
             variant="label"
-            color={date === today ? colors.primary : undefined}
+            color={date === now.today ? colors.primary : undefined}
             maxFontSizeMultiplier={1.3}
             style={styles.date}
           >
@@ -76,10 +76,7 @@ export default function WeekBars({ selected, today, shown, onSelect }) {
             {marks.lanes.map(({ child, items }) => (
               <View key={child.id} style={styles.lane}>
                 {items.map((item) => (
-                  <View
-                    key={item.eventId}
-                    style={barStyle(item, child, planner.day(date), scale)}
-                  />
+                  <View key={item.eventId} style={barStyle(item, child, marks, scale)} />
                 ))}
               </View>
             ))}

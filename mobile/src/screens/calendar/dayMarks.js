@@ -1,25 +1,29 @@
 // What the month and week views both show of a day.
 import { formatDate, takesTime } from "@family-planner/core";
 import { Platform } from "react-native";
-import { overlapTone } from "@/components/day";
+import { problemBadges, problemsOf, toneOf } from "@/components/day";
+import { problemsAhead } from "@/hooks/useProblems";
 
 const SELECTED_STATE = Platform.OS === "web" ? "aria-pressed" : "aria-selected";
 
-/** Each shown child's items that take time, and the worst overlap tone among them. */
-export function dayMarks(day, shown) {
+/** Each shown child's items that take time, their problems, and the tone of the worst. */
+export function dayMarks(planner, date, { shown, now }) {
+  const day = planner.day(date);
   const lanes = shown.map((child) => ({
     child,
     items: day.items.filter((item) => item.childId === child.id && takesTime(item)),
   }));
-  const tones = lanes.flatMap(({ items }) => items.map((item) => overlapTone(day, item)));
-  return { lanes, tone: ["danger", "warning"].find((tone) => tones.includes(tone)) };
+  const ahead = problemsAhead(planner, date, now);
+  const problems = lanes.flatMap(({ items }) =>
+    items.flatMap((item) => problemsOf(item, ahead, day)),
+  );
+  return { day, lanes, problems, tone: toneOf(problems) };
 }
 
 /** A screen reader hears what the colours say. */
 export function dayButtonProps({ date, selected, marks, t, language }) {
   const names = marks.lanes.filter(({ items }) => items.length).map(({ child }) => child.name);
-  const warning = marks.tone === "danger" ? "overlaps" : "checkDismissal";
-  const warnings = marks.tone ? [t(`common.item.${warning}`)] : [];
+  const warnings = problemBadges(marks.problems, t).map(({ title }) => title);
   return {
     label: [formatDate(date, language, "long"), ...names, ...warnings].join(", "),
     [SELECTED_STATE]: selected,

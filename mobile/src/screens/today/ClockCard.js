@@ -10,6 +10,7 @@ import { itemLink } from "@/components/day";
 import { Button, Card, Chip, Chips, IconButton } from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
+import { problemLink } from "@/screens/overlap/links";
 import { colors, space } from "@/theme";
 import addEventIn from "./addEventIn";
 
@@ -35,7 +36,7 @@ function inPages(children) {
   return Array.from({ length: count }, (_, page) => children.slice(page * each, (page + 1) * each));
 }
 
-export default function ClockCard({ date, today, day, shownChildren, onDateChange }) {
+export default function ClockCard({ date, today, day, problems, shownChildren, onDateChange }) {
   const { t } = useText();
   const { isParent, member } = useMe();
   const size = useClockSize();
@@ -47,8 +48,9 @@ export default function ClockCard({ date, today, day, shownChildren, onDateChang
     .map((item) => lookOf(item, member?.id));
 
   const handleStep = (days) => onDateChange(addDays(date, days));
-  const handlePick = ({ child, item, gap, minute }) => {
-    if (item) router.push(itemLink(item, date));
+  const handlePick = ({ child, item, gap, problem, minute }) => {
+    if (problem) router.push(problemLink(problem));
+    else if (item) router.push(itemLink(item, date));
     else if (isParent) addEventIn({ gap, minute, childId: child.id, date });
   };
   const arrow = (days, icon, label, style) => (
@@ -69,6 +71,7 @@ export default function ClockCard({ date, today, day, shownChildren, onDateChang
         size={size}
         date={date}
         day={day}
+        problems={problems}
         shownChildren={page}
         onPick={handlePick}
         onSwipe={handleStep}

@@ -52,35 +52,39 @@ export default memo(function DayList({ date, childId }) {
   const { t } = useText();
   const day = usePlanner().day(date);
   const minute = useMinuteOn(date);
-  const [unfolded, setUnfolded] = useState(false);
-  const { top, rest, pastCount } = useMemo(() => {
+  const [choice, setChoice] = useState(null);
+  const { top, rest, pastCount, unfolded } = useMemo(() => {
     const all = rowsOf(day, childId);
     const left = all.filter(({ end }) => minute === null || minute < toMinutes(end));
+    // With nothing left to come, a fold would hide the whole day.
+    const unfolded = choice ?? !left.some(({ eventId }) => eventId);
     const rows = unfolded ? all : left;
     return {
       top: rows.slice(0, TOP_ROWS),
       rest: { rows: rows.slice(TOP_ROWS), date, childId },
       pastCount: all.length - left.length,
+      unfolded,
     };
-  }, [day, date, childId, minute, unfolded]);
+  }, [day, date, childId, minute, choice]);
   const belowTheFold = useDeferredValue(rest);
 
   return (
     <View testID="day-list" style={styles.list}>
-      <FoldHeading
-        title={t(pastCount && !unfolded ? "today.list.fromNow" : "today.list.title")}
-        fold={pastCount > 0 && t("today.list.past", { number: pastCount })}
-        open={unfolded}
-        style={styles.heading}
-        onToggle={() => setUnfolded(!unfolded)}
-      />
+      {top.length + pastCount === 0 ? (
+        <Text style={styles.nothing}>{t("today.nothing")}</Text>
+      ) : (
+        <FoldHeading
+          title={t(pastCount && !unfolded ? "today.list.fromNow" : "today.list.title")}
+          fold={pastCount > 0 && t("today.list.past", { number: pastCount })}
+          open={unfolded}
+          style={styles.heading}
+          onToggle={() => setChoice(!unfolded)}
+        />
+      )}
       <Rows rows={top} date={date} childId={childId} />
       <AfterFirstPaint>
         <Rows {...belowTheFold} />
       </AfterFirstPaint>
-      {top.length === 0 ? (
-        <Text style={styles.nothing}>{t(pastCount ? "today.list.over" : "today.nothing")}</Text>
-      ) : null}
     </View>
   );
 });

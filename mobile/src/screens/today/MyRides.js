@@ -10,6 +10,7 @@ import { StyleSheet } from "react-native";
 import { Card, Icon, Text, Touchable } from "@/components/ui";
 import { useMe, usePlanner } from "@/hooks/useFamily";
 import { useMinuteOn } from "@/hooks/useNow";
+import useProblems from "@/hooks/useProblems";
 import { useText } from "@/i18n";
 import { colors, space, TOUCH_SIZE } from "@/theme";
 import FoldHeading from "./FoldHeading";
@@ -41,6 +42,7 @@ export default memo(function MyRides({ date, onDateChange }) {
   const { t } = useText();
   const day = usePlanner().day(date);
   const trips = memberTrips(day, useMe().member?.id);
+  const problems = useProblems(date);
   const minute = useMinuteOn(date);
   const [unfolded, setUnfolded] = useState(false);
   const left = trips.filter((trip) => minute === null || !isTripOver(trip, minute));
@@ -60,6 +62,7 @@ export default memo(function MyRides({ date, onDateChange }) {
           key={trip.rides[0].eventId}
           trip={trip}
           day={day}
+          problems={problems}
           date={date}
           wait={trip === current ? trip.startMinute - minute : null}
         />

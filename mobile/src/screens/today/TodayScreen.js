@@ -9,6 +9,7 @@ import SyncStatus from "@/components/SyncStatus";
 import { IconButton, Screen } from "@/components/ui";
 import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
 import { useUnreadCount } from "@/hooks/useInbox";
+import useProblems from "@/hooks/useProblems";
 import { useText } from "@/i18n";
 import { refreshAll } from "@/services/sync.service";
 import { colors, space } from "@/theme";
@@ -18,7 +19,7 @@ import DayList from "./DayList";
 import FirstSteps from "./FirstSteps";
 import MyRides from "./MyRides";
 import NewSchoolYearBanner from "./NewSchoolYearBanner";
-import NextOverlap from "./NextOverlap";
+import NextProblem from "./NextProblem";
 import SchoolQuestion from "./SchoolQuestion";
 import useShownDay from "./useShownDay";
 
@@ -68,10 +69,11 @@ export default function TodayScreen() {
   const { date, today, setDate, childId, setChildId } = useShownDay();
   const hasRides = useRecords("events").some(({ kind }) => kind === "ride");
   const day = usePlanner().day(date);
+  const problems = useProblems(date);
   const child = children.length === 1 ? children[0] : findRecord(children, childId);
   const shownChildren = useMemo(() => (child ? [child] : children), [child, children]);
   const items = day.items.filter((item) => !child || item.childId === child.id);
-  const banner = <NextOverlap date={date} today={today} />;
+  const banner = <NextProblem date={date} problems={problems} />;
   const myRides = <MyRides date={date} onDateChange={setDate} />;
 
   return (
@@ -102,6 +104,7 @@ export default function TodayScreen() {
             date={date}
             today={today}
             day={day}
+            problems={problems}
             shownChildren={shownChildren}
             onDateChange={setDate}
           />

@@ -2,7 +2,7 @@ import { findRecord, formatDuration } from "@family-planner/core";
 import { router } from "expo-router";
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
-import { itemLink, itemTitle, problemBadges } from "@/components/day";
+import { itemLink, itemTitle, problemBadges, problemsOf } from "@/components/day";
 import { Badge, Text, Touchable } from "@/components/ui";
 import { useFamilyData } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
@@ -26,9 +26,12 @@ function detailOf({ rides, next }, { day, data, t }) {
     .join(" · ");
 }
 
-function badgesOf({ rides, done }, { day, wait, t, language }) {
+function badgesOf({ rides, done }, { day, problems, wait, t, language }) {
   if (done) return [{ title: t("common.item.done"), tone: "success" }];
-  const [problem] = rides.flatMap((item) => problemBadges({ item, day, t }));
+  const [problem] = problemBadges(
+    rides.flatMap((ride) => problemsOf(ride, problems, day)),
+    t,
+  );
   const countdown =
     wait > 0
       ? t("today.rides.in", { length: formatDuration(wait, language) })
@@ -37,7 +40,7 @@ function badgesOf({ rides, done }, { day, wait, t, language }) {
 }
 
 /** One car of My rides. `wait` is the minutes until it starts, for the one that comes next. */
-export default function TripRow({ trip, day, date, wait }) {
+export default function TripRow({ trip, day, problems, date, wait }) {
   const { t, language } = useText();
   const data = useFamilyData();
   const { rides } = trip;
@@ -67,7 +70,7 @@ export default function TripRow({ trip, day, date, wait }) {
               );
             })}
           </Text>
-          {badgesOf(trip, { day, wait, t, language }).map((badge) => (
+          {badgesOf(trip, { day, problems, wait, t, language }).map((badge) => (
             <Badge key={badge.title} {...badge} />
           ))}
         </View>
