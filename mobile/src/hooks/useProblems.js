@@ -13,5 +13,5 @@ export function problemsAhead(planner, date, { today, minutes }) {
 export default function useProblems(date) {
   const planner = usePlanner();
   const now = useNow();
-  return useMemo(() => problemsAhead(planner, date, now), [planner, date, now]);
+  return useMemo(() => (date ? problemsAhead(planner, date, now) : []), [planner, date, now]);
 }

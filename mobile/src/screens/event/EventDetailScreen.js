@@ -1,8 +1,9 @@
-import { formatDate, overlapsOn, takesTime, tripOf } from "@family-planner/core";
+import { formatDate, takesTime } from "@family-planner/core";
 import { router } from "expo-router";
-import { ItemRow, OverlapBanner } from "@/components/day";
+import { ItemRow, ProblemBanner, problemsOf } from "@/components/day";
 import { Banner, Button, GoneScreen, Screen } from "@/components/ui";
 import { useMe, usePlanner } from "@/hooks/useFamily";
+import useProblems from "@/hooks/useProblems";
 import { useText } from "@/i18n";
 import SchoolQuestion from "../today/SchoolQuestion";
 import ClassRides from "./ClassRides";
@@ -17,12 +18,9 @@ export default function EventDetailScreen() {
   const { isParent } = useMe();
   const planner = usePlanner();
   const { item, date } = useLinkedItem();
+  const problems = useProblems(date);
   if (!item) return <GoneScreen title={t("event.detailTitle")} />;
 
-  const together = tripOf(planner.day(date), item);
-  const overlaps = overlapsOn(planner, date).filter(({ items }) =>
-    items.some((other) => together.includes(other)),
-  );
   const handleEdit = () =>
     router.push({ pathname: "/event/edit", params: { id: item.eventId, date } });
 
@@ -38,8 +36,8 @@ export default function EventDetailScreen() {
       }
     >
       <ItemRow item={item} date={date} linked={false} />
-      {overlaps.map((overlap) => (
-        <OverlapBanner key={overlap.key} overlap={overlap} shownDate={date} />
+      {problemsOf(item, problems, planner.day(date)).map((problem) => (
+        <ProblemBanner key={problem.key} problem={problem} shownDate={date} />
       ))}
       {item.offBecause === "class" ? <Banner tone="neutral" title={t("event.classIsOff")} /> : null}
       {item.status === "unknown" && isParent ? <SchoolQuestion item={item} date={date} /> : null}

@@ -2,15 +2,16 @@ import {
   findFixes,
   formatDate,
   isDate,
+  isUncovered,
   overlapHeadline,
   overlapParams,
   overlapRepeats,
-  overlapsOn,
-  upcomingOverlaps,
+  problemsOn,
+  upcomingProblems,
 } from "@family-planner/core";
 import { router, useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
-import { ItemRow, OverlapBanner } from "@/components/day";
+import { ItemRow, ProblemBanner } from "@/components/day";
 import {
   AfterFirstPaint,
   Banner,
@@ -65,6 +66,8 @@ function Fixes({ overlap }) {
   );
 }
 
+const isOverlap = (problem) => !isUncovered(problem);
+
 export default function OverlapScreen() {
   const { t, language } = useText();
   const params = useLocalSearchParams();
@@ -74,8 +77,8 @@ export default function OverlapScreen() {
   const today = useToday();
 
   const { overlap, others } = useMemo(() => {
-    const onDay = isDate(params.date) ? overlapsOn(planner, params.date) : [];
-    const upcoming = upcomingOverlaps(data, planner, today);
+    const onDay = isDate(params.date) ? problemsOn(planner, params.date).filter(isOverlap) : [];
+    const upcoming = upcomingProblems(data, planner, today).filter(isOverlap);
     const shown = params.pair
       ? onDay.find(({ key }) => key === params.pair)
       : (onDay[0] ?? upcoming[0]);
@@ -118,7 +121,7 @@ export default function OverlapScreen() {
         <AfterFirstPaint>
           <Section title={t("overlap.others")}>
             {others.slice(0, MOST_LISTED).map((other) => (
-              <OverlapBanner key={`${other.type}:${other.key}`} overlap={other} />
+              <ProblemBanner key={other.key} problem={other} />
             ))}
           </Section>
         </AfterFirstPaint>

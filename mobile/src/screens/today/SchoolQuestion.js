@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Banner, Button } from "@/components/ui";
 import { useRecords } from "@/hooks/useFamily";
 import useIsSlow from "@/hooks/useIsSlow";
+import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { newId, saveWithUndo } from "@/services/edits.service";
 import { colors, space } from "@/theme";
@@ -11,8 +12,9 @@ import { colors, space } from "@/theme";
 const LOADING_MS = 20_000;
 
 /** Asked when the school service has neither periods nor a closure for a weekday. */
-export default function SchoolQuestion({ item, date, today }) {
+export default function SchoolQuestion({ item, date }) {
   const { t } = useText();
+  const today = useToday();
   const { name } = findRecord(useRecords("children"), item.childId);
   const isLoading = !useRecords("schoolDays").some(
     (day) => day.childId === item.childId && day.date >= today,

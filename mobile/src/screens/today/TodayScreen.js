@@ -115,7 +115,7 @@ export default function TodayScreen() {
           {items
             .filter(({ status }) => status === "unknown" && isParent && date >= today)
             .map((item) => (
-              <SchoolQuestion key={item.eventId} item={item} date={date} today={today} />
+              <SchoolQuestion key={item.eventId} item={item} date={date} />
             ))}
           <DayList date={date} childId={child?.id} />
         </View>
