@@ -48,6 +48,7 @@ const ROUTES = {
   "GET /school-days": MEMBERS,
   "POST /school-days/refresh": MEMBERS,
   "GET /calendar.ics": PARENTS,
+  "POST /calendar/link": PARENTS,
   "POST /scans": PARENTS,
   "GET /scans/progress": PARENTS,
   ...Object.fromEntries(

@@ -10,3 +10,6 @@ export async function shareFile({ name, mimeType, text, base64, uri }) {
   link.click();
   if (!uri) setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
 }
+
+/** The browser itself offers to open a download. */
+export const openFile = shareFile;

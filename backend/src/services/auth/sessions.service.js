@@ -8,13 +8,18 @@ export async function openSession({ store, tokens }, userId) {
   return { id, token: tokens.sign(id) };
 }
 
-/** The token's session: `{ id, userId, familyId, rev }`. */
-export async function authenticate({ store, tokens }, token) {
-  const id = tokens.sessionIdOf(token);
+async function resumeSession({ store }, id) {
   const session = id && (await store.findSession(id));
   if (!session) throw refusal("signedOut");
   return { id, ...session };
 }
+
+/** The token's session: `{ id, userId, familyId, rev }`. */
+export const authenticate = (context, token) =>
+  resumeSession(context, context.tokens.sessionIdOf(token));
+
+export const authenticateTicket = (context, ticket, path) =>
+  resumeSession(context, context.tokens.sessionIdOfTicket(ticket, path, context.now()));
 
 /** `{ family, members, member }`, or null outside a family. Expired guardians are included. */
 export async function findMembership({ families }, { userId, familyId, rev }) {

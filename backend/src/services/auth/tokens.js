@@ -3,6 +3,17 @@ import { LRUCache } from "lru-cache";
 
 const ALGORITHM = "HS256";
 const REMEMBERED_TOKENS = 10_000;
+const TICKET_SECONDS = 120;
+
+const inSeconds = (ms) => Math.floor(ms / 1000);
+
+function unlessInvalid(verify) {
+  try {
+    return verify();
+  } catch {
+    return null;
+  }
+}
 
 /**
  * A token names a stored session and holds until that ends. It has no expiry, because a phone
@@ -18,12 +29,17 @@ export function createTokens(key) {
     sign: (sessionId) => jwt.sign({ jti: sessionId }, key, { algorithm: ALGORITHM }),
 
     /** Null unless this server signed it. */
-    sessionIdOf(token) {
-      try {
-        return verified.memo(token);
-      } catch {
-        return null;
-      }
+    sessionIdOf: (token) => unlessInvalid(() => verified.memo(token)),
+
+    /** A ticket stands for a session in a link: for two minutes, and on one path only. */
+    signTicket: (sessionId, path, nowMs) =>
+      jwt.sign({ sub: sessionId, aud: path, exp: inSeconds(nowMs) + TICKET_SECONDS }, key, {
+        algorithm: ALGORITHM,
+      }),
+
+    sessionIdOfTicket(ticket, path, nowMs) {
+      const checks = { algorithms: [ALGORITHM], audience: path, clockTimestamp: inSeconds(nowMs) };
+      return unlessInvalid(() => jwt.verify(ticket, key, checks).sub);
     },
   };
 }

@@ -3,6 +3,7 @@ export default {
     title: "Export calendar",
     offer: "Take every class and ride to Google, Apple or Outlook Calendar as an .ics file.",
     action: "Export .ics",
+    share: "Send the file instead",
     contents: {
       title: "Every child's schedule",
       text: "Classes and rides with their repeats and changed days, and the school days known so far, in Korean time.",
@@ -20,6 +21,7 @@ export default {
     title: "캘린더 내보내기",
     offer: "수업과 라이드를 .ics 파일로 만들어 구글, 애플, 아웃룩 캘린더로 옮길 수 있어요.",
     action: ".ics 내보내기",
+    share: "파일로 보내기",
     contents: {
       title: "모든 아이의 일정",
       text: "반복 일정과 바뀐 날을 포함한 수업과 라이드, 지금까지 확인된 등교일이 한국 시간으로 담겨요.",

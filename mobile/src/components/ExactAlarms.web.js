@@ -1,0 +1,2 @@
+export const ExactAlarmQuestion = () => null;
+export const ExactAlarmRow = () => null;
