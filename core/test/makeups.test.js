@@ -185,3 +185,23 @@ test("leaving an academy names the make-ups that go with it", () => {
     core.makeupsRemovedBy(data, core.leaveAcademy(data, data.academies[0], date)).length;
   assert.deepEqual([removedFrom("2027-03-11"), removedFrom("2027-03-12")], [1, 0]);
 });
+
+test("a booked make-up is offered the missed day's rides, once", () => {
+  const ride = { kind: "ride", forEventId: "piano", driverMemberId: "mom" };
+  const data = book(missPiano(), { date: "2027-03-11", start: "18:00", end: "19:30" });
+  data.events.push(
+    weekly("there", [1], "15:40", "16:00", { ...ride, anchor: "start", offsetMinutes: -20 }),
+    weekly("back", [1], "17:00", "17:15", { ...ride, driversByWeekday: { 1: "dad" } }),
+  );
+  const offer = (records) =>
+    core.addClassRides(plannerFor(records, NOW), data.absences[0], data.events[1]);
+  assert.ok(offer(data).every(({ fields }) => core.checkRecord("events", fields).ok));
+  const added = applyChanges(data, offer(data));
+  assert.deepEqual(
+    plannerFor(added, NOW)
+      .day("2027-03-11")
+      .items.map((item) => `${core.formatSpan(item)} ${item.driverMemberId}`),
+    ["17:40–18:00 mom", "18:00–19:30 null", "19:30–19:45 dad"],
+  );
+  assert.deepEqual(offer(added), []);
+});

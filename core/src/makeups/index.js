@@ -1,3 +1,4 @@
-export * from "./makeups.js";
-export * from "./makeupSlots.js";
 export * from "./attendanceEdits.js";
+export * from "./makeupRides.js";
+export * from "./makeupSlots.js";
+export * from "./makeups.js";

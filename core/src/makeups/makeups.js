@@ -2,6 +2,7 @@
 import { segmentOn } from "../edits/seriesEdits.js";
 import { schoolEventId } from "../records/records.js";
 import { recordSchemas } from "../records/kinds/index.js";
+import { valuesOf } from "../sync/merge.js";
 import { toMinutes } from "../time/dates.js";
 
 const isMissed = (makeup, data) => {
@@ -66,24 +67,24 @@ function nextMakeupId(absence, data) {
   return `makeup${attempt}:${absence.id}`;
 }
 
+/** Every field is sent: the id may be that of an event that was edited and then deleted. */
+export const replaceEvent = (id, fields) => ({
+  collection: "events",
+  id,
+  fields: {
+    ...valuesOf({}, Object.keys(recordSchemas.events.shape)),
+    ...{ source: "manual", travelMinutes: 0, ...fields, deleted: false },
+  },
+});
+
 /** The change that books a make-up for the `lesson` that `missedLesson` gave. */
 export function bookMakeup(data, absence, lesson, { date, start, end }) {
-  // Every field is sent: the id may be that of a make-up that was edited and then deleted.
-  const blank = Object.keys(recordSchemas.events.shape).map((name) => [name, null]);
   const { childId, title, academyId, location } = lesson;
-  return {
-    collection: "events",
-    id: nextMakeupId(absence, data),
-    fields: {
-      ...Object.fromEntries(blank),
-      ...{ childId, title, academyId, location, date, start, end },
-      kind: "makeup",
-      source: "manual",
-      travelMinutes: 0,
-      makeupOfAbsenceId: absence.id,
-      deleted: false,
-    },
-  };
+  return replaceEvent(nextMakeupId(absence, data), {
+    ...{ childId, title, academyId, location, date, start, end },
+    kind: "makeup",
+    makeupOfAbsenceId: absence.id,
+  });
 }
 
 export const setAbsenceStatus = (absence, status) => ({

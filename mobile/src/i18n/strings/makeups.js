@@ -25,6 +25,9 @@ export default {
     end: "End (optional)",
     clash: "Something else is on at that time",
     book: "Book this time",
+    addRides: "Add the class's rides",
+    ridesAdded: "Rides added, with that day's drivers",
+    alsoRemoved: "{{message}}. The make-up on {{date}} is removed.",
     booked: "Make-up booked for {{when}}",
   },
   ko: {
@@ -53,6 +56,9 @@ export default {
     end: "끝 (선택)",
     clash: "그 시간에 다른 일정이 있어요",
     book: "이 시간으로 잡기",
+    addRides: "원래 수업의 라이드도 추가",
+    ridesAdded: "결석한 날과 같은 담당으로 라이드를 추가했어요",
+    alsoRemoved: "{{message}}. {{date}} 보강은 삭제했어요.",
     booked: "{{when}}에 보강을 잡았어요",
   },
 };

@@ -1,11 +1,10 @@
 import {
-  changeDay,
+  attendAfterAll,
+  cancelDay,
+  cancelFrom,
   deleteSeries,
-  derivedId,
-  endSeries,
   markAbsent,
-  removeRecord,
-  restoreDay,
+  putBackOn,
   takesTime,
 } from "@family-planner/core";
 import { router } from "expo-router";
@@ -13,7 +12,7 @@ import { useState } from "react";
 import { Button, goBack, Row, Section } from "@/components/ui";
 import { useFamilyData, usePlanner } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
-import { saveWithUndo } from "@/services/edits.service";
+import useSaveNamingMakeups from "../makeups/useSaveNamingMakeups";
 import DayTimesSheet from "./DayTimesSheet";
 import ScopeSheet from "./ScopeSheet";
 
@@ -26,9 +25,10 @@ export default function DayActions({ item, date }) {
   const planner = usePlanner();
   const [sheet, setSheet] = useState(null);
   const { eventId, event, status } = item;
+  const saveWithUndo = useSaveNamingMakeups(eventId);
   const repeats = !event?.date;
   const cancelled = status === "cancelled";
-  const cancellation = [changeDay(eventId, date, { cancelled: true })];
+  const cancellation = cancelDay(data, item, date);
   const saving =
     (changes, message = "common.saved") =>
     () =>
@@ -38,13 +38,13 @@ export default function DayActions({ item, date }) {
     status === "absent" && {
       name: "attend",
       icon: "arrow-undo",
-      onPress: saving([removeRecord("absences", derivedId("absences", { eventId, date }))]),
+      onPress: saving(attendAfterAll(data, item, date)),
     },
     cancelled &&
       item.offBecause !== "class" && {
         name: "restore",
         icon: "arrow-undo",
-        onPress: saving(restoreDay(planner, item, date)),
+        onPress: saving(putBackOn(data, planner, item, date)),
       },
     status !== "absent" &&
       item.offBecause !== "closed" &&
@@ -75,7 +75,7 @@ export default function DayActions({ item, date }) {
   const handleDelete = (scope) => {
     const changes = {
       day: cancellation,
-      from: endSeries(data, eventId, date),
+      from: cancelFrom(data, item, date),
       all: deleteSeries(data, eventId),
     };
     setSheet(null);

@@ -1,10 +1,16 @@
-import { formatDate, formatDuration, formatSpan, setAbsenceStatus } from "@family-planner/core";
+import {
+  addClassRides,
+  formatDate,
+  formatDuration,
+  formatSpan,
+  setAbsenceStatus,
+} from "@family-planner/core";
 import { router } from "expo-router";
 import { useCallback } from "react";
 import { View } from "react-native";
 import { itemLink } from "@/components/day";
-import { Badge, Button, ButtonPair, Card, Row, Text } from "@/components/ui";
-import { useRecord } from "@/hooks/useFamily";
+import { Badge, Button, ButtonPair, Card, ignoreSecondTap, Row, Text } from "@/components/ui";
+import { usePlanner, useRecord } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { saveWithUndo } from "@/services/edits.service";
 import SwipeToDismiss from "./SwipeToDismiss";
@@ -51,6 +57,25 @@ export function PendingCard({ absence }) {
   );
 }
 
+function RidesOffer({ absence, makeup }) {
+  const { t } = useText();
+  const changes = addClassRides(usePlanner(), absence, makeup);
+  if (changes.length === 0) return null;
+  const handleAdd = () => {
+    ignoreSecondTap();
+    saveWithUndo(changes, t("makeups.ridesAdded"));
+  };
+  return (
+    <Button
+      variant="secondary"
+      icon="car"
+      title={t("makeups.addRides")}
+      label={`${t("makeups.addRides")}: ${makeup.title}`}
+      onPress={handleAdd}
+    />
+  );
+}
+
 /** A scheduled or done absence opens its make-up, and a dismissed one can be brought back. */
 export function SettledCard({ absence, makeup, status }) {
   const text = useText();
@@ -64,17 +89,20 @@ export function SettledCard({ absence, makeup, status }) {
     saveWithUndo([setAbsenceStatus(absence, "pending")], t("makeups.restoredToast"));
   const restore = <Button variant="plain" title={t("makeups.restore")} onPress={handleRestore} />;
   return (
-    <Row
-      testID={`${status}-absence`}
-      title={`${child.name} · ${lesson.title}`}
-      subtitle={missedText(lesson, text)}
-      onPress={date ? () => router.push(itemLink({ eventId: makeup.id }, date)) : undefined}
-      right={makeup ? undefined : restore}
-    >
-      {date ? (
-        <Text variant="label">{`${formatDate(date, language)} ${formatSpan(makeup)}`}</Text>
-      ) : null}
-      <Badge title={t(`makeups.status.${status}`)} tone={TONES[status]} />
-    </Row>
+    <>
+      <Row
+        testID={`${status}-absence`}
+        title={`${child.name} · ${lesson.title}`}
+        subtitle={missedText(lesson, text)}
+        onPress={date ? () => router.push(itemLink({ eventId: makeup.id }, date)) : undefined}
+        right={makeup ? undefined : restore}
+      >
+        {date ? (
+          <Text variant="label">{`${formatDate(date, language)} ${formatSpan(makeup)}`}</Text>
+        ) : null}
+        <Badge title={t(`makeups.status.${status}`)} tone={TONES[status]} />
+      </Row>
+      {status === "scheduled" ? <RidesOffer absence={absence} makeup={makeup} /> : null}
+    </>
   );
 }
