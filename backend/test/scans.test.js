@@ -122,6 +122,22 @@ test("scans and the calendar file are for parents on the plan", async (t) => {
   assert.equal(headers.get("Content-Type"), "text/calendar; charset=utf-8");
 });
 
+test("a family that queues many photos takes only its own share", async (t) => {
+  const { server, family, scan } = await setUp(t);
+  const neighbour = (await createFamily(server, { plus: true })).mom;
+  const answered = [];
+  const send = async (person) => {
+    const { error } = await scan(Buffer.from("not a picture"), person);
+    answered.push(person === neighbour ? `neighbour ${error.code}` : error.code);
+  };
+  const flood = Array.from({ length: 12 }, () => send(family.mom));
+  await Promise.race(flood);
+  await Promise.all([...flood, send(neighbour)]);
+  assert.ok(answered.includes("busy"));
+  assert.ok(answered.includes("neighbour notPicture"));
+  assert.equal(answered.at(-1), "notPicture");
+});
+
 test("scans are rate limited, failed ones too", async (t) => {
   const { family } = await setUp(t);
   const statuses = [];

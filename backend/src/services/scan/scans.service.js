@@ -1,13 +1,13 @@
-import pLimit from "p-limit";
 import { LIMITS } from "#core";
 import { refusal } from "../../utils/ApiError.js";
+import { createFairQueue } from "../../utils/fairQueue.js";
 import { actingMember } from "../family/members.service.js";
 import { planOf } from "../family/plan.service.js";
 import { readPhoto } from "./readPhoto.js";
 import { readTimetable, whyNoEvents } from "./timetable.js";
 
 // Each waiting photo is held in memory.
-const MAX_WAITING = 8;
+const ROOM = { perFamily: 3, most: 12 };
 
 export function checkScansLeft(family, nowMs) {
   const { active, scansRemaining } = planOf(family, nowMs);
@@ -17,7 +17,7 @@ export function checkScansLeft(family, nowMs) {
 
 /** Reads photos one at a time, since each takes a core and over half a gigabyte. */
 export function createScanner({ families, now }) {
-  const inTurn = pLimit(1);
+  const inTurn = createFairQueue(ROOM);
   const running = new Set();
 
   async function read(familyId, bytes, status, signal) {
@@ -44,11 +44,10 @@ export function createScanner({ families, now }) {
   return {
     /** `{ events, unread, remaining }`. A scan that fails or is aborted does not count. */
     async scan({ familyId, memberId, bytes, signal }) {
-      if (inTurn.pendingCount >= MAX_WAITING) throw refusal("busy");
       const entry = { memberId, status: { step: "waiting", progress: 0 } };
       running.add(entry);
       try {
-        const timetable = await inTurn(read, familyId, bytes, entry.status, signal);
+        const timetable = await inTurn(familyId, () => read(familyId, bytes, entry.status, signal));
         const remaining = await families.write(familyId, (draft) => count(draft, memberId));
         return { ...timetable, remaining };
       } finally {
