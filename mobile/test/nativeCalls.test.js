@@ -15,14 +15,9 @@ import { press } from "./support/forms";
 
 jest.mock("@/services/serverAddress", () => ({ SERVER_ADDRESS: "http://127.0.0.1" }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-jest.mock("expo-image-manipulator", () => ({ ImageManipulator: {}, SaveFormat: { JPEG: "jpeg" } }));
 jest.mock("expo-image-picker", () => ({
   ...jest.requireActual("expo-image-picker"),
   launchImageLibraryAsync: jest.fn(),
-}));
-jest.mock("expo-intent-launcher", () => ({
-  ...jest.requireActual("expo-intent-launcher"),
-  startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
 }));
 
 const onAndroid = Platform.OS === "android" ? test : test.skip;
