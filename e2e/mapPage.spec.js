@@ -21,7 +21,7 @@ test("with no archive the page still shows towns and takes a pin", async ({ page
   await expect(page.getByText("Jeonju", { exact: true })).toBeInViewport();
   await page.mouse.click(100, 300);
   expect(await page.evaluate(() => window.heard)).toEqual([
-    { type: "ready" },
+    { type: "ready", hasStreets: false },
     { type: "pin", lat: expect.closeTo(jeonju.lat, 1), lng: expect.closeTo(jeonju.lng, 1) },
   ]);
   expect(requests).toEqual([address]);

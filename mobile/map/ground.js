@@ -13,21 +13,23 @@ const ZOOM_BANDS = [
   { maxDataZoom: 12, levelDiff: 1, minZoom: 13 },
 ];
 
-/** A named dot. The name goes in as text, since Leaflet would read a string as HTML. */
-export function namedDot({ name, lat, lng }, { color, radius, className }) {
-  const text = document.createElement("span");
-  text.textContent = name;
-  return L.circleMarker([lat, lng], {
+export const dotAt = ({ lat, lng }, fillColor, radius) =>
+  L.circleMarker([lat, lng], {
     radius,
     color: "#FFFFFF",
     weight: 2,
-    fillColor: color,
+    fillColor,
     fillOpacity: 1,
     interactive: false,
-  }).bindTooltip(text, { permanent: true, direction: "bottom", className });
-}
+  });
 
-const townDot = (town) => namedDot(town, { color: "#6B7280", radius: 4, className: "town" });
+/** A name goes in as text, since Leaflet would read a string as HTML. */
+export const textLine = (textContent) =>
+  Object.assign(document.createElement("div"), { textContent });
+
+const TOWN_LABEL = { permanent: true, direction: "bottom", className: "town" };
+
+const townDot = (town) => dotAt(town, "#6B7280", 4).bindTooltip(textLine(town.name), TOWN_LABEL);
 
 function decode(base64) {
   const text = atob(base64);

@@ -30,12 +30,15 @@ body,
 }
 
 .leaflet-tooltip.academy {
-  max-width: 140px;
-  overflow: hidden;
   padding: 1px 6px;
   border-radius: 8px;
   color: #111827;
   font-weight: 700;
+}
+
+.leaflet-tooltip.academy div div {
+  max-width: 128px;
+  overflow: hidden;
   text-overflow: ellipsis;
 }
 

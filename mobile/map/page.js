@@ -1,14 +1,20 @@
 // The page inside the app's WebView (an iframe on the web). It only draws: the app sends
 // { pin, radius, others, focus, texts }, and the page answers "ready" and "pin".
 import L from "leaflet";
-import { drawGround, namedDot } from "./ground.js";
+import { academyLayer } from "./academies.js";
+import { drawGround } from "./ground.js";
 
 const KOREA = L.latLngBounds([33.1, 125.6], [38.6, 129.7]);
 const STREET_ZOOM = 16;
 const PIN_COLOR = "#4F46E5";
 
-const map = L.map("map", { minZoom: 6, maxZoom: 18, zoomControl: false }).fitBounds(KOREA);
-const others = L.layerGroup().addTo(map);
+const map = L.map("map", {
+  minZoom: 6,
+  maxZoom: 18,
+  zoomControl: false,
+  fadeAnimation: false,
+}).fitBounds(KOREA);
+const showAcademies = academyLayer(map);
 const circle = L.circle(KOREA.getCenter(), {
   radius: 0,
   color: PIN_COLOR,
@@ -34,11 +40,7 @@ function tellPin(position) {
 }
 
 function show(view) {
-  others.clearLayers();
-  for (const academy of view.others) {
-    const look = { color: academy.color, radius: 7, className: "academy" };
-    others.addLayer(namedDot(academy, look));
-  }
+  showAcademies(view.others);
   if (view.pin) {
     circle.setLatLng(view.pin).setRadius(view.radius).addTo(map);
     marker.setLatLng(view.pin).addTo(map);
@@ -70,4 +72,4 @@ marker.on("dragend", () => tellPin(marker.getLatLng()));
 window.addEventListener("message", ({ source, data }) => {
   if (source === window.parent) show(data);
 });
-tell({ type: "ready" });
+tell({ type: "ready", hasStreets: Boolean(window.GROUND.archive) });

@@ -127,16 +127,8 @@ test("a refused arrival is shown, and does not hold up the next", async () => {
 });
 
 test("a tap on I've arrived and the fence are one notice", async () => {
-  const { api, mom, piano, goAt, setTime, told } = await begin();
-  const [{ id: forEventId, childId }] = await api.get("/events");
-  const times = { start: "14:55", end: "15:10", weekdays: [3] };
-  const ride = await api.post("/events", {
-    kind: "ride",
-    title: "Drop-off",
-    childId,
-    forEventId,
-    ...times,
-  });
+  const { mom, piano, addRide, goAt, setTime, told } = await begin();
+  const ride = await addRide("Drop-off", "14:55", "15:10");
   await setTime("15:00");
   expect(await mom.does((app) => app.arriveByHand({ academyId: piano.id, eventId: ride.id }))).toBe(
     "sent",

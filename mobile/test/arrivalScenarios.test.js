@@ -220,6 +220,7 @@ test.each([
   await goAt("15:00", PIANO);
   await mom.open();
   expect([alertsOn(mom), stateOf(mom).problem, hasFenceTask(mom)]).toEqual([false, problem, false]);
+  expect(stateOf(mom).interrupted).toBe(true);
   expect(await told()).toEqual([]);
 });
 

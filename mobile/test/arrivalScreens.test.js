@@ -1,9 +1,10 @@
 import { Asset } from "expo-asset";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { Linking, Platform } from "react-native";
+import { Alert, Linking, Platform } from "react-native";
 
 import { renderApp, TODAY } from "./support/renderApp";
 
+import { saveChanges } from "@/services/edits.service";
 import * as geofence from "@/services/geofence.service";
 import { selectFamilyData, selectMe, store } from "@/store";
 
@@ -52,13 +53,15 @@ test("an academy is pinned through the WebView and saved", async () => {
       nativeEvent: { data: JSON.stringify(message) },
     });
   expect(screen.getByLabelText("Map").props.source).toEqual({ uri: "file:///map.html" });
-  fromPage({ type: "ready" });
-  fromPage({ type: "pin", lat: 37.51234567, lng: 127.05 });
+  fromPage({ type: "ready", hasStreets: false });
+  expect(screen.getByText("This build has no street map")).toBeOnTheScreen();
+  expect(screen.queryByText(/Tap the map/)).toBeNull();
+  fromPage({ type: "pin", lat: 37.51234567, lng: 126.87 });
   expect(WebView.scripts.at(-1)).toMatch(/"lat":37.512346.*"radius":150.*소리샘 피아노/);
 
   await press("Use this location");
   await press("Save");
-  expect(academyNamed("Ballet")).toMatchObject({ lat: 37.512346, lng: 127.05, monthlyFee: 150000 });
+  expect(academyNamed("Ballet")).toMatchObject({ lat: 37.512346, lng: 126.87, monthlyFee: 150000 });
 });
 
 test("a guardian sees the academies with nothing to edit", async () => {
@@ -89,6 +92,18 @@ test("the status screen names what is watched, and why the rest is not", async (
   expect(screen.getAllByText("Watching")).toHaveLength(20);
 });
 
+test("an academy stays muted while it is without its pin", async () => {
+  await renderApp("/arrivals");
+  await press("Mute: 소리샘 피아노");
+  const { lat, lng } = academyNamed("소리샘 피아노");
+  const pinPiano = (fields) =>
+    act(async () => saveChanges([{ collection: "academies", id: "piano", fields }]));
+  await pinPiano({ lat: null, lng: null });
+  await press("Mute: 용호 태권도");
+  await pinPiano({ lat, lng });
+  expect(screen.getAllByText("Muted for you")).toHaveLength(2);
+});
+
 test("a refused permission is explained, with a way to the system settings", async () => {
   geofence.askForPosition.mockResolvedValueOnce("approximate");
   await renderApp("/arrivals", { as: "dad" });
@@ -100,11 +115,23 @@ test("a refused permission is explained, with a way to the system settings", asy
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
-test("I've arrived is kept while offline", async () => {
+test("I've arrived asks when hours early, is kept while offline, and can be undone", async () => {
   await renderApp(`/event/piano-pickup?date=${TODAY}`);
-  await press("I've arrived");
-  expect(screen.getAllByText(/Arrival saved/).length).toBeGreaterThan(0);
+  const alert = jest.spyOn(Alert, "alert");
+  for (const answer of ["Cancel", "Tell them"]) {
+    alert.mockImplementationOnce((title, message, buttons) =>
+      buttons.find(({ text }) => text === answer).onPress(),
+    );
+    expect(screen.queryByText(/Arrival saved/)).toBeNull();
+    await press("I've arrived");
+  }
+  expect(alert.mock.lastCall[1]).toMatch(/16:30–16:45, and it is 14:00 now/);
+  expect(await screen.findByText(/Arrival saved/)).toBeOnTheScreen();
+  expect(screen.queryByText(/has been told/)).toBeNull();
   expect(screen.queryByRole("button", { name: "I've arrived" })).toBeNull();
+
+  await press("Undo arrival");
+  expect(screen.getByRole("button", { name: "I've arrived" })).toBeOnTheScreen();
 });
 
 test("I've arrived is offered only today", async () => {

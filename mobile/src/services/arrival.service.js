@@ -3,7 +3,7 @@ import { nearestDue, readSignal } from "@family-planner/core";
 
 import { selectPlanner, store } from "@/store";
 import { reconcileFences, saveMySettings } from "./arrivals/fences";
-import { retryWithBackoff, sendArrivals, withArrival } from "./arrivals/outbox";
+import { retryWithBackoff, sendArrivals, withArrival, withUndo } from "./arrivals/outbox";
 import { arrivalState } from "./arrivals/state";
 import * as geofence from "./geofence.service";
 import { askToNotify } from "./notification.service";
@@ -67,6 +67,8 @@ export async function turnAlertsOn(explainBackground) {
   await askToNotify();
 }
 
+export const leaveAlertsOff = () => arrivalState.update({ interrupted: false });
+
 export const turnAlertsOff = () => saveMySettings({ arrivalAlerts: false });
 
 /** "I've arrived" on a ride, with no permission needed. Gives "sent", "waiting" or "refused". */
@@ -76,6 +78,11 @@ export async function arriveByHand({ academyId, eventId }) {
   await arrivalState.update({ unsent });
   if (!(await sendArrivals())) return "waiting";
   return arrivalState.get().refused?.id === unsent[unsent.length - 1].id ? "refused" : "sent";
+}
+
+export async function undoArrival(arrival) {
+  await arrivalState.update({ unsent: withUndo(arrival) });
+  await sendArrivals();
 }
 
 /** While the app runs, sends again with backoff and as soon as the server is back. */

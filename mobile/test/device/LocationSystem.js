@@ -18,6 +18,8 @@ export default class LocationSystem {
   hasFix = true;
   /** Whether a registration or a process start replays each fence's state. */
   replays = true;
+  /** Whether a crossing outwards goes unreported. */
+  losesExits = false;
   /** Whether registering rejects although every permission is given. */
   rejects = false;
   /** The fences that the system is really watching, which can be fewer than were saved. */
@@ -72,7 +74,8 @@ export default class LocationSystem {
     );
     this.#inside = new Set(this.regions.filter(this.#contains));
     for (const region of crossed) {
-      this.report(this.#contains(region), region);
+      if (this.losesExits && !this.#contains(region)) this.#lastStates.delete(region.identifier);
+      else this.report(this.#contains(region), region);
       // Android is known to deliver an Enter twice.
       if (!IS_IOS && this.#contains(region)) this.report(true, region);
     }

@@ -27,7 +27,7 @@ export async function beginScene(createWorld, { at = HOME, time, prepare } = {})
     });
   const piano = await addAcademy("Piano", PIANO);
   await addAcademy("Art", ART);
-  await addClass(piano, "15:10", "16:30");
+  const lesson = await addClass(piano, "15:10", "16:30");
 
   const mom = await world.phoneOf(world.mom, at);
   prepare?.(mom);
@@ -42,6 +42,19 @@ export async function beginScene(createWorld, { at = HOME, time, prepare } = {})
     piano,
     addAcademy,
     addClass,
+    /** A ride of the piano class, Mom's unless `fields` say otherwise. */
+    addRide: (title, start, end, fields) =>
+      api.post("/events", {
+        kind: "ride",
+        childId: child.id,
+        forEventId: lesson.id,
+        weekdays: [3],
+        driverMemberId: world.mom.member.id,
+        title,
+        start,
+        end,
+        ...fields,
+      }),
     inboxOf,
     regionAt: (pin) => mom.location.regions.find(({ longitude }) => longitude === pin.lng),
     async goAt(moment, position) {

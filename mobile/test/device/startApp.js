@@ -49,7 +49,7 @@ function standIns(phone, { bridge, definedTasks, appStateListeners }) {
     "expo-localization": { getLocales: () => [{ languageCode: "en" }] },
     "expo-location": phone.location.moduleFor(bridge),
     "expo-notifications": phone.notifications.moduleFor(bridge),
-    "expo-router": { router: { canDismiss: () => false, navigate } },
+    "expo-router": { router: { canDismiss: () => false, navigate, push: navigate } },
     "expo-router/entry": {},
     "expo-task-manager": {
       defineTask: (name, run) => definedTasks.set(name, run),

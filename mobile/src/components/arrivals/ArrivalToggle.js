@@ -15,16 +15,19 @@ const POINTS = [
   { icon: "phone-portrait", key: Platform.OS === "web" ? "browser" : "phone" },
 ];
 
+export const explainAndTurnOn = (t) =>
+  turnAlertsOn(() =>
+    confirm({ ...t("arrivals.explain.always", { returnObjects: true }), destructive: false }),
+  );
+
 /** Says what is shared before the system asks for anything. */
 function Explanation({ onClose }) {
   const { t } = useText();
   const [busy, setBusy] = useState(false);
-  const explainBackground = () =>
-    confirm({ ...t("arrivals.explain.always", { returnObjects: true }), destructive: false });
 
   async function handleContinue() {
     setBusy(true);
-    await turnAlertsOn(explainBackground).finally(onClose);
+    await explainAndTurnOn(t).finally(onClose);
   }
 
   return (

@@ -1,4 +1,3 @@
-import { hasPin } from "@family-planner/core";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -7,7 +6,8 @@ import { IconButton, Row } from "@/components/ui";
 import { useRecords } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { colors, space } from "@/theme";
-import PinPicker, { formatPin } from "./PinPicker";
+import { formatPin, otherPins } from "./confirmPin";
+import PinPicker from "./PinPicker";
 
 /**
  * A `{ lat, lng }` or null, chosen on the map, which loads only when opened. For an academy's own
@@ -17,10 +17,7 @@ export default function LocationField({ value, onChange, label, hint, error, fen
   const { t } = useText();
   const academies = useRecords("academies");
   const [picking, setPicking] = useState(false);
-  const others = useMemo(
-    () => academies.filter((other) => other.id !== academyId && hasPin(other) && !other.leftOn),
-    [academies, academyId],
-  );
+  const others = useMemo(() => otherPins(academies, academyId), [academies, academyId]);
 
   function handleChoose(pin) {
     onChange(pin);

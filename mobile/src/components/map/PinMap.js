@@ -7,8 +7,11 @@ import { useText } from "@/i18n";
 import { colors, space } from "@/theme";
 import MapFrame from "./MapFrame";
 
-/** A change of `focus` brings the pin into view. `fenced` draws the circle for arrival alerts. */
-export default function PinMap({ pin, focus, others, fenced, onPin }) {
+/**
+ * A change of `focus` brings the pin into view. `fenced` draws the circle for arrival alerts.
+ * `onReady` is told whether this build's map has streets.
+ */
+export default function PinMap({ pin, focus, others, fenced, onPin, onReady }) {
   const { t } = useText();
   const [phase, setPhase] = useState("loading");
   const view = useMemo(
@@ -24,8 +27,9 @@ export default function PinMap({ pin, focus, others, fenced, onPin }) {
   const handleError = useCallback(() => setPhase("failed"), []);
 
   function handleMessage(message) {
-    if (message.type === "ready") setPhase("ready");
-    else onPin(roundPin(message));
+    if (message.type !== "ready") return onPin(roundPin(message));
+    setPhase("ready");
+    return onReady(message.hasStreets);
   }
 
   if (phase === "failed") {

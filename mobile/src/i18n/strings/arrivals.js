@@ -60,14 +60,42 @@ export default {
       },
       noFix: {
         title: "Your location could not be found",
-        message: "Try again outdoors, or tap the map.",
+        message: "Try again outdoors, or pin it on the map.",
       },
     },
     byHand: {
       action: "I've arrived",
+      sending: "Telling your family…",
+      undo: "Undo arrival",
       sent: "Your family has been told",
+      arrivedAt: "You arrived at {{time}}.",
+      notNear: {
+        title: "Have you arrived for this ride?",
+        message: "It is at {{start}}–{{end}}, and it is {{now}} now. Your family will be told.",
+        action: "Tell them",
+      },
       waiting: "Arrival saved. It goes as soon as there is a connection.",
       refused: "This could not be sent. Arrival alerts says why.",
+    },
+    pinHere: {
+      title: "{{name}} has no pin yet",
+      message: "Pin it where you are, and arrival alerts can notice you here next time.",
+      action: "Pin it here",
+      pinned: "{{name}} is pinned",
+    },
+    stopped: {
+      title: "Arrival alerts have stopped",
+      fixed: "Location is allowed again.",
+      turnOn: "Turn on again",
+      leaveOff: "Leave off",
+    },
+    leave: {
+      title: "Time to leave",
+      toggle: "Remind me before my rides",
+      hint: "A ride's travel time is added. Driver changes count once this phone has synced.",
+      lead: "{{minutes}} min before",
+      offer: "Remind me when to leave",
+      accepted: "You will be reminded {{minutes}} min before your rides. Settings can change that.",
     },
     status: {
       deliveries: "Sending",
@@ -76,7 +104,6 @@ export default {
       unsent: "Not sent yet",
       sendNow: "Send now",
       refused: "This arrival was not accepted",
-      deletedAcademy: "A deleted academy",
       test: "Send a test alert",
       lateHint:
         "Your family hears at once while their app is open. With it closed, the notice comes late or when they next open it, with the time you arrived.",
@@ -84,7 +111,7 @@ export default {
     refusals: {
       futureArrival: "Its time is in the future. Check this phone's clock.",
       staleArrival: "It is more than 60 days old.",
-      unknownReference: "The academy has been deleted.",
+      unknownReference: "The academy or ride has been deleted.",
     },
     watch: {
       watched: "Watching",
@@ -149,14 +176,42 @@ export default {
       failed: { title: "도착 감지를 시작하지 못했어요", message: "앱을 열 때마다 다시 시도해요." },
       noFix: {
         title: "현재 위치를 찾지 못했어요",
-        message: "실외에서 다시 해 보거나 지도를 눌러 주세요.",
+        message: "실외에서 다시 해 보거나 지도에서 골라 주세요.",
       },
     },
     byHand: {
       action: "도착했어요",
+      sending: "가족에게 알리는 중…",
+      undo: "도착 취소",
       sent: "가족에게 도착을 알렸어요",
+      arrivedAt: "{{time}}에 도착했어요.",
+      notNear: {
+        title: "이 라이드 장소에 도착한 게 맞나요?",
+        message: "라이드는 {{start}}–{{end}}, 지금은 {{now}}. 가족에게 알림이 가요.",
+        action: "알리기",
+      },
       waiting: "도착을 저장했어요. 연결되는 대로 보낼게요.",
       refused: "보내지 못했어요. 도착 알림 화면에서 이유를 확인해 주세요.",
+    },
+    pinHere: {
+      title: "{{name}}에는 아직 핀이 없어요",
+      message: "지금 있는 곳에 핀을 놓으면 다음부터 도착 알림이 알아챌 수 있어요.",
+      action: "여기에 핀 놓기",
+      pinned: "{{name}}에 핀을 놓았어요",
+    },
+    stopped: {
+      title: "도착 알림이 꺼졌어요",
+      fixed: "이제 다시 위치를 쓸 수 있어요.",
+      turnOn: "다시 켜기",
+      leaveOff: "꺼 두기",
+    },
+    leave: {
+      title: "출발 알림",
+      toggle: "내 라이드 전에 알려 주기",
+      hint: "이동 시간만큼 더 일찍 알려요. 담당이 바뀌면 이 휴대폰이 동기화된 뒤에 반영돼요.",
+      lead: "{{minutes}}분 전",
+      offer: "출발할 때 알려 주기",
+      accepted: "내 라이드 {{minutes}}분 전에 알려 드릴게요. 설정에서 바꿀 수 있어요.",
     },
     status: {
       deliveries: "전송 상태",
@@ -165,7 +220,6 @@ export default {
       unsent: "아직 보내지 못했어요",
       sendNow: "지금 보내기",
       refused: "이 도착은 전달되지 않았어요",
-      deletedAcademy: "삭제된 학원",
       test: "테스트 알림 보내기",
       lateHint:
         "가족이 앱을 열어 두었으면 바로 전해져요. 앱이 꺼져 있으면 늦게 오거나 다음에 열 때 도착 시각과 함께 보여요.",
@@ -173,7 +227,7 @@ export default {
     refusals: {
       futureArrival: "도착 시각이 미래로 되어 있어요. 휴대폰 시계를 확인해 주세요.",
       staleArrival: "60일이 넘은 도착이에요.",
-      unknownReference: "학원이 삭제됐어요.",
+      unknownReference: "학원이나 라이드가 삭제됐어요.",
     },
     watch: {
       watched: "도착 감지 중",

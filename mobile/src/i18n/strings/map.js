@@ -7,6 +7,8 @@ export default {
     pick: "Choose a location",
     hint: "Tap the map to place the pin",
     fencedHint: "Tap the map. The circle is 150 m.",
+    noStreets: "This build has no street map",
+    noStreetsHint: "Use your location at the place, or paste coordinates from a map app.",
     choose: "Use this location",
     locate: "Use my location",
     coordinates: "Or paste coordinates",
@@ -20,6 +22,13 @@ export default {
     problems: {
       empty: "Tap the map, or paste coordinates.",
       unreadable: "Enter a latitude and longitude like 37.4979, 127.0605.",
+      noPosition: "This link holds no position. Open it, and copy the place's coordinates.",
+      ambiguous: "It is not clear which place this means. Copy the place's own coordinates.",
+    },
+    doubts: {
+      outsideKorea: "This location is outside Korea",
+      far: "This location is {{km}} km from your nearest academy",
+      message: "Is {{pin}} right?",
     },
   },
   ko: {
@@ -30,6 +39,8 @@ export default {
     pick: "위치 고르기",
     hint: "지도를 눌러 핀을 놓아 주세요",
     fencedHint: "지도를 눌러 주세요. 원은 반경 150m예요.",
+    noStreets: "이 앱에는 도로 지도가 없어요",
+    noStreetsHint: "그 장소에서 현재 위치를 쓰거나, 지도 앱의 좌표를 붙여넣어 주세요.",
     choose: "이 위치로 하기",
     locate: "현재 위치 사용",
     coordinates: "또는 좌표 붙여넣기",
@@ -43,6 +54,13 @@ export default {
     problems: {
       empty: "지도를 누르거나 좌표를 붙여넣어 주세요.",
       unreadable: "37.4979, 127.0605처럼 위도와 경도를 입력해 주세요.",
+      noPosition: "이 링크에는 좌표가 없어요. 링크를 열어 그 장소의 좌표를 복사해 주세요.",
+      ambiguous: "어느 곳인지 분명하지 않아요. 그 장소의 좌표를 복사해 주세요.",
+    },
+    doubts: {
+      outsideKorea: "한국 밖의 위치예요",
+      far: "가장 가까운 학원에서 {{km}}km 떨어진 위치예요",
+      message: "{{pin}} 위치가 맞나요?",
     },
   },
 };

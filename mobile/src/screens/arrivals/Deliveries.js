@@ -46,14 +46,15 @@ function TestAlertButton() {
 /** The last arrival that went, and any that has not. */
 export default function Deliveries() {
   const { t, language } = useText();
-  const { academies } = useFamilyData();
+  const { academies, events } = useFamilyData();
   const { unsent, lastSent, refused } = useArrivalState();
   const retry = useRequest();
 
-  function describe({ academyId, arrivedAt }) {
+  function describe({ academyId, rideId, arrivedAt, undo }) {
     const at = Date.parse(arrivedAt);
-    const name = findRecord(academies, academyId)?.name ?? t("arrivals.status.deletedAcademy");
-    return `${name} · ${formatDate(koreanDate(at), language)} ${koreanTime(at)}`;
+    const name = findRecord(academies, academyId)?.name ?? findRecord(events, rideId)?.title;
+    const when = `${formatDate(koreanDate(at), language)} ${koreanTime(at)}`;
+    return [undo && t("common.undo"), name, when].filter(Boolean).join(" · ");
   }
   const explain = (error) =>
     t(`arrivals.refusals.${error.reason}`, { defaultValue: explainRefusal(error, language) });

@@ -59,7 +59,8 @@ export default function WatchList() {
   const rows = academies
     .map((academy) => ({ academy, state: shownState(stateOf[academy.id]) }))
     .filter(({ state }) => state !== "left");
-  const mutedIds = academies.map(({ id }) => id).filter((id) => stateOf[id] === "muted");
+  // Not by state: an academy that is without its pin for a while stays muted.
+  const mutedIds = settings.mutedAcademyIds.filter((id) => id in stateOf);
 
   if (rows.length === 0) {
     return (

@@ -7,6 +7,7 @@ import {
   tripOf,
 } from "@family-planner/core";
 import ArrivedButton from "@/components/arrivals/ArrivedButton";
+import { LeaveReminderOffer } from "@/components/arrivals/LeaveReminderSetting";
 import { Button, Chip, Chips, Section } from "@/components/ui";
 import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
@@ -54,6 +55,7 @@ export default function RideActions({ item, date }) {
         title={t(item.doneAt ? "event.markNotDone" : "event.markDone")}
         onPress={handleDone}
       />
+      <LeaveReminderOffer item={item} date={date} />
       {isParent && tripOf(planner.day(date), item).length > 1 ? (
         <Button
           variant="secondary"

@@ -1,6 +1,7 @@
 import { LANGUAGES, recordSchemas } from "@family-planner/core";
 
 import ArrivalToggle from "@/components/arrivals/ArrivalToggle";
+import LeaveReminderSetting from "@/components/arrivals/LeaveReminderSetting";
 import NotificationsOffBanner from "@/components/arrivals/NotificationsOffBanner";
 import { SwitchRow, TimeField, useCheckedForm, useLeaveGuard } from "@/components/form";
 import LinkRow from "@/components/LinkRow";
@@ -88,6 +89,7 @@ export default function SettingsScreen() {
   return (
     <Screen back title={t("more.links.settings")}>
       <NotificationsOffBanner />
+      <LeaveReminderSetting />
       {isParent ? (
         <>
           <NoticeTimes />

@@ -55,7 +55,7 @@ async function watch(mayBeLost) {
   // With nothing registered nobody was looking, and what was known is stale.
   const known = isRegistered ? arrivalState.get().presence : [];
   const next = watchPlaces(known, places, { at: Date.now(), fix });
-  await arrivalState.update({ watching: true, problem: null, presence: next });
+  await arrivalState.update({ watching: true, problem: null, interrupted: false, presence: next });
   if (places.length === 0) await geofence.stopFences();
   else if (mustRegister && wantsAlerts()) {
     // The next wake-up tries again. Until then the status screen must not say "Watching".
@@ -95,6 +95,9 @@ export async function reconcileFences({ causes }) {
   // Unseen, nothing is switched off: location may be back on before the parent next looks.
   if (!isOnScreen() || !wantsAlerts()) return;
   // The setting is shared by the member's devices. One that never watched leaves it alone.
-  if (before.watching) saveMySettings({ arrivalAlerts: false });
+  if (before.watching) {
+    saveMySettings({ arrivalAlerts: false });
+    await arrivalState.update({ interrupted: true });
+  }
   if (before.watching || problem !== before.problem) await stopWatching(problem);
 }

@@ -8,9 +8,13 @@ export const arrivalState = createMemberValue("arrivals/state", {
   presence: [],
   /** Why this phone cannot watch, as geofence.service names it, or "failed". */
   problem: null,
-  /** `{ id, academyId, arrivedAt, rideId }`, oldest first. */
+  /** Alerts were on until a `problem` turned them off, and the parent has not yet answered that. */
+  interrupted: false,
+  /** `{ id, academyId, arrivedAt, rideId }`, oldest first. With `undo`, one to be taken back. */
   unsent: [],
   lastSent: null,
+  /** The arrival last taken back, whose record this phone may not have pulled again yet. */
+  lastUndoneId: null,
   /** The last arrival that the server would not take, with its `error`. */
   refused: null,
 });

@@ -1,0 +1,66 @@
+import { instantOf } from "@family-planner/core";
+
+import { SwitchRow } from "@/components/form";
+import { Button, Card, Chip, Chips, ignoreSecondTap, Section, showToast } from "@/components/ui";
+import { useMe } from "@/hooks/useFamily";
+import { useNow } from "@/hooks/useNow";
+import { useText } from "@/i18n";
+import { saveMySettings } from "@/services/arrivals/fences";
+import { askToNotify } from "@/services/notification.service";
+import { runChores } from "@/services/wakeup.service";
+
+const USUAL_MINUTES = 10;
+const CHOICES = [5, 10, 15, 20, 30, 45, 60];
+
+async function turnOn() {
+  saveMySettings({ leaveMinutes: USUAL_MINUTES });
+  if (await askToNotify()) runChores("data");
+}
+
+/** On a member's own coming ride, while they get no reminders. */
+export function LeaveReminderOffer({ item, date }) {
+  const { t } = useText();
+  const { now } = useNow();
+  const { member, settings } = useMe();
+  const isOwn = item.driverMemberId === member.id && item.status === "on" && !item.doneAt;
+  if (!isOwn || settings.leaveMinutes != null || instantOf(date, item.start) <= now) return null;
+
+  function handlePress() {
+    ignoreSecondTap();
+    turnOn();
+    showToast(t("arrivals.leave.accepted", { minutes: USUAL_MINUTES }));
+  }
+  return (
+    <Button variant="plain" icon="alarm" title={t("arrivals.leave.offer")} onPress={handlePress} />
+  );
+}
+
+export default function LeaveReminderSetting() {
+  const { t } = useText();
+  const { leaveMinutes } = useMe().settings;
+  const isOn = leaveMinutes != null;
+  return (
+    <Section title={t("arrivals.leave.title")}>
+      <Card>
+        <SwitchRow
+          label={t("arrivals.leave.toggle")}
+          hint={t("arrivals.leave.hint")}
+          value={isOn}
+          onChange={(on) => (on ? turnOn() : saveMySettings({ leaveMinutes: null }))}
+        />
+        {isOn ? (
+          <Chips>
+            {CHOICES.map((minutes) => (
+              <Chip
+                key={minutes}
+                title={t("arrivals.leave.lead", { minutes })}
+                selected={minutes === leaveMinutes}
+                onPress={() => saveMySettings({ leaveMinutes: minutes })}
+              />
+            ))}
+          </Chips>
+        ) : null}
+      </Card>
+    </Section>
+  );
+}
