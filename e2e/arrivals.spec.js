@@ -175,12 +175,25 @@ test("with permission denied the toggle stays off and says why; a tap still tell
   await expect(mom.getByRole("button", { name: "I've arrived" })).toBeHidden();
 });
 
-test("a permission taken back turns the toggle off", async ({ openPhone, family }) => {
+test("a permission taken back turns the toggle off, and Today offers the way back", async ({
+  openPhone,
+  family,
+}) => {
   const mom = await watchingMom({ openPhone, family });
   await mom.context().clearPermissions();
   await mom.reload();
   await expect(mom.getByText("Location permission is off")).toBeVisible();
   await expect(toggle(mom)).not.toBeChecked();
+
+  await mom.goto("/");
+  const stopped = mom.getByText("Arrival alerts have stopped");
+  await expect(stopped).toBeVisible();
+  await mom.context().grantPermissions(["geolocation"]);
+  await mom.getByRole("button", { name: "Turn on again" }).click();
+  await expect(stopped).toBeHidden();
+  await expectInside(mom, []);
+  await moveTo(mom, STOPS.Piano);
+  await expect.poll(() => arrivalsOf(family.dad)).toEqual([["Piano", "banner"]]);
 });
 
 test("fences follow a mute here and a pin moved on the other phone", async ({

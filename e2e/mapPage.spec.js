@@ -4,7 +4,9 @@ import { pathToFileURL } from "node:url";
 import { expect, test } from "@playwright/test";
 import { buildMap } from "../mobile/map/build.js";
 
-test("with no archive the page still shows towns and takes a pin", async ({ page }, testInfo) => {
+test("with no archive the page shows towns, takes a pin and keeps names apart", async ({
+  page,
+}, testInfo) => {
   await buildMap({ archive: null, outDir: testInfo.outputDir });
   await page.addInitScript(() => {
     window.heard = [];
@@ -25,6 +27,16 @@ test("with no archive the page still shows towns and takes a pin", async ({ page
     { type: "pin", lat: expect.closeTo(jeonju.lat, 1), lng: expect.closeTo(jeonju.lng, 1) },
   ]);
   expect(requests).toEqual([address]);
+
+  // Three in one building, one next door and one down the street.
+  const others = [0, 0, 0.0001, 0.0004, 0.003].map((east, index) => ({
+    name: `Academy number ${index}`,
+    color: "#2563EB",
+    lat: jeonju.lat,
+    lng: jeonju.lng + east,
+  }));
+  await page.evaluate((message) => postMessage(message, "*"), { ...view, others, focus: 1 });
+  await expect(page.locator(".academy")).toHaveText([/0.*1.*2.*3$/, /4$/]);
 });
 
 test("an archive that is missing or of another kind stops the build", async ({}, testInfo) => {
