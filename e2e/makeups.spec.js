@@ -50,7 +50,7 @@ test.describe("with a pending absence", () => {
     await expect(pending(mom)).toHaveCount(0);
     await openTab(mom, "Calendar");
     await button(mom, /^Thursday 11 March/).click();
-    await expect(button(mom, /Piano.*16:00.*17:00/)).toBeVisible();
+    await expect(button(mom, /Piano.*Make-up.*16:00.*17:00/)).toBeVisible();
     await expect
       .poll(() => makeupsOf(family.dad))
       .toMatchObject([{ date: "2027-03-11", makeupOfAbsenceId: ABSENCE.id }]);

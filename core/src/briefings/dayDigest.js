@@ -4,14 +4,19 @@ import { takesTime } from "../planner/dayItems.js";
 import { overlapsOn, tripOf } from "../planner/upcoming.js";
 import { findRecord } from "../records/records.js";
 
+function noteOn({ kind, status, schoolDay }) {
+  if (schoolDay?.sample) return "sample";
+  if (status === "unknown") return "unconfirmed";
+  return kind === "makeup" ? "makeup" : null;
+}
+
 function firstEventOf(child, items) {
   const own = items.filter((item) => item.childId === child.id && takesTime(item));
   // Rides have their own lines, so the first event is what the first ride leads to.
   const first = own.find(({ kind }) => kind !== "ride") ?? own[0];
   if (!first) return { name: child.name };
-  const { start, title, status, schoolDay } = first;
-  const note = schoolDay?.sample ? "sample" : status === "unknown" ? "unconfirmed" : null;
-  return { name: child.name, start, title, note };
+  const { start, title } = first;
+  return { name: child.name, start, title, note: noteOn(first) };
 }
 
 function ridesOn(data, day) {

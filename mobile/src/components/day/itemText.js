@@ -37,6 +37,7 @@ export function itemBadges({ item, day, problems, date, data, t }) {
   );
   return [
     ...problemBadges(problems, t),
+    item.kind === "makeup" && { title: t("common.kind.makeup"), tone: "info" },
     item.status === "unknown" && item.schoolDay && badge("unknown", "warning"),
     driver?.unseenRideIds?.includes(item.eventId) && badge("notSeen", "warning"),
     isShared && badge(item.mode === "car" ? "sharedCar" : "together", "info"),
