@@ -1,5 +1,4 @@
-import { segmentOn, segmentsOf } from "../edits/seriesEdits.js";
-import { seriesIdOf } from "../planner/recordIndex.js";
+import { segmentOn, segmentsOf, seriesIdOf } from "../planner/series.js";
 
 /** The segments of events at an academy that have a day on or after `date`. */
 export function eventsHeldAt(data, academy, date) {

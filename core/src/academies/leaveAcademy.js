@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { endSeries } from "../edits/seriesEdits.js";
-import { seriesIdOf } from "../planner/recordIndex.js";
+import { seriesIdOf } from "../planner/series.js";
 import * as field from "../records/fields.js";
 import { addMonths, monthOf } from "../time/calendar.js";
 import { eventsHeldAt } from "./attendance.js";

@@ -1,4 +1,4 @@
-import { seriesIdOf } from "../planner/recordIndex.js";
+import { seriesIdOf } from "../planner/series.js";
 import { schoolChildId } from "../records/records.js";
 import { removeRecord } from "./dayEdits.js";
 

@@ -1,12 +1,12 @@
 // What saving the event form changes, including the rides and siblings that go with the event.
-import { seriesIdOf } from "../planner/recordIndex.js";
+import { segmentOn, seriesIdOf } from "../planner/series.js";
 import { tripOf } from "../planner/upcoming.js";
 import { derivedId, findRecord } from "../records/records.js";
 import { NONE } from "../records/kinds/index.js";
 import { isSameValue } from "../sync/merge.js";
 import { toMinutes, weekdayOf } from "../time/dates.js";
 import { changeDay, swapDriver } from "./dayEdits.js";
-import { changeAll, changeFrom, changeOnly, rideIdsFor, segmentOn } from "./seriesEdits.js";
+import { changeAll, changeFrom, changeOnly, rideIdsFor } from "./seriesEdits.js";
 
 const DRIVER_FIELDS = ["driverMemberId", "driversByWeekday"];
 const EXCEPTION_FIELDS = ["start", "end", "tripId", ...DRIVER_FIELDS];

@@ -1,5 +1,5 @@
 // Changes to a repeating event: from a date on, or all of it.
-import { bySegmentOrder, seriesIdOf } from "../planner/recordIndex.js";
+import { segmentOn, segmentsOf, seriesIdOf } from "../planner/series.js";
 import { recordSchemas } from "../records/kinds/index.js";
 import { addDays } from "../time/dates.js";
 import { putDerived, removeRecord } from "./dayEdits.js";
@@ -7,16 +7,6 @@ import { putDerived, removeRecord } from "./dayEdits.js";
 const EVENT_FIELDS = Object.keys(recordSchemas.events.shape);
 
 const patch = (event, fields) => ({ collection: "events", id: event.id, fields });
-
-/** The first event and its later segments, earliest first. */
-export const segmentsOf = (data, eventId) =>
-  data.events.filter((event) => seriesIdOf(event) === eventId).sort(bySegmentOrder);
-
-/** The segment that stands for the series on a date, or the first one before any has begun. */
-export function segmentOn(data, eventId, date) {
-  const segments = segmentsOf(data, eventId);
-  return segments.filter(({ startsOn }) => !startsOn || startsOn <= date).pop() ?? segments[0];
-}
 
 // Every field is sent, null or not: the id may be that of a segment that was once deleted.
 function newSegment(segment, startsOn, fields) {
@@ -39,7 +29,7 @@ function patchOrDrop(segment, fields) {
 export function changeFrom(data, eventId, date, fieldsFor) {
   const segments = segmentsOf(data, eventId);
   const standing = segmentOn(data, eventId, date);
-  const later = segments.slice(segments.indexOf(standing) + 1);
+  const later = segments.slice(segments.findIndex(({ id }) => id === standing.id) + 1);
   const fields = fieldsFor(standing);
   const endsSooner = (fields.endsOn ?? standing.endsOn ?? date) < date;
   return [
@@ -55,7 +45,8 @@ export const changeAll = (data, eventId, fields) =>
 export function changeOnly(data, eventId, date, fields) {
   const standing = segmentOn(data, eventId, date);
   const nextDay = addDays(date, 1);
-  const resumes = segmentOn(data, eventId, nextDay) === standing && !(standing.endsOn < nextDay);
+  const resumes =
+    segmentOn(data, eventId, nextDay).id === standing.id && !(standing.endsOn < nextDay);
   const change = changeStanding(standing, date, fields);
   return resumes ? [change, newSegment(standing, nextDay, {})] : [change];
 }

@@ -1,5 +1,5 @@
 // An absence stores only "pending" or "dismissed". The rest follows from its make-up event.
-import { segmentOn } from "../edits/seriesEdits.js";
+import { segmentOn } from "../planner/series.js";
 import { schoolEventId } from "../records/records.js";
 import { recordSchemas } from "../records/kinds/index.js";
 import { valuesOf } from "../sync/merge.js";

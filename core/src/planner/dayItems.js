@@ -1,79 +1,45 @@
 // What is on for each child on one date.
 import { schoolEventId } from "../records/records.js";
-import { NONE } from "../records/kinds/index.js";
-import { LAST_MINUTE, toClock, toMinutes, weekdayOf } from "../time/dates.js";
-import { seriesIdOf } from "./recordIndex.js";
+import { weekdayOf } from "../time/dates.js";
+import { holidayName } from "../time/holidays.js";
+import {
+  applyException,
+  applyOwnTimes,
+  breakCovers,
+  cancel,
+  createItem,
+  forEvent,
+  setTimes,
+  takesTime,
+} from "./item.js";
+import { completeRide, followClass, goesWith, separateCars, takeFromClass } from "./rides.js";
 import { schoolHours } from "./schoolHours.js";
+import { isOnWeek, seriesIdOf } from "./series.js";
+
+export { breakCovers, takesTime };
 
 const NOTHING = [];
 
-/** `offBecause` is "exception", "break", "closed" or "class" (a ride whose class is not on). */
-function createItem(eventId, source, from, to) {
-  return {
-    eventId,
-    childId: source.childId,
-    kind: source.kind,
-    title: source.title,
-    start: toClock(from),
-    end: toClock(to),
-    driverMemberId: null,
-    status: "on",
-    startMinute: from,
-    endMinute: to,
-    academyId: source.academyId ?? null,
-    forEventId: null,
-    mode: null,
-    tripId: null,
-    travelMinutes: 0,
-    needsDriver: false,
-    doneAt: null,
-    estimated: false,
-    offBecause: null,
-    event: null,
-    schoolDay: null,
-  };
+/** The records that bear on one date. */
+export const factsOn = (index, date) => ({
+  date,
+  weekday: weekdayOf(date),
+  holiday: holidayName(date),
+  breaks: index.breaks.filter((pause) => pause.from <= date && date <= pause.to),
+  exceptions: index.exceptions.get(date) ?? NOTHING,
+  absences: index.absences.get(date) ?? NOTHING,
+  schoolDays: index.schoolDays.get(date) ?? NOTHING,
+  moves: index.moves.get(date) ?? NOTHING,
+});
+
+function applyBreaks(item, breaks) {
+  for (const pause of breaks) if (breakCovers(pause, item)) cancel(item, "break");
 }
 
-function setTimes(item, from, to) {
-  item.startMinute = Math.min(Math.max(from, 0), LAST_MINUTE - 1);
-  item.endMinute = Math.min(Math.max(to, item.startMinute + 1), LAST_MINUTE);
-  item.start = toClock(item.startMinute);
-  item.end = toClock(item.endMinute);
-}
-
-function cancel(item, cause) {
-  item.status = "cancelled";
-  item.offBecause = cause;
-}
-
-export const breakCovers = (pause, item) =>
-  (!pause.childId || pause.childId === item.childId) &&
-  (!pause.academyId || pause.academyId === item.academyId) &&
-  (!pause.eventId || pause.eventId === item.eventId);
-
-function forEvent(records, eventId) {
-  for (const record of records) if (record.eventId === eventId) return record;
-  return null;
-}
-
-function applyExceptionTimes(item, exception) {
-  const length = item.endMinute - item.startMinute;
-  let from = toMinutes(exception.start) ?? item.startMinute;
-  let to = toMinutes(exception.end) ?? item.endMinute;
-  // One stored time can cross the other after the series moves; the length is then kept.
-  if (to <= from && exception.start) to = from + length;
-  else if (to <= from) from = to - length;
-  setTimes(item, from, to);
-  if (exception.end) item.estimated = false;
-}
-
-function applyDay(item, exception, day, repeats) {
-  if (repeats) for (const pause of day.breaks) if (breakCovers(pause, item)) cancel(item, "break");
+function applyDay(item, exception, day) {
   if (exception) {
-    if (exception.start || exception.end) applyExceptionTimes(item, exception);
-    if (exception.cancelled) cancel(item, "exception");
-    else if (exception.cancelled === false) Object.assign(item, { status: "on", offBecause: null });
-    item.doneAt = exception.doneAt ?? null;
+    if (exception.start || exception.end) applyOwnTimes(item, exception);
+    applyException(item, exception);
   }
   if (forEvent(day.absences, item.eventId)) item.status = "absent";
 }
@@ -93,7 +59,9 @@ function schoolItem(child, day) {
   item.schoolDay = schoolDay;
   if (state === "unknown") item.status = "unknown";
   if (state === "closed") cancel(item, "closed");
-  applyDay(item, exception, day, true);
+  if (day.holiday && state !== "open") cancel(item, "holiday");
+  else applyBreaks(item, day.breaks);
+  applyDay(item, exception, day);
   return item;
 }
 
@@ -103,38 +71,54 @@ function eventItem({ event, from, to }) {
   return item;
 }
 
-function followClass(ride, lesson) {
-  const { anchor, offsetMinutes } = ride.event;
-  if (!anchor) return;
-  const from = (anchor === "end" ? lesson.endMinute : lesson.startMinute) + (offsetMinutes ?? 0);
-  setTimes(ride, from, from + ride.endMinute - ride.startMinute);
-  ride.estimated = lesson.estimated && anchor === "end";
+const schoolOf = ({ childId }, items) => forEvent(items, schoolEventId(childId));
+
+function startAtDismissal(item, school) {
+  if (!school || !takesTime(school)) return;
+  if (school.endMinute < item.endMinute) setTimes(item, school.endMinute, item.endMinute);
+  else if (item.status === "on") cancel(item, "dismissal");
 }
 
-function completeRide(ride, lessons, day, driverIds) {
-  const { event } = ride;
-  const exception = forEvent(day.exceptions, ride.eventId);
-  const lesson = event.forEventId ? forEvent(lessons, event.forEventId) : null;
-  if (lesson) followClass(ride, lesson);
-  applyDay(ride, exception, day, !event.date);
-  if (event.forEventId && ride.status === "on" && !(lesson && takesTime(lesson))) {
-    cancel(ride, "class");
+/** An event that stands on its own. `items` holds the day's school items. */
+function ownItem(pattern, items, day, index) {
+  const item = eventItem(pattern);
+  const { event } = pattern;
+  const exception = forEvent(day.exceptions, item.eventId);
+  if (!event.date) {
+    const closes = () =>
+      item.kind === "school"
+        ? schoolOf(item, items)?.status !== "on"
+        : index.closedOnHolidays.has(item.academyId);
+    if (day.holiday && closes()) cancel(item, "holiday");
+    else applyBreaks(item, day.breaks);
   }
-
-  const driverId =
-    exception?.driverMemberId ?? event.driversByWeekday?.[day.weekday] ?? event.driverMemberId;
-  const tripId = exception?.tripId ?? event.tripId ?? null;
-  ride.driverMemberId = driverIds.has(driverId) ? driverId : null;
-  ride.tripId = tripId === NONE ? null : tripId;
-  ride.forEventId = event.forEventId ?? null;
-  ride.academyId ??= lesson?.academyId ?? null;
-  ride.mode = event.mode ?? "car";
-  ride.travelMinutes = event.travelMinutes ?? 0;
-  ride.needsDriver = ride.status === "on" && ride.mode === "car" && !ride.driverMemberId;
+  applyDay(item, exception, day);
+  if (event.startsAtDismissal && !exception?.start) startAtDismissal(item, schoolOf(item, items));
+  for (const moved of day.moves) {
+    if (moved.movedFromId !== item.eventId) continue;
+    item.movedTo = moved.date;
+    if (item.status !== "absent") cancel(item, "moved");
+  }
+  if (item.kind === "ride") completeRide(item, exception, day.weekday, index.driverIds);
+  return item;
 }
 
-/** On, or a school day that may be: either way the time is not free. */
-export const takesTime = (item) => item.status === "on" || item.status === "unknown";
+function classRide(pattern, lesson, day, index) {
+  const ride = eventItem(pattern);
+  const { event } = pattern;
+  const exception = forEvent(day.exceptions, ride.eventId);
+  takeFromClass(ride, lesson, day.weekday);
+  // Any wider break reaches a ride through its class.
+  const ownBreaks = day.breaks.filter(({ eventId }) => eventId === ride.eventId);
+  if (!event.date) applyBreaks(ride, ownBreaks);
+  applyDay(ride, exception, day);
+  if (event.anchor && exception?.offsetMinutes != null) {
+    followClass(ride, lesson, exception, exception.offsetMinutes);
+  }
+  if (ride.status === "on" && !takesTime(lesson)) cancel(ride, "class");
+  completeRide(ride, exception, day.weekday, index.driverIds);
+  return ride;
+}
 
 const comesAfter = (a, b) =>
   (a.startMinute - b.startMinute || a.endMinute - b.endMinute || (a.eventId > b.eventId ? 1 : -1)) >
@@ -147,36 +131,29 @@ function insertInOrder(items, item) {
   items[index] = item;
 }
 
-export function itemsOn(index, date) {
-  const day = {
-    weekday: weekdayOf(date),
-    breaks: index.breaks.filter((pause) => pause.from <= date && date <= pause.to),
-    exceptions: index.exceptions.get(date) ?? NOTHING,
-    absences: index.absences.get(date) ?? NOTHING,
-    schoolDays: index.schoolDays.get(date) ?? NOTHING,
-  };
+/** @returns {import("./item.js").Item[]} In order of start. */
+export function itemsOn(index, day) {
+  const { date, weekday } = day;
   const items = [];
-  const rides = [];
-  const add = (pattern) => {
-    const item = eventItem(pattern);
-    if (item.kind === "ride") return rides.push(item);
-    applyDay(item, forEvent(day.exceptions, item.eventId), day, !pattern.event.date);
-    return insertInOrder(items, item);
+  const add = (item) => {
+    insertInOrder(items, item);
+    if (item.kind === "ride") return;
+    for (const pattern of index.ridesByClass.get(item.eventId) ?? NOTHING) {
+      if (goesWith(item, pattern, date, weekday)) add(classRide(pattern, item, day, index));
+    }
   };
 
   for (const child of index.children) {
     const school = child.schoolCode && schoolItem(child, day);
-    if (school) insertInOrder(items, school);
+    if (school) add(school);
   }
-  for (const pattern of index.weekly[day.weekday]) {
-    if (date <= pattern.lastDate && date < pattern.replacedOn && pattern.firstDate <= date) {
-      add(pattern);
-    }
+  for (const pattern of index.weekly[weekday]) {
+    const runs = date <= pattern.lastDate && date < pattern.replacedOn && pattern.firstDate <= date;
+    if (runs && isOnWeek(pattern.event, date)) add(ownItem(pattern, items, day, index));
   }
-  for (const pattern of index.once.get(date) ?? NOTHING)
-    if (date < pattern.replacedOn) add(pattern);
-  // Rides come last because they follow their class.
-  for (const ride of rides) completeRide(ride, items, day, index.driverIds);
-  for (const ride of rides) insertInOrder(items, ride);
+  for (const pattern of index.once.get(date) ?? NOTHING) {
+    if (date < pattern.replacedOn) add(ownItem(pattern, items, day, index));
+  }
+  separateCars(items);
   return items;
 }

@@ -1,11 +1,19 @@
 export { canBeAccepted } from "./accepted.js";
 export * from "./availability.js";
 export { busyTimeFallsOn, isWeeklyBusyTime } from "./busy.js";
-export { breakCovers, takesTime } from "./dayItems.js";
+export { breakCovers, takesTime } from "./item.js";
 export * from "./moment.js";
 export * from "./planner.js";
 export * from "./problems.js";
-export { seriesIdOf } from "./recordIndex.js";
 export * from "./schoolHours.js";
+export {
+  firstClassOf,
+  isOnWeek,
+  recordsOf,
+  resolvedEvents,
+  segmentOn,
+  segmentsOf,
+  seriesIdOf,
+} from "./series.js";
 export { usuallyNeedsPickup } from "./uncovered.js";
 export * from "./upcoming.js";

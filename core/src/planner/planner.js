@@ -1,7 +1,7 @@
 import { isPlusActive } from "../records/records.js";
 import { setAcceptedAside } from "./accepted.js";
 import { busySpansOn } from "./busy.js";
-import { itemsOn } from "./dayItems.js";
+import { factsOn, itemsOn } from "./dayItems.js";
 import { findGaps } from "./gaps.js";
 import { findOverlaps } from "./overlaps.js";
 import { indexRecords } from "./recordIndex.js";
@@ -26,9 +26,12 @@ export function createPlanner(records) {
   function day(date) {
     let planned = days.get(date);
     if (!planned) {
-      const items = itemsOn(index, date);
+      const facts = factsOn(index, date);
+      const items = itemsOn(index, facts);
       planned = {
         items,
+        holiday: facts.holiday,
+        breaks: facts.breaks,
         gaps: findGaps(index.children, items),
         overlaps: findOverlaps(items, plus),
         uncovered: findUncovered(items, busy(date)),

@@ -1,17 +1,11 @@
 // Sorts a family's records once, so that planning a day reads only that day's.
 import { activeMembers } from "../records/records.js";
 import { toMinutes } from "../time/dates.js";
+import { groupSeries, resolveSeries, timesOn } from "./series.js";
+
+export { seriesIdOf } from "./series.js";
 
 const NEVER = "9999";
-
-export const seriesIdOf = (event) => event.seriesId ?? event.id;
-
-/** Earliest first; a segment follows a first event that starts on the same date. */
-export function bySegmentOrder(a, b) {
-  const [first, second] = [a.startsOn ?? "", b.startsOn ?? ""];
-  if (first === second) return a.seriesId ? 1 : -1;
-  return first < second ? -1 : 1;
-}
 
 function append(lists, key, value) {
   const list = lists.get(key);
@@ -25,48 +19,53 @@ function byDate(records) {
   return lists;
 }
 
+function patternOf(event, times, replacedOn) {
+  return {
+    event,
+    from: toMinutes(times.start),
+    to: toMinutes(times.end),
+    firstDate: event.startsOn ?? "",
+    lastDate: event.endsOn ?? NEVER,
+    replacedOn,
+  };
+}
+
 function indexEvents(events, childIds) {
   const weekly = [[], [], [], [], [], [], []];
   const once = new Map();
-  const laterSegments = new Map();
+  const ridesByClass = new Map();
+  const moves = new Map();
   const add = (event, replacedOn) => {
-    if (!childIds.has(event.childId)) return;
-    const pattern = {
-      event,
-      from: toMinutes(event.start),
-      to: toMinutes(event.end),
-      firstDate: event.startsOn ?? "",
-      lastDate: event.endsOn ?? NEVER,
-      replacedOn,
-    };
-    if (event.date) append(once, event.date, pattern);
-    else for (const weekday of event.weekdays ?? []) weekly[weekday].push(pattern);
+    if (event.kind === "ride" && event.forEventId) {
+      append(ridesByClass, event.forEventId, patternOf(event, event, replacedOn));
+    } else if (!childIds.has(event.childId)) {
+      return;
+    } else if (event.date) {
+      append(once, event.date, patternOf(event, event, replacedOn));
+      if (event.movedFromId) append(moves, event.movedFromDate, event);
+    } else {
+      for (const weekday of event.weekdays ?? []) {
+        weekly[weekday].push(patternOf(event, timesOn(event, weekday), replacedOn));
+      }
+    }
   };
 
-  for (const event of events) {
-    if (event.seriesId && event.seriesId !== event.id && !event.deleted) {
-      append(laterSegments, event.seriesId, event);
-    }
+  for (const records of groupSeries(events).values()) {
+    // Most series were never split.
+    const segments =
+      records.length === 1 && !records[0].seriesId ? records : resolveSeries(records);
+    segments.forEach((segment, index) => add(segment, segments[index + 1]?.startsOn ?? NEVER));
   }
-  // Segments are reached through their first event, so deleting that one also ends a segment that
-  // the other parent added offline.
-  for (const event of events) {
-    if (event.deleted || seriesIdOf(event) !== event.id) continue;
-    const later = laterSegments.get(event.id);
-    if (!later) add(event, NEVER);
-    else {
-      const segments = [event, ...later].sort(bySegmentOrder);
-      segments.forEach((segment, index) => add(segment, segments[index + 1]?.startsOn ?? NEVER));
-    }
-  }
-  return { weekly, once };
+  return { weekly, once, ridesByClass, moves };
 }
 
 export function indexRecords(records) {
   const children = (records.children ?? []).filter((child) => !child.deleted);
+  const closing = (records.academies ?? []).filter((academy) => academy.closedOnHolidays);
   return {
     children,
     driverIds: new Set(activeMembers(records.members ?? [], records.plus).map(({ id }) => id)),
+    closedOnHolidays: new Set(closing.map(({ id }) => id)),
     ...indexEvents(records.events ?? [], new Set(children.map(({ id }) => id))),
     breaks: (records.breaks ?? []).filter((pause) => !pause.deleted),
     exceptions: byDate(records.exceptions),

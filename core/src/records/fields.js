@@ -2,6 +2,7 @@
 import * as z from "zod";
 import { isDate } from "../time/dates.js";
 import { LIMITS } from "./limits.js";
+import { isWeekdayMap, weekdayKeys } from "./patches.js";
 import { parseDate, parseNumber, parseTime } from "./typedInput.js";
 
 const isBlank = (value) => value == null || (typeof value === "string" && value.trim() === "");
@@ -48,6 +49,8 @@ export function whole(min, max, reason = `range:${min}:${max}`) {
   return z.preprocess(parseNumber, z.int(requiredOr(reason)).min(min, reason).max(max, reason));
 }
 
+export const offset = whole(-1439, 1439);
+
 export const won = whole(0, 100_000_000, "badAmount");
 
 const degrees = (limit) =>
@@ -73,3 +76,14 @@ export const endsAfterStart = rule(
 
 export const byWeekday = (field) =>
   z.partialRecord(z.enum([..."0123456"]), optional(field), "badWeekday");
+
+/** For each weekday of each per-weekday map in a shape, its key and the type of its value. */
+export function weekdayShape(shape) {
+  const entries = Object.keys(shape)
+    .filter(isWeekdayMap)
+    .flatMap((name) => {
+      const { valueType } = shape[name].unwrap().out.unwrap();
+      return weekdayKeys(name).map((key) => [key, valueType]);
+    });
+  return Object.fromEntries(entries);
+}

@@ -1,6 +1,7 @@
 import { koreanDate } from "../time/dates.js";
 import { errorText } from "./errorText.js";
 import { KINDS, recordSchemas } from "./kinds/index.js";
+import { withFields } from "./patches.js";
 
 const SCHOOL_PREFIX = "school:";
 
@@ -16,6 +17,7 @@ export const REFERENCES = {
   otherEventId: "events",
   seriesId: "events",
   forEventId: "events",
+  movedFromId: "events",
   makeupOfAbsenceId: "absences",
   memberId: "members",
   driverMemberId: "members",
@@ -44,8 +46,11 @@ export function checkInput(schema, input) {
   return { ok: false, error: { code: "invalid", field, reason, message } };
 }
 
+export const schemaOf = (collection, record) =>
+  KINDS[collection].schemaOf?.(record) ?? recordSchemas[collection];
+
 /** Checks a whole record: merge a patch into the stored one first. */
-export const checkRecord = (collection, fields) => checkInput(recordSchemas[collection], fields);
+export const checkRecord = (collection, fields) => checkInput(schemaOf(collection, fields), fields);
 
 export const findRecord = (records, id) => records.find((record) => record.id === id);
 
@@ -56,7 +61,7 @@ export function applyChanges(data, changes) {
     const { deleted, ...content } = fields;
     const records = next[collection] ?? [];
     const others = records.filter((record) => record.id !== id);
-    const changed = { ...findRecord(records, id), ...content, id };
+    const changed = { ...withFields(findRecord(records, id), content), id };
     next[collection] = deleted ? others : [...others, changed];
   }
   return next;

@@ -4,7 +4,7 @@
 //
 // They work on stored rows, `{ id, record, writes }`. `knows(write)` says whether the author of the
 // edits in hand had seen a write.
-import { bySegmentOrder } from "../planner/recordIndex.js";
+import { bySegmentOrder } from "../planner/series.js";
 import { recordSchemas } from "../records/kinds/index.js";
 import { isSameValue, lastWriteOf, unitsOf, valuesOf } from "./merge.js";
 

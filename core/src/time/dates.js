@@ -31,6 +31,7 @@ export const instantOf = (date, time = "00:00") =>
 export const addDays = (date, days) => utcDate(Date.parse(date) + days * DAY_MS);
 /** Positive when `to` is later. */
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+export const weeksBetween = (from, to) => daysBetween(from, to) / 7;
 /** Both ends included. */
 export function datesBetween(from, to) {
   const dates = [];
@@ -40,6 +41,7 @@ export function datesBetween(from, to) {
 }
 /** 0 is Sunday. */
 export const weekdayOf = (date) => (Date.parse(date) / DAY_MS + 4) % 7;
+export const mondayOf = (date) => addDays(date, -((weekdayOf(date) + 6) % 7));
 
 export function isDate(text) {
   if (typeof text !== "string" || !/^20\d\d-\d\d-\d\d$/.test(text)) return false;

@@ -1,26 +1,29 @@
 // The rules again, as slowly and plainly as possible: sets of minutes, and no indexes.
-import { schoolHours } from "../../src/index.js";
+import { holidayName, schoolHours } from "../../src/index.js";
 
 const minuteOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 const clockOf = (minute) => new Date(minute * 60_000).toISOString().slice(11, 16);
 const minutesOf = ({ from, to }) => Array.from({ length: to - from }, (_, index) => from + index);
 
-function standingEvents(events, date, weekday) {
+function inherit(event, segment) {
+  if (segment.source || !segment.seriesId) return segment;
+  const next = { ...event };
+  for (const [key, value] of Object.entries(segment)) {
+    const [name, weekday] = key.split(":");
+    next[name] = weekday ? { ...next[name], [weekday]: value } : value;
+  }
+  return next;
+}
+
+function standingEvents(events, date) {
   return events
     .filter((event) => !event.seriesId)
-    .map((first) =>
-      [first, ...events.filter((event) => event.seriesId === first.id)]
+    .flatMap((first) => {
+      const begun = [first, ...events.filter((event) => event.seriesId === first.id)]
         .filter((segment) => (segment.startsOn ?? "") <= date)
-        .reduce(
-          (latest, segment) =>
-            (segment.startsOn ?? "") >= (latest?.startsOn ?? "") ? segment : latest,
-          null,
-        ),
-    )
-    .filter(
-      (event) => event && (event.date ? event.date === date : event.weekdays.includes(weekday)),
-    )
-    .filter((event) => event.date || !event.endsOn || date <= event.endsOn)
+        .sort((a, b) => (a.startsOn ?? "").localeCompare(b.startsOn ?? ""));
+      return begun.length > 0 ? [begun.reduce(inherit, first)] : [];
+    })
     .map((event) => ({
       ...event,
       eventId: event.seriesId ?? event.id,
@@ -29,6 +32,9 @@ function standingEvents(events, date, weekday) {
       status: "on",
     }));
 }
+
+const fallsOn = (event, date, weekday) =>
+  event.date ? event.date === date : event.weekdays.includes(weekday) && !(event.endsOn < date);
 
 function schools(data, date, weekday) {
   return data.children.flatMap((child) => {
@@ -39,7 +45,8 @@ function schools(data, date, weekday) {
     );
     if (!child.schoolCode || ([0, 6].includes(weekday) && record?.state !== "open" && !putOn))
       return [];
-    const status = { open: "on", closed: "cancelled" }[record?.state] ?? "unknown";
+    const unless = holidayName(date) ? "cancelled" : "unknown";
+    const status = { open: "on", closed: "cancelled" }[record?.state] ?? unless;
     return [
       {
         eventId,
@@ -54,15 +61,24 @@ function schools(data, date, weekday) {
 
 function settle(data, date, weekday, item, lesson) {
   const own = data.exceptions.find((e) => e.eventId === item.eventId && e.date === date) ?? {};
-  if (lesson && item.anchor) {
-    const from = (item.anchor === "start" ? lesson.from : lesson.to) + item.offsetMinutes;
-    Object.assign(item, { from, to: Math.min(from + item.to - item.from, 1439) });
+  if (lesson) {
+    Object.assign(item, { childId: lesson.childId, academyId: lesson.academyId });
   }
-  if (own.start) Object.assign(item, { from: minuteOf(own.start), to: minuteOf(own.end) });
+  const times = item.timesByWeekday?.[weekday];
+  const follow = ({ start, end, offsetMinutes }) => {
+    const from = (item.anchor === "start" ? lesson.from : lesson.to) + offsetMinutes;
+    Object.assign(item, { from, to: Math.min(from + minuteOf(end) - minuteOf(start), 1439) });
+  };
+  if (lesson && item.anchor) follow(item);
+  for (const given of [times, own].filter((entry) => entry?.start)) {
+    if (lesson && item.anchor && given.offsetMinutes != null) follow(given);
+    else Object.assign(item, { from: minuteOf(given.start), to: minuteOf(given.end) });
+  }
   const paused = data.breaks.some(
     (pause) =>
       pause.from <= date &&
       date <= pause.to &&
+      (!lesson || pause.eventId) &&
       ["childId", "academyId", "eventId"].every(
         (name) => !pause[name] || pause[name] === item[name],
       ),
@@ -96,9 +112,15 @@ function gapsOf(items) {
     .map(({ from, to }) => ({ start: clockOf(from), end: clockOf(to) }));
 }
 
-function overlapOf(a, b, plus) {
-  if (a.forEventId === b.eventId || b.forEventId === a.eventId || (a.trip && a.trip === b.trip))
-    return [];
+function inOneCar(a, b, items) {
+  const rides = items.filter(({ trip }) => trip && trip === a.trip);
+  const driven = new Set(rides.flatMap(minutesOf));
+  const between = minutesOf({ from: a.from, to: b.from });
+  return rides.includes(b) && between.every((minute) => driven.has(minute));
+}
+
+function overlapOf(a, b, items, plus) {
+  if (a.forEventId === b.eventId || b.forEventId === a.eventId || inOneCar(a, b, items)) return [];
   const shared = minutesOf(a).filter((minute) => minutesOf(b).includes(minute)).length;
   const eventIds = [a.eventId, b.eventId];
   const oneDriver = a.driver && a.driver === b.driver;
@@ -110,18 +132,18 @@ function overlapOf(a, b, plus) {
 
 export function naiveDay(data, date) {
   const weekday = new Date(`${date}T00:00Z`).getUTCDay();
-  const items = [...schools(data, date, weekday), ...standingEvents(data.events, date, weekday)];
-  const lessons = items.filter(({ kind }) => kind !== "ride");
+  const events = standingEvents(data.events, date);
+  const lessons = [
+    ...schools(data, date, weekday),
+    ...events.filter((event) => event.kind !== "ride" && fallsOn(event, date, weekday)),
+  ];
+  const lessonOf = (ride) => lessons.find(({ eventId }) => eventId === ride.forEventId);
+  const rides = events
+    .filter((event) => event.kind === "ride" && (!event.forEventId || lessonOf(event)))
+    .filter((ride) => lessonOf(ride)?.date || fallsOn(ride, date, weekday));
+  const items = [...lessons, ...rides];
   for (const item of lessons) settle(data, date, weekday, item);
-  for (const item of items.filter(({ kind }) => kind === "ride")) {
-    settle(
-      data,
-      date,
-      weekday,
-      item,
-      lessons.find(({ eventId }) => eventId === item.forEventId),
-    );
-  }
+  for (const ride of rides) settle(data, date, weekday, ride, lessonOf(ride));
   items.sort((a, b) => a.from - b.from || a.to - b.to || (a.eventId < b.eventId ? -1 : 1));
   const on = items.filter(({ status }) => status === "on");
   return {
@@ -136,7 +158,7 @@ export function naiveDay(data, date) {
       data.children.map(({ id }) => [id, gapsOf(items.filter((item) => item.childId === id))]),
     ),
     overlaps: on.flatMap((a, index) =>
-      on.slice(index + 1).flatMap((b) => overlapOf(a, b, data.plus)),
+      on.slice(index + 1).flatMap((b) => overlapOf(a, b, on, data.plus)),
     ),
   };
 }

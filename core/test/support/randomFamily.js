@@ -66,6 +66,7 @@ const series = (id, fields) =>
         ...segment,
         id: `${id}@${segment.startsOn}`,
         seriesId: id,
+        source: "manual",
         title: id,
         weekdays: first.weekdays,
       })),

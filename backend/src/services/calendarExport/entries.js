@@ -1,6 +1,6 @@
 // Restates the planner's days as calendar entries, so that no scheduling rule is written twice.
 // An entry is `{ id, date, item }`, with `repeat: { weekdays, until, skipped }` when it is weekly.
-import { addDays, datesBetween, schoolChildId, schoolEventId, seriesIdOf, weekdayOf } from "#core";
+import { addDays, datesBetween, resolvedEvents, schoolChildId, seriesIdOf, weekdayOf } from "#core";
 
 // Cancelled and changed days are listed this far ahead; after that a repeat runs as it usually does.
 const DETAILED_DAYS = 2 * 365;
@@ -33,15 +33,21 @@ function lastDateOf(event, segments) {
   return [event.endsOn, ...cuts].filter(Boolean).sort()[0];
 }
 
+const happensOnce = (planner, item, date) =>
+  Boolean(item.event?.date || (item.forEventId && planner.item(item.forEventId, date).event?.date));
+
 function weeklyEntries(event, lastDate, planner, today) {
   // An event with no first day has always run; the file starts it in January of last year.
   const from = event.startsOn ?? `${today.slice(0, 4) - 1}-01-01`;
   const horizon = addDays(from > today ? from : today, DETAILED_DAYS);
   const to = lastDate < horizon ? lastDate : horizon;
-  const dates = datesBetween(from, to).filter((date) => event.weekdays.includes(weekdayOf(date)));
+  const dates = datesBetween(from, to).filter(
+    (date) => event.weekdays?.includes(weekdayOf(date)) ?? true,
+  );
   const days = dates
     .map((date) => ({ date, item: planner.item(seriesIdOf(event), date) }))
-    .filter(({ item }) => item?.event === event && item.status === "on");
+    .filter(({ item }) => item?.event.id === event.id && item.status === "on")
+    .filter(({ item, date }) => !happensOnce(planner, item, date));
 
   // Times and drivers can differ by weekday, so each weekday has its own usual shape.
   const usualDays = groupBy(days, ({ date }) => weekdayOf(date)).flatMap((sameWeekday) => {
@@ -72,21 +78,17 @@ const singleEntry = ({ date, item }) => ({ id: `${item.eventId}:${date}`, date, 
 
 /** One-off events, and school days that the service or a parent has said are on. */
 function singleEntries(data, planner) {
-  const named = [
-    ...data.events.filter(({ date }) => date).map((event) => [seriesIdOf(event), event.date]),
-    ...data.schoolDays.map(({ childId, date }) => [schoolEventId(childId), date]),
-    ...data.exceptions
-      .filter(({ eventId }) => schoolChildId(eventId))
-      .map(({ eventId, date }) => [eventId, date]),
-  ];
-  return groupBy(named, String)
-    .map(([[eventId, date]]) => ({ date, item: planner.item(eventId, date) }))
-    .filter(({ item }) => item?.status === "on" && (!item.event || item.event.date))
+  const schoolExceptions = data.exceptions.filter(({ eventId }) => schoolChildId(eventId));
+  const named = [...data.events, ...data.schoolDays, ...schoolExceptions].map(({ date }) => date);
+  return [...new Set(named.filter(Boolean))]
+    .flatMap((date) => planner.day(date).items.map((item) => ({ date, item })))
+    .filter(({ item }) => item.status === "on")
+    .filter(({ item, date }) => !item.event || happensOnce(planner, item, date))
     .map(singleEntry);
 }
 
 export function calendarEntries(data, planner, today) {
-  const weekly = groupBy(data.events, seriesIdOf).flatMap((segments) =>
+  const weekly = groupBy(resolvedEvents(data.events), seriesIdOf).flatMap((segments) =>
     segments
       .filter((event) => !event.date)
       .flatMap((event) => weeklyEntries(event, lastDateOf(event, segments), planner, today)),

@@ -1,4 +1,4 @@
-import { koreanDate, plannerFor, schoolEventId, seriesIdOf, weekdayOf } from "#core";
+import { koreanDate, plannerFor, schoolEventId, seriesIdOf, weekdayOf, WEEKDAYS } from "#core";
 import { outlinedSchoolDays } from "../school/outline.js";
 
 // Pairs grow with the square of a day's rides. No family has this many, and one that made them up
@@ -8,7 +8,7 @@ const MOST_RIDES_A_DAY = 100;
 function isCrowded(events) {
   const seriesByDay = new Map();
   for (const event of events) {
-    for (const day of event.date ? [event.date] : event.weekdays) {
+    for (const day of event.date ? [event.date] : (event.weekdays ?? WEEKDAYS)) {
       seriesByDay.set(day, (seriesByDay.get(day) ?? new Set()).add(seriesIdOf(event)));
     }
   }

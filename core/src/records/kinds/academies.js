@@ -18,6 +18,8 @@ const schema = z
     // By month, amounts that a parent or a program set outright.
     overdueFees: optional(z.record(field.month, field.won, "badMonth")),
     leftOn: optional(field.date),
+    // Null until a parent has said.
+    closedOnHolidays: optional(field.flag),
   })
   .check(rule("lat", "badPin", (r) => (r.lat == null) === (r.lng == null)));
 
@@ -25,6 +27,6 @@ export default {
   schema,
   stamp: stampAcademy,
   groups: [["lat", "lng"]],
-  guardianFields: field.names(`name address lat lng color leftOn`),
+  guardianFields: field.names(`name address lat lng color leftOn closedOnHolidays`),
   plans: "family",
 };

@@ -11,13 +11,15 @@ const schema = z
     childId: optional(field.recordId),
     academyId: optional(field.recordId),
     eventId: optional(field.recordId),
+    // A break from school also pauses the child's weekly events of kind "school".
+    withSchoolEvents: optional(field.flag),
   })
   .check(rule("to", "endsBeforeStart", (r) => r.from <= r.to));
 
 export default {
   schema,
   groups: [["from", "to"]],
-  guardianFields: field.names(`title from to childId academyId eventId`),
+  guardianFields: field.names(`title from to childId academyId eventId withSchoolEvents`),
   owners: ["childId", "eventId"],
   plans: "family",
 };

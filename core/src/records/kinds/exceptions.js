@@ -1,9 +1,10 @@
 import * as z from "zod";
 import * as field from "../fields.js";
+import { RIDE_MODES } from "./events.js";
 
-const { endsAfterStart, optional } = field;
+const { endsAfterStart, optional, rule } = field;
 
-/** In a driver or trip field, overrides the usual value with none. */
+/** In a driver, trip or memo field, overrides the usual value with none. */
 export const NONE = "none";
 
 const schema = z
@@ -13,16 +14,26 @@ const schema = z
     cancelled: optional(field.flag),
     start: optional(field.time),
     end: optional(field.time),
+    // With it, a ride's times give only its length, and it still follows its class.
+    offsetMinutes: optional(field.offset),
+    title: optional(field.text),
+    memo: optional(field.text),
+    mode: optional(field.oneOf(RIDE_MODES)),
+    travelMinutes: optional(field.whole(0, 600)),
     driverMemberId: optional(field.recordId),
     tripId: optional(field.recordId),
     doneAt: optional(field.instant),
   })
-  .check(endsAfterStart);
+  .check(
+    endsAfterStart,
+    rule("start", "required", (r) => r.offsetMinutes == null || Boolean(r.start && r.end)),
+  );
 
 export default {
   schema,
-  groups: [["start", "end"]],
+  groups: [["start", "end", "offsetMinutes"]],
   idOf: ({ eventId, date }) => `${eventId}:${date}`,
-  guardianFields: field.names(`eventId date cancelled start end driverMemberId tripId doneAt`),
+  guardianFields: field.names(`eventId date cancelled start end offsetMinutes title memo mode
+    travelMinutes driverMemberId tripId doneAt`),
   plans: "series",
 };

@@ -24,6 +24,7 @@ export { DEFAULT_SETTINGS } from "./settings.js";
  *
  * @typedef {object} Kind
  * @property {object} [schema] The fields that members may write. The server's own are in no schema.
+ * @property {(record: object) => object} [schemaOf] Where not every record has `schema`.
  * @property {boolean} [serverMade] Only the server makes and ends one. Other kinds have CRUD routes.
  * @property {string[][]} [groups] Fields that only make sense together, and so merge as one.
  * @property {(fields: object) => string | null} [idOf] The id that every phone reaches for it.
