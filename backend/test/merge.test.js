@@ -61,7 +61,7 @@ for (const dadClockErrorMs of [0, -HOUR_MS, HOUR_MS]) {
     { momEdits: { title: "바이올린" }, dadEdits: { title: "첼로" }, dadClockErrorMs },
     ({ piano, momLost, dadLost }) => {
       assert.deepEqual([piano.title, momLost.length, dadLost], ["첼로", 1, []]);
-      assert.match(momLost[0].body, /^첼로: 아빠 .*\(바이올린\)$/);
+      assert.match(momLost[0].body, /^첼로: 아빠 .*\(제목 바이올린\)$/);
     },
   );
 }
@@ -71,7 +71,7 @@ testConflict(
   { momEdits: { start: "17:00", end: "18:00" }, dadEdits: { end: "15:45" } },
   ({ piano, momLost }) => {
     assert.deepEqual([piano.start, piano.end], ["15:00", "15:45"]);
-    assert.match(momLost[0].body, /17:00–18:00/);
+    assert.match(momLost[0].body, /시작 17:00, 종료 18:00/);
   },
 );
 

@@ -19,7 +19,8 @@ async function setUp(t) {
 test("every collection is created, read, sent back whole and deleted", async (t) => {
   const { id, mom, dad } = await setUp(t);
   const records = await addOneOfEach(mom);
-  for (const collection of FAMILY_COLLECTIONS) {
+  // Owners last, since a record is deleted with its owner.
+  for (const collection of FAMILY_COLLECTIONS.toReversed()) {
     const record = records[collection];
     const path = `/${collection}/${record.id}`;
     assert.equal(record.familyId, id);

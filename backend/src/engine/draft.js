@@ -18,6 +18,8 @@ export class Draft {
   erased = false;
   /** The member whose edits these are, if they are not the server's own. */
   author = null;
+  /** Whether the author had seen a write. */
+  knows = () => true;
 
   constructor(state, now, extend) {
     this.#extend = extend;

@@ -81,6 +81,9 @@ async function checkOutcome({ server, familyId, phones, newPhone, edits }) {
     const record = newPhone.state().copy.collections[collection]?.[id]?.record;
     // Deleting what the server never had is agreed to, and leaves nothing.
     if (!record && values.deleted) continue;
+    // A day's changes go with their event.
+    const isOrphan = collection === "exceptions" && !truth.events.some((event) => event.id === record.eventId);
+    if (isOrphan && "deleted" in values) values.deleted = true;
     assert.deepEqual({ id, ...valuesOf(record ?? {}, Object.keys(values)) }, { id, ...values });
   }
   return refusedIds.size;

@@ -1,18 +1,23 @@
-import { seriesIdOf } from "../planner/series.js";
-import { schoolChildId } from "../records/records.js";
+import { OWNED_COLLECTIONS, ownerOf } from "../records/owners.js";
 import { removeRecord } from "./dayEdits.js";
 
-/** Deletes a child with everything that is only theirs. */
-export function deleteChild(data, childId) {
-  const eventIds = new Set(
-    data.events.filter((event) => event.childId === childId).map(seriesIdOf),
+// Years of marks would flood the outbox. They show nothing without their event, and the server
+// deletes them.
+const SHOWN_ALONE = OWNED_COLLECTIONS.filter((name) => name !== "exceptions");
+
+/** The changes that delete a record and all that belongs to it, the record itself last. */
+function deleteWithBelongings(data, collection, id) {
+  const segments = data.events.filter((event) => event.childId && event.seriesId);
+  const belongs = (name) => (record) => {
+    const owner = ownerOf(name, record, segments);
+    return owner?.collection === collection && owner.id === id;
+  };
+  const belongings = SHOWN_ALONE.flatMap((name) =>
+    (data[name] ?? [])
+      .filter(belongs(name))
+      .flatMap((record) => deleteWithBelongings(data, name, record.id)),
   );
-  const isTheirs = ({ childId: owner, eventId }) =>
-    owner === childId || (eventId && (eventIds.has(eventId) || schoolChildId(eventId) === childId));
-  return [
-    ...["exams", "breaks", "absences", "events"].flatMap((collection) =>
-      data[collection].filter(isTheirs).map(({ id }) => removeRecord(collection, id)),
-    ),
-    removeRecord("children", childId),
-  ];
+  return [...belongings, removeRecord(collection, id)];
 }
+
+export const deleteChild = (data, childId) => deleteWithBelongings(data, "children", childId);

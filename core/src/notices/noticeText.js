@@ -1,9 +1,14 @@
 import arrival from "./arrival.js";
 import daily from "./daily.js";
-import edits from "./edits.js";
+import lostEdit from "./lostEdit.js";
 import overlap from "./overlap.js";
+import ride from "./ride.js";
 
-const WRITERS = { ...arrival, ...daily, ...edits, ...overlap };
+const WRITERS = { ...arrival, ...daily, ...lostEdit, ...ride, ...overlap };
 
-/** A notice's `{ title, body }`, the same on the server and the phone. */
-export const noticeText = ({ type, params }, language) => WRITERS[type](params, language);
+/**
+ * A notice's `{ title, body }`, the same on the server and the phone. A newer server may send a
+ * type that this app has no words for, which keeps the server's.
+ */
+export const noticeText = ({ type, params, body = "" }, language) =>
+  WRITERS[type]?.(params, language) ?? { title: "", body };

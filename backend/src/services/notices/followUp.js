@@ -1,5 +1,7 @@
 import { collectionsWhere, PLANNER_COLLECTIONS, seriesIdOf } from "#core";
 import { notifyDoneRides } from "../doneRides.js";
+import { settleOrphans } from "../sync/orphans.js";
+import { notifyLostEdits } from "./lostEdits.js";
 import { notifyOverlaps } from "./overlapNotices.js";
 import { notifyRideChanges, updateUnseenRides } from "./rideNotices.js";
 import { rideScheduleOf } from "./rideSchedule.js";
@@ -32,6 +34,7 @@ const mayBeRideNotice = ({ collection, record }) =>
 
 /** Writes the notices that a transaction's changes call for, whoever made them, as part of it. */
 export async function writeFollowUpNotices(draft) {
+  notifyLostEdits(draft, await settleOrphans(draft));
   if (draft.touches(PLANNER_COLLECTIONS)) writeRideNotices(draft);
   await notifyDoneRides(draft);
   if (!draft.changedRows.some(mayBeRideNotice)) return;

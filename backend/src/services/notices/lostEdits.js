@@ -1,17 +1,51 @@
-import { isSameDevice, lastWriteOf, schoolChildId } from "#core";
+import {
+  isSameDevice,
+  isSameValue,
+  lastWriteOf,
+  REFERENCES,
+  schoolChildId,
+  seriesIdOf,
+} from "#core";
 
+const recordOf = (draft, collection, id) => (id ? draft.row(collection, id)?.record : undefined);
+
+/** A segment, a ride or a day's change may have no title but that of what it belongs to. */
 function nameOf(draft, record) {
-  const named = (collection, id) => (id ? draft.row(collection, id)?.record : undefined);
-  const child = record.eventId && named("children", schoolChildId(record.eventId));
+  if (!record) return null;
+  const eventId = record.eventId ?? record.seriesId ?? record.forEventId;
   return (
     record.title ??
     record.name ??
     record.displayName ??
-    named("events", record.eventId)?.title ??
-    child?.schoolName ??
-    named("academies", record.academyId)?.name ??
-    null
+    recordOf(draft, "children", eventId && schoolChildId(eventId))?.schoolName ??
+    nameOf(
+      draft,
+      recordOf(draft, "events", eventId) ?? recordOf(draft, "academies", record.academyId),
+    )
   );
+}
+
+/** The name of each record that the fields point to, by id. */
+function namesIn(draft, fields) {
+  const entries = Object.entries(fields)
+    .filter(([name, value]) => value && name in REFERENCES)
+    .flatMap(([name, value]) =>
+      (typeof value === "string" ? [value] : Object.values(value)).map((id) => [
+        id,
+        nameOf(draft, recordOf(draft, REFERENCES[name], id)),
+      ]),
+    );
+  return Object.fromEntries(entries.filter(([, name]) => name));
+}
+
+// Fields merge in groups, of which some were never typed or still show.
+function worthTelling(fields, record) {
+  const entries = Object.entries(fields).filter(([name, value]) =>
+    record.deleted
+      ? Boolean(value) || (value === false && name !== "deleted")
+      : !isSameValue(value, record[name]),
+  );
+  return entries.length > 0 || record.deleted ? Object.fromEntries(entries) : fields;
 }
 
 // A phone's queue may lose a field with one change and win it back with the next.
@@ -24,23 +58,29 @@ function wasWonBack(row, { loser, fields }) {
 export function notifyLostEdits(draft, losses) {
   const notices = new Map();
   for (const loss of losses) {
-    const { collection, id, loser, winner, fields } = loss;
+    const { collection, id, loser, winner, fields, owner } = loss;
     const row = draft.row(collection, id);
     if (!draft.get("members", loser.memberId) || wasWonBack(row, loss)) continue;
     const key = `${loser.memberId}/${collection}/${id}`;
     const other = winner.memberId !== loser.memberId && draft.get("members", winner.memberId);
+    const { record } = row;
+    const lost = { ...notices.get(key)?.params.lost, ...worthTelling(fields, record) };
     notices.set(key, {
       memberId: loser.memberId,
       type: "lostEdit",
-      date: row.record.date,
+      date: record.date ?? (record.seriesId ? record.startsOn : undefined),
       quiet: true,
       params: {
         collection,
         id,
-        name: nameOf(draft, row.record),
+        eventId: collection === "events" ? seriesIdOf(record) : record.eventId,
+        name: nameOf(draft, record),
+        day: record.eventId && !("date" in lost) ? record.date : undefined,
         by: other ? other.displayName : null,
-        deleted: Boolean(row.record.deleted),
-        lost: { ...notices.get(key)?.params.lost, ...fields },
+        deleted: Boolean(record.deleted),
+        owner: nameOf(draft, owner),
+        lost,
+        names: namesIn(draft, lost),
       },
     });
   }

@@ -102,7 +102,7 @@ export async function editAs(
     losses.push(...applyChange(draft, member, { ...change, memberId, deviceId }));
   };
   const result = await work(apply);
-  const knows = (write) => write.rev <= seenRev || isSameDevice(write, { memberId, deviceId });
-  notifyLostEdits(draft, [...losses, ...reconcileSeries(draft, knows)]);
+  draft.knows = (write) => write.rev <= seenRev || isSameDevice(write, { memberId, deviceId });
+  notifyLostEdits(draft, [...losses, ...reconcileSeries(draft, draft.knows)]);
   return result;
 }

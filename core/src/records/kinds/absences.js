@@ -15,6 +15,6 @@ export default {
   schema,
   idOf: ({ eventId, date }) => `${eventId}:${date}`,
   guardianFields: field.names(`childId eventId date status makeupEventId`),
-  owners: ["childId", "eventId"],
+  owners: ["eventId"],
   plans: "series",
 };

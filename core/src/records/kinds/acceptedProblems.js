@@ -28,6 +28,6 @@ export default {
     ["date", "weekdays"],
   ],
   guardianFields: field.names(`childId eventId otherEventId start end date weekdays`),
-  owners: ["childId", "eventId", "otherEventId"],
+  owners: ["eventId"],
   plans: "family",
 };

@@ -20,6 +20,6 @@ export default {
   schema,
   groups: [["from", "to"]],
   guardianFields: field.names(`title from to childId academyId eventId withSchoolEvents`),
-  owners: ["childId", "eventId"],
+  owners: ["eventId", "childId"],
   plans: "family",
 };

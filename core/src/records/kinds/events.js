@@ -86,6 +86,6 @@ export default {
       travelMinutes tripId forEventId anchor offsetMinutes`),
     ...["timesByWeekday", "driversByWeekday"].flatMap(weekdayKeys),
   ],
-  owners: ["childId", "seriesId", "forEventId", "movedFromId"],
+  owners: ["seriesId", "forEventId", "movedFromId", "childId"],
   plans: "series",
 };

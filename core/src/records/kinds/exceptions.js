@@ -35,5 +35,6 @@ export default {
   idOf: ({ eventId, date }) => `${eventId}:${date}`,
   guardianFields: field.names(`eventId date cancelled start end offsetMinutes title memo mode
     travelMinutes driverMemberId tripId doneAt`),
+  owners: ["eventId"],
   plans: "series",
 };

@@ -33,7 +33,7 @@ export { DEFAULT_SETTINGS } from "./settings.js";
  * @property {string[]} [guardianFields] What a guardian sees: what the planner needs, and places.
  * @property {string[]} [ownFields] What a guardian also sees of one whose `memberId` is theirs.
  * @property {string} [privateTo] The field that names the one member who sees it.
- * @property {string[]} [owners] Id fields that name what it belongs to, and is deleted with.
+ * @property {string[]} [owners] Id fields, of which the first that is set names what it is deleted with.
  * @property {"family" | "series"} [plans] A change may move any item, or those of one series.
  * @property {boolean} [bulky] Much of a family's bytes, which most edits never look at.
  * @property {boolean} [shortLived] No phone can edit it back to life, so its tombstone can go.
