@@ -152,7 +152,7 @@ test("siblings in one car make one ride notice", async (t) => {
   await phone.sync();
   assert.deepEqual(
     (await noticesOf(dad, "ride")).map(({ body }) => body),
-    ["엄마 님이 라이드를 맡겼어요: 3월 11일 (목)부터 15:00 민준·서연 픽업"],
+    ["엄마 님이 라이드를 맡겼어요: 3월 11일 (목)부터 목요일마다 15:00 민준·서연 픽업"],
   );
 });
 

@@ -34,6 +34,7 @@ test("the briefing lists each child's first event, overlaps, and a shared car on
     "김민준: 15:30 Piano",
     "김서연: 15:20 Home",
     "김하은: nothing planned",
+    "⚠ Nobody is driving 김민준, 김서연 at 17:30",
     "⚠ 엄마 has two rides at 15:20–15:30",
     "Rides",
     "15:00 김민준 To piano (엄마)",
@@ -74,7 +75,10 @@ test("the radar covers the next day, only while the plan runs", () => {
   const data = busyWednesday({ family: PLUS });
   const [radar] = dueAt(data, "2027-03-09", "21:00", "radar");
   assert.equal(radar.date, TODAY);
-  assert.match(textOf(data, radar).body, /^⚠ 엄마 has two rides.*\nRides\n15:00/);
+  assert.match(
+    textOf(data, radar).body,
+    /^⚠ Nobody is driving.*\n⚠ 엄마 has two rides.*\nRides\n15:00/,
+  );
 
   data.family = { ...PLUS, planExpiresAt: "2027-03-12T00:00:00Z" };
   assert.equal(noticesAhead(data, "mom", NOW).filter(({ type }) => type === "radar").length, 2);

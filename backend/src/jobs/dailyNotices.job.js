@@ -23,14 +23,18 @@ export default {
   nextAt: (draft) =>
     unwritten(draft).length > 0 ? draft.now : nextNoticeAt(draft.data, draft.now),
 
-  run(draft) {
+  async run(draft) {
     const due = unwritten(draft);
     if (due.length === 0) return;
+    // These were written while the clock was ahead, and are due again on their day.
+    const early = writtenOf(draft).filter(({ at }) => at > draft.now);
+    if (early.length > 0) await draft.load(["notifications"]);
+    for (const { id } of early) draft.remove("notifications", id);
     const planner = plannerFrom(draft, due.map(({ date }) => date).sort()[0]);
     for (const { params, ...notice } of due) draft.notify({ ...notice, params: params(planner) });
     const written = [...writtenOf(draft), ...due.map(({ id, at }) => ({ id, at }))];
     draft.put(INTERNAL, WRITTEN_ID, {
-      written: written.filter(({ at }) => at > draft.now - REMEMBERED_MS),
+      written: written.filter(({ at }) => draft.now - REMEMBERED_MS < at && at <= draft.now),
     });
   },
 };

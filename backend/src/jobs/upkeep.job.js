@@ -4,8 +4,7 @@ import { addDays, DAY_MS, instantOf, KINDS, koreanDate, MINUTE_MS } from "#core"
 import { ARRIVAL_LIFE_MS } from "../services/arrivals.service.js";
 import { COLLECTIONS, INTERNAL } from "../engine/state.js";
 import { inboxOf } from "../services/notices/inbox.service.js";
-import { notifyOverlaps } from "../services/notices/overlapNotices.js";
-import { rideScheduleOf } from "../services/notices/rideSchedule.js";
+import { checkProblems } from "../services/notices/problemNotices.js";
 import { FLOOR_ID } from "../services/sync/pull.js";
 
 // Families are spread over the two hours after this, so they do not all wake at once.
@@ -60,12 +59,12 @@ export default {
     return runOn(today) > nowMs ? runOn(today) : runOn(addDays(today, 1));
   },
 
-  run(draft) {
+  async run(draft) {
     const nowMs = draft.now;
     purgeDeleted(draft, nowMs);
     pruneNotices(draft, nowMs);
     pruneArrivals(draft, nowMs);
     // It is night, and these are weeks away.
-    notifyOverlaps(draft, rideScheduleOf(draft.data, nowMs), { quiet: true });
+    await checkProblems(draft, { quiet: true });
   },
 };

@@ -82,7 +82,8 @@ async function checkOutcome({ server, familyId, phones, newPhone, edits }) {
     // Deleting what the server never had is agreed to, and leaves nothing.
     if (!record && values.deleted) continue;
     // A day's changes go with their event.
-    const isOrphan = collection === "exceptions" && !truth.events.some((event) => event.id === record.eventId);
+    const isOrphan =
+      collection === "exceptions" && !truth.events.some((event) => event.id === record.eventId);
     if (isOrphan && "deleted" in values) values.deleted = true;
     assert.deepEqual({ id, ...valuesOf(record ?? {}, Object.keys(values)) }, { id, ...values });
   }

@@ -1,7 +1,8 @@
 // What the morning briefing and the evening radar say about a day, as notice params.
-import { overlapParams } from "../notices/overlap.js";
+import { problemParams } from "../notices/problem.js";
 import { takesTime } from "../planner/dayItems.js";
-import { overlapsOn, tripOf } from "../planner/upcoming.js";
+import { isUncovered, problemsOn } from "../planner/problems.js";
+import { tripOf } from "../planner/upcoming.js";
 import { findRecord } from "../records/records.js";
 
 function noteOn({ kind, status, schoolDay }) {
@@ -33,17 +34,34 @@ function ridesOn(data, day) {
   }));
 }
 
-const overlapsFor = (data, planner, date) =>
-  overlapsOn(planner, date).map((overlap) => {
-    const { kind, who, start, end, minutes } = overlapParams(data, overlap);
-    return { kind, who, start, end, minutes };
-  });
+// A notice has room for no more, and the clock shows them all.
+const MOST_WARNINGS = 20;
 
-export const radarParams = (data, planner, date) => ({
-  date,
-  rides: ridesOn(data, planner.day(date)),
-  overlaps: overlapsFor(data, planner, date),
-});
+function warningOf(data, problem) {
+  const { kind, who, start, end, minutes } = problemParams(data, problem);
+  return { kind, who, start, end, minutes };
+}
+
+function breaksOn(data, date) {
+  const names = data.breaks
+    .filter(({ title, from, to }) => title && from <= date && date <= to)
+    .map(({ title, childId }) =>
+      [findRecord(data.children, childId)?.name, title].filter(Boolean).join(" "),
+    );
+  return [...new Set(names)].slice(0, MOST_WARNINGS);
+}
+
+export function radarParams(data, planner, date) {
+  const problems = problemsOn(planner, date).slice(0, MOST_WARNINGS);
+  const warnings = (wanted) => problems.filter(wanted).map((problem) => warningOf(data, problem));
+  return {
+    date,
+    breaks: breaksOn(data, date),
+    rides: ridesOn(data, planner.day(date)),
+    uncovered: warnings(isUncovered),
+    overlaps: warnings((problem) => !isUncovered(problem)),
+  };
+}
 
 export const briefingParams = (data, planner, date) => ({
   ...radarParams(data, planner, date),

@@ -1,6 +1,7 @@
 import { countdownLabel } from "../exams/countdown.js";
 import { formatDate, formatWon } from "../time/format.js";
-import { overlapHeadline } from "./overlap.js";
+import { holidayName } from "../time/holidays.js";
+import { problemHeadline } from "./problem.js";
 
 const TEXTS = {
   en: {
@@ -42,29 +43,41 @@ const rideLine = ({ start, names, title, driver, mode }, texts) =>
 const rideLines = (rides, texts) =>
   rides.length > 0 ? [texts.rides, ...rides.map((ride) => rideLine(ride, texts))] : [texts.noRides];
 
-const overlapLines = (overlaps, language) =>
-  overlaps.map((overlap) => `⚠ ${overlapHeadline(overlap, language)}`);
+const warningLines = ({ uncovered = [], overlaps }, language) =>
+  [...uncovered, ...overlaps].map((problem) => `⚠ ${problemHeadline(problem, language)}`);
+
+/** Why the day is not the usual one. */
+function occasionLines({ date, breaks = [] }, language) {
+  const names = [holidayName(date, language), ...breaks].filter(Boolean);
+  return names.length > 0 ? [names.join(" · ")] : [];
+}
 
 const digest = (type, date, lines, language) => ({
   title: `${TEXTS[language][type]} · ${formatDate(date, language)}`,
   body: lines.join("\n"),
 });
 
-// Overlaps come before the rides because a lock screen shows only the first few lines.
+// Warnings come before the rides because a lock screen shows only the first few lines.
 export default {
-  briefing({ date, children, rides, overlaps }, language) {
+  briefing(params, language) {
     const texts = TEXTS[language];
     const lines = [
-      ...children.map((child) => childLine(child, texts)),
-      ...overlapLines(overlaps, language),
-      ...rideLines(rides, texts),
+      ...occasionLines(params, language),
+      ...params.children.map((child) => childLine(child, texts)),
+      ...warningLines(params, language),
+      ...rideLines(params.rides, texts),
     ];
-    return digest("briefing", date, lines, language);
+    return digest("briefing", params.date, lines, language);
   },
-  radar({ date, rides, overlaps }, language) {
+  radar(params, language) {
     const texts = TEXTS[language];
-    const warnings = overlaps.length > 0 ? overlapLines(overlaps, language) : [texts.noOverlaps];
-    return digest("radar", date, [...warnings, ...rideLines(rides, texts)], language);
+    const warnings = warningLines(params, language);
+    const lines = [
+      ...(warnings.length > 0 ? warnings : [texts.noOverlaps]),
+      ...occasionLines(params, language),
+      ...rideLines(params.rides, texts),
+    ];
+    return digest("radar", params.date, lines, language);
   },
   tuition: ({ academy, amount, dueDate }, language) => ({
     title: TEXTS[language].tuition,

@@ -1,5 +1,5 @@
 import { findRecord } from "../records/records.js";
-import { formatDate, formatDuration } from "../time/format.js";
+import { formatDuration } from "../time/format.js";
 
 const TEXTS = {
   en: {
@@ -38,10 +38,3 @@ export function overlapParams(data, { type, key, date, eventIds, items, minutes,
 
 export const overlapHeadline = (params, language) =>
   TEXTS[language][params.kind]({ ...params, short: formatDuration(params.minutes, language) });
-
-export default {
-  overlap: (params, language) => ({
-    title: TEXTS[language].title,
-    body: `${formatDate(params.date, language)} · ${overlapHeadline(params, language)} (${params.titles.join(" / ")})`,
-  }),
-};

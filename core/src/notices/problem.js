@@ -1,7 +1,7 @@
 // What a banner, a notice or a briefing says about an entry of `problemsOn`.
 import { findRecord } from "../records/records.js";
 import { toClock } from "../time/dates.js";
-import { formatDuration } from "../time/format.js";
+import { formatDate, formatDuration } from "../time/format.js";
 
 const HEADLINES = {
   en: {
@@ -48,3 +48,15 @@ export function problemParams(data, problem) {
 
 export const problemHeadline = (params, language) =>
   HEADLINES[language][params.kind]({ ...params, short: formatDuration(params.minutes, language) });
+
+const TITLES = {
+  overlap: { en: "Overlap", ko: "일정 겹침" },
+  uncovered: { en: "Someone needs to go", ko: "갈 사람이 필요해요" },
+};
+
+const writerOf = (type) => (params, language) => ({
+  title: TITLES[type][language],
+  body: `${formatDate(params.date, language)} · ${problemHeadline(params, language)} (${params.titles.join(" / ")})`,
+});
+
+export default { overlap: writerOf("overlap"), uncovered: writerOf("uncovered") };

@@ -1,4 +1,4 @@
-import { formatDate } from "../time/format.js";
+import { formatDate, weekdayName } from "../time/format.js";
 
 const RIDE_TEXTS = {
   en: {
@@ -6,7 +6,12 @@ const RIDE_TEXTS = {
     given: (who) => `${who} gave you a ride`,
     taken: (who) => `${who} took a ride off your list`,
     moved: (who) => `${who} changed the time of your ride`,
-    from: (date) => `from ${date}`,
+    from: (date, weekdays, until) => `${weekdays}from ${date}${until ? ` to ${until}` : ""}`,
+    every: (names) => `every ${names.join(", ")} `,
+    also: {
+      taken: (count) => `. ${count} taken off your list`,
+      moved: (count) => `. ${count} at a new time`,
+    },
     more: (count) => ` and ${count} more`,
   },
   ko: {
@@ -14,18 +19,35 @@ const RIDE_TEXTS = {
     given: (who) => `${who} 님이 라이드를 맡겼어요`,
     taken: (who) => `${who} 님이 일정을 바꿔서 이 라이드는 안 가도 돼요`,
     moved: (who) => `${who} 님이 라이드 시간을 바꿨어요`,
-    from: (date) => `${date}부터`,
+    from: (date, weekdays, until) =>
+      `${date}부터 ${until ? `${until}까지 ` : ""}${weekdays}`.trim(),
+    every: (names) => `${names.join("·")}요일마다`,
+    also: {
+      taken: (count) => `. ${count}건은 안 가도 돼요`,
+      moved: (count) => `. ${count}건은 시간이 바뀌었어요`,
+    },
     more: (count) => ` 외 ${count}건`,
   },
 };
 
-function ride({ change, by, date, repeats, start, childNames, title, more }, language) {
+function whenOf({ date, repeats, weekdays, until }, language) {
   const texts = RIDE_TEXTS[language];
   const day = formatDate(date, language);
-  const what = `${repeats ? texts.from(day) : day} ${start} ${childNames.join("·")} ${title}`;
+  if (!repeats) return day;
+  const every = weekdays
+    ? texts.every(weekdays.map((weekday) => weekdayName(weekday, language)))
+    : "";
+  return texts.from(day, every, until && formatDate(until, language));
+}
+
+function ride(params, language) {
+  const { change, by, start, childNames, title, more, also = {} } = params;
+  const texts = RIDE_TEXTS[language];
+  const what = `${whenOf(params, language)} ${start} ${childNames.join("·")} ${title}`;
+  const others = Object.entries(also).map(([name, count]) => texts.also[name](count));
   return {
     title: texts.titles[change],
-    body: `${texts[change](by)}: ${what}${more > 0 ? texts.more(more) : ""}`,
+    body: `${texts[change](by)}: ${what}${more > 0 ? texts.more(more) : ""}${others.join("")}`,
   };
 }
 

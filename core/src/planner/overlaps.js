@@ -1,4 +1,5 @@
 // Pairs grow with the square of the items, so a script that piles up events could stall the server.
+// Children's overlaps are counted apart, so that they never crowd out a driver's.
 const MOST_OVERLAPS_A_DAY = 1000;
 
 function overlapOf(a, b, plus) {
@@ -20,16 +21,19 @@ function overlapOf(a, b, plus) {
 /** Every clashing pair among items in order of start. */
 export function findOverlaps(items, plus) {
   const overlaps = [];
+  const counts = { child: 0, rides: 0 };
   let longestTravel = 0;
   if (plus) for (const item of items) longestTravel = Math.max(longestTravel, item.travelMinutes);
 
-  for (let first = 0; first < items.length && overlaps.length < MOST_OVERLAPS_A_DAY; first++) {
+  for (let first = 0; first < items.length && counts.rides < MOST_OVERLAPS_A_DAY; first++) {
     const a = items[first];
     if (a.status !== "on") continue;
     const reach = a.endMinute + (a.driverMemberId === null ? 0 : longestTravel);
     for (let next = first + 1; next < items.length && items[next].startMinute < reach; next++) {
       const overlap = overlapOf(a, items[next], plus);
-      if (overlap) overlaps.push(overlap);
+      if (!overlap) continue;
+      if (++counts[overlap.type === "child" ? "child" : "rides"] <= MOST_OVERLAPS_A_DAY)
+        overlaps.push(overlap);
     }
   }
   return overlaps;

@@ -11,9 +11,9 @@ const live = (records = []) => records.filter(({ deleted }) => !deleted);
 
 /**
  * Plans any date from a family's records. Days are remembered, so treat them as read-only, and
- * make a new planner when the records change.
+ * make a new planner when the records change. `keptDays` bounds how many it remembers.
  */
-export function createPlanner(records) {
+export function createPlanner(records, { keptDays = Infinity } = {}) {
   const index = indexRecords(records);
   const plus = Boolean(records.plus);
   const findUncovered = uncoveredFinder(index.children, live(records.academies));
@@ -38,6 +38,7 @@ export function createPlanner(records) {
         accepted: [],
       };
       if (acceptedProblems.length > 0) planned = setAcceptedAside(planned, date, acceptedProblems);
+      if (days.size >= keptDays) days.clear();
       days.set(date, planned);
     }
     return planned;
@@ -47,5 +48,5 @@ export function createPlanner(records) {
   return { plus, day, item, busy };
 }
 
-export const plannerFor = (data, nowMs) =>
-  createPlanner({ ...data, plus: isPlusActive(data.family, nowMs) });
+export const plannerFor = (data, nowMs, options) =>
+  createPlanner({ ...data, plus: isPlusActive(data.family, nowMs) }, options);

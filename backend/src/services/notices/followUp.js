@@ -1,32 +1,38 @@
-import { collectionsWhere, PLANNER_COLLECTIONS, seriesIdOf } from "#core";
+import { datesToCheck, koreanDate, PLANNER_COLLECTIONS } from "#core";
+import { breathe } from "../../utils/breathe.js";
 import { notifyDoneRides } from "../doneRides.js";
+import { plannerFrom } from "../school/outline.js";
 import { settleOrphans } from "../sync/orphans.js";
 import { notifyLostEdits } from "./lostEdits.js";
-import { notifyOverlaps } from "./overlapNotices.js";
-import { notifyRideChanges, updateUnseenRides } from "./rideNotices.js";
-import { rideScheduleOf } from "./rideSchedule.js";
+import { withdrawOutdatedReminders } from "./outdatedReminders.js";
+import { announceProblems, noteProblems } from "./problemNotices.js";
+import { announceRideChanges, noteRideChanges, updateUnseenRides } from "./rideNotices.js";
 
-const FAMILY_WIDE = collectionsWhere(({ plans }) => plans === "family");
-const PER_SERIES = collectionsWhere(({ plans }) => plans === "series");
-
-/** A test for the rides that the draft's changes can have moved. */
-function affectedBy(draft) {
-  if (draft.touches(FAMILY_WIDE)) return () => true;
-  const edited = new Set(
-    draft.changedRows
-      .filter(({ collection }) => PER_SERIES.includes(collection))
-      .map(({ record }) => record.eventId ?? seriesIdOf(record)),
-  );
-  return (ride) => edited.has(seriesIdOf(ride)) || edited.has(ride.forEventId);
+/** The dates to check, and those that only the records' earlier versions named. */
+function datesOf(draft, today) {
+  const replaced = { events: [], exceptions: [], absences: [], breaks: [], busyTimes: [] };
+  for (const { collection, id } of draft.changedRows) {
+    const record = collection in replaced && draft.rowBefore(collection, id)?.record;
+    if (record) replaced[collection].push(record);
+  }
+  return datesToCheck(draft.data, today, replaced);
 }
 
-function writeRideNotices(draft) {
-  const isAffected = affectedBy(draft);
-  const before = rideScheduleOf(draft.before, draft.now, isAffected);
-  const after = rideScheduleOf(draft.data, draft.now, isAffected);
-  if (before.data.events.length + after.data.events.length === 0) return;
-  if (draft.author) notifyRideChanges(draft, before, after);
-  notifyOverlaps(draft, rideScheduleOf(draft.data, draft.now));
+/** Plans a day at a time and keeps none, so that the largest family holds neither thread nor memory. */
+async function writeScheduleNotices(draft) {
+  const today = koreanDate(draft.now);
+  const plan = (data) => plannerFrom({ data, now: draft.now }, today, { keptDays: 1 });
+  const after = plan(draft.data);
+  await breathe();
+  const before = draft.author && plan(draft.before);
+  const [problems, rideChanges] = [new Map(), new Map()];
+  for (const date of datesOf(draft, today)) {
+    await breathe();
+    noteProblems(problems, after, date);
+    if (before) noteRideChanges(rideChanges, draft, [before, after], date);
+  }
+  await announceRideChanges(draft, rideChanges);
+  await announceProblems(draft, problems, { plus: after.plus });
 }
 
 const mayBeRideNotice = ({ collection, record }) =>
@@ -35,7 +41,8 @@ const mayBeRideNotice = ({ collection, record }) =>
 /** Writes the notices that a transaction's changes call for, whoever made them, as part of it. */
 export async function writeFollowUpNotices(draft) {
   notifyLostEdits(draft, await settleOrphans(draft));
-  if (draft.touches(PLANNER_COLLECTIONS)) writeRideNotices(draft);
+  if (draft.touches(PLANNER_COLLECTIONS)) await writeScheduleNotices(draft);
+  await withdrawOutdatedReminders(draft);
   await notifyDoneRides(draft);
   if (!draft.changedRows.some(mayBeRideNotice)) return;
   await draft.load(["notifications"]);

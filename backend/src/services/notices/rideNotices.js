@@ -1,6 +1,17 @@
-import { datesToCheck, findRecord, koreanDate } from "#core";
+// Tells members of rides that someone else gave them or took away, and guardians of new times.
+import { daysBetween, findRecord, koreanDate, weekdayOf } from "#core";
+import { breathe } from "../../utils/breathe.js";
+import { plannerFrom } from "../school/outline.js";
+import { withdrawNotice } from "./inbox.service.js";
 
-const drivenRides = ({ planner }, date) =>
+// The first that a member has leads their notice.
+const CHANGES = ["given", "taken", "moved"];
+// Enough to tell whether a notice still holds, and to word it.
+const MOST_RIDES = 60;
+// Rides that stop sooner than this after today have an end worth naming.
+const OPEN_ENDED_DAYS = 28;
+
+const drivenRides = (planner, date) =>
   new Map(
     planner
       .day(date)
@@ -8,73 +19,101 @@ const drivenRides = ({ planner }, date) =>
       .map((item) => [item.eventId, item]),
   );
 
-// Six weeks, and the later dates that the edited records name or used to name.
-function datesAffected(draft) {
-  const versionsOf = (collection) =>
-    draft.changedRows
-      .filter((row) => row.collection === collection)
-      .flatMap((row) => [row.record, draft.rowBefore(collection, row.id)?.record ?? row.record]);
-  const edited = {
-    events: versionsOf("events"),
-    exceptions: [...versionsOf("exceptions"), ...versionsOf("absences")],
-    breaks: versionsOf("breaks"),
-  };
-  return datesToCheck(edited, koreanDate(draft.now));
-}
-
-/** Each `{ change, ride, data }` by which a date's rides differ, for the ride's driver. */
-function* differencesOn(date, before, after) {
-  const [oldRides, newRides] = [drivenRides(before, date), drivenRides(after, date)];
+/** Adds the rides that differ on a date between two planners to `found`, by member and change. */
+export function noteRideChanges(found, draft, [before, after], date) {
+  function note(change, ride) {
+    const driver = draft.get("members", ride.driverMemberId);
+    if (!driver || (change === "moved" && driver.role === "parent")) return;
+    if (!found.has(driver.id)) found.set(driver.id, { given: [], taken: [], moved: [] });
+    const { eventId, childId, tripId, start, title } = ride;
+    found
+      .get(driver.id)
+      [change].push({ eventId, childId, car: tripId ?? eventId, start, title, date });
+  }
+  const [oldRides, newRides] = [before, after].map((planner) => drivenRides(planner, date));
   for (const [eventId, ride] of newRides) {
     const old = oldRides.get(eventId);
-    if (old?.driverMemberId !== ride.driverMemberId) {
-      yield { change: "given", ride, data: after.data };
-    } else if (old.start !== ride.start || old.end !== ride.end) {
-      yield { change: "moved", ride, data: after.data };
-    }
+    if (old?.driverMemberId !== ride.driverMemberId) note("given", ride);
+    else if (old.start !== ride.start || old.end !== ride.end) note("moved", ride);
   }
   for (const [eventId, ride] of oldRides) {
-    if (newRides.get(eventId)?.driverMemberId !== ride.driverMemberId) {
-      yield { change: "taken", ride, data: before.data };
-    }
+    if (newRides.get(eventId)?.driverMemberId !== ride.driverMemberId) note("taken", ride);
   }
 }
 
-// The notice names the first ride and counts the others. Siblings in one car count once.
-function paramsOf(entries, author) {
-  const tripKey = ({ ride }) => ride.tripId ?? ride.eventId;
-  const [{ change, date, ride, data }] = entries;
-  const firstTrip = entries.filter((entry) => tripKey(entry) === tripKey(entries[0]));
-  const childIds = new Set(firstTrip.map((entry) => entry.ride.childId));
+const distinct = (values) => [...new Set(values)];
+
+/** Each car's rides. A weekly car is one, and a few days of one count day by day. */
+function carsOf(rides) {
+  const byCar = new Map();
+  for (const ride of rides) {
+    if (!byCar.has(ride.car)) byCar.set(ride.car, []);
+    byCar.get(ride.car).push(ride);
+  }
+  return [...byCar.values()].flatMap((car) => {
+    const dates = distinct(car.map(({ date }) => date));
+    const isWeekly = distinct(dates.map(weekdayOf)).length < dates.length;
+    return isWeekly ? [car] : dates.map((date) => car.filter((ride) => ride.date === date));
+  });
+}
+
+// The notice names the first car and counts the others.
+function paramsOf(draft, ridesByChange) {
+  const [change, ...others] = CHANGES.filter((name) => ridesByChange[name].length > 0);
+  const rides = ridesByChange[change];
+  const [car, ...more] = carsOf(rides);
+  const [{ date, start, title }] = car;
+  const lastDate = car.at(-1).date;
+  const repeats = lastDate !== date;
+  const endsSoon = daysBetween(koreanDate(draft.now), lastDate) < OPEN_ENDED_DAYS;
+  const childName = (id) =>
+    (findRecord(draft.data.children, id) ?? findRecord(draft.before.children, id)).name;
   return {
     change,
-    by: author.displayName,
+    by: draft.author.displayName,
     date,
-    repeats: firstTrip.some((entry) => entry.date !== date),
-    start: ride.start,
-    title: ride.title,
-    childNames: [...childIds].flatMap((id) => findRecord(data.children, id)?.name ?? []),
-    more: new Set(entries.map(tripKey)).size - 1,
-    eventIds: [...new Set(entries.map((entry) => entry.ride.eventId))],
+    repeats,
+    weekdays: repeats ? distinct(car.map((ride) => weekdayOf(ride.date))).sort() : undefined,
+    until: repeats && endsSoon ? lastDate : undefined,
+    start,
+    title,
+    childNames: distinct(car.map(({ childId }) => childId)).map(childName),
+    more: more.length,
+    also: Object.fromEntries(others.map((name) => [name, carsOf(ridesByChange[name]).length])),
+    eventIds: distinct(rides.map(({ eventId }) => eventId)),
+    rides: rides.slice(0, MOST_RIDES).map((ride) => [ride.eventId, ride.date]),
   };
 }
 
-/** Tells members of rides that the author gave them or took away, and guardians of new times. */
-export function notifyRideChanges(draft, before, after) {
-  const groups = new Map();
-  for (const date of datesAffected(draft)) {
-    for (const difference of differencesOn(date, before, after)) {
-      const driver = draft.get("members", difference.ride.driverMemberId);
-      if (driver.id === draft.author.id) continue;
-      if (difference.change === "moved" && driver.role === "parent") continue;
-      const key = `${driver.id}/${difference.change}`;
-      if (!groups.has(key)) groups.set(key, []);
-      groups.get(key).push({ ...difference, date });
-    }
+/** Takes back the unread notices of which no ride still to come is as they say. */
+async function withdrawOutdated(draft, memberIds) {
+  const today = koreanDate(draft.now);
+  const planner = plannerFrom(draft, today);
+  await draft.load(["notifications"]);
+  for (const { id, type, read, memberId, date, params } of draft.data.notifications) {
+    if (type !== "ride" || read || !memberIds.includes(memberId)) continue;
+    const rides = params.rides ?? params.eventIds.map((eventId) => [eventId, date]);
+    const coming = rides.filter(([, day]) => day >= today);
+    const holds = ([eventId, day]) => {
+      const ride = planner.item(eventId, day);
+      const drives = ride?.status === "on" && ride.driverMemberId === memberId;
+      return drives === (params.change !== "taken");
+    };
+    if (coming.length > 0 && !coming.some(holds)) withdrawNotice(draft, id);
+    await breathe();
   }
-  for (const entries of groups.values()) {
-    const params = paramsOf(entries, draft.author);
-    const memberId = entries[0].ride.driverMemberId;
+}
+
+/** One notice for each member in what `noteRideChanges` has found. */
+export async function announceRideChanges(draft, found) {
+  const { author } = draft;
+  const memberIds = [...found.keys()].filter(
+    (id) => id !== author.id || author.unseenRideIds?.length > 0,
+  );
+  if (memberIds.length > 0) await withdrawOutdated(draft, memberIds);
+  for (const [memberId, ridesByChange] of found) {
+    if (memberId === author.id) continue;
+    const params = paramsOf(draft, ridesByChange);
     draft.notify({ memberId, type: "ride", params, date: params.date });
   }
 }

@@ -52,7 +52,11 @@ export function outlinedSchoolDays(data, childIds, from) {
 }
 
 /** A planner of the whole family for the dates from `from` on. */
-export function plannerFrom({ data, now }, from) {
+export function plannerFrom({ data, now }, from, options) {
   const childIds = data.children.filter((child) => child.schoolCode).map(({ id }) => id);
-  return plannerFor({ ...data, schoolDays: outlinedSchoolDays(data, childIds, from) }, now);
+  return plannerFor(
+    { ...data, schoolDays: outlinedSchoolDays(data, childIds, from) },
+    now,
+    options,
+  );
 }

@@ -10,6 +10,7 @@ const LOOKS = {
   briefing: { icon: "sunny", color: colors.warning },
   radar: { icon: "moon", color: colors.primary },
   overlap: { icon: "warning", color: colors.alert },
+  uncovered: { icon: "alert-circle", color: colors.alert },
   arrival: { icon: "location", color: colors.success },
   done: { icon: "checkmark-circle", color: colors.success },
   tuition: { icon: "wallet", color: colors.warning },
@@ -21,8 +22,7 @@ const LOOKS = {
 function NoticeRow({ notice, today, onPress }) {
   const { t, language } = useText();
   const look = LOOKS[notice.type];
-  // A newer server may send a type that this app has no words for.
-  const { title, body } = look ? noticeText(notice, language) : { title: notice.body };
+  const { title, body } = noticeText(notice, language);
   const createdAt = Date.parse(notice.createdAt);
   const date = koreanDate(createdAt);
   const day = date === today ? t("shell.tabs.index") : formatDate(date, language);
@@ -31,14 +31,15 @@ function NoticeRow({ notice, today, onPress }) {
       testID="notice"
       icon={look?.icon ?? "notifications"}
       color={notice.read ? colors.textMuted : look?.color}
-      title={title}
+      title={title || body}
       right={null}
       style={[styles.row, !notice.read && styles.unread]}
       onPress={() => onPress(notice)}
     >
-      {body ? <Text>{body}</Text> : null}
+      {title ? <Text color={notice.withdrawn ? colors.textMuted : undefined}>{body}</Text> : null}
       <View style={styles.foot}>
         <Text variant="caption">{`${day} ${koreanTime(createdAt)}`}</Text>
+        {notice.withdrawn ? <Badge title={t("inbox.withdrawn")} /> : null}
         {notice.read ? null : <Badge tone="info" title={t("inbox.new")} />}
       </View>
     </Row>

@@ -1,0 +1,105 @@
+// Tells each member once of each overlap or uncovered ride, and takes the notice back once it is
+// fixed. A problem that comes back is announced again.
+import {
+  activeMembers,
+  datesToCheck,
+  isUncovered,
+  koreanDate,
+  problemParams,
+  problemsOn,
+} from "#core";
+import { INTERNAL } from "../../engine/state.js";
+import { breathe } from "../../utils/breathe.js";
+import { plannerFrom } from "../school/outline.js";
+import { withdrawNotice } from "./inbox.service.js";
+
+const ANNOUNCED_ID = "overlaps";
+const TYPES = ["overlap", "uncovered"];
+// As many as an inbox keeps: the soonest. Later ones are announced as these are fixed or pass.
+const MOST_PROBLEMS = 100;
+
+const concerns = (member, problem) => member.role === "parent" || problem.memberId === member.id;
+
+/** Adds a day's problems to `found`, which holds each one's first date by its key. */
+export function noteProblems(found, planner, date) {
+  if (found.size >= MOST_PROBLEMS) return;
+  for (const problem of problemsOn(planner, date)) {
+    if (problem.type !== "child" && !found.has(problem.key)) found.set(problem.key, problem);
+  }
+}
+
+const noticesAbout = (draft, tag) =>
+  draft.data.notifications.filter(
+    ({ type, memberId, params, withdrawn }) =>
+      TYPES.includes(type) && !withdrawn && `${memberId}/${params.key}` === tag,
+  );
+
+function noticeOf(draft, memberId, problem) {
+  const type = isUncovered(problem) ? "uncovered" : "overlap";
+  return { memberId, type, params: problemParams(draft.data, problem), date: problem.date };
+}
+
+/** Its day was fixed and it returns later, or it now comes sooner, which is news again. */
+async function redate(draft, tag, notice, isSooner) {
+  await draft.load(["notifications"]);
+  const [old] = noticesAbout(draft, tag);
+  if (isSooner) draft.notify({ ...notice, id: old?.id });
+  else if (old) {
+    draft.notify({ ...notice, id: old.id, quiet: true });
+    draft.put("notifications", old.id, { read: old.read, createdAt: old.createdAt });
+  }
+}
+
+/** Squares the members' inboxes with what `noteProblems` has found. */
+export async function announceProblems(draft, found, { plus, quiet = false }) {
+  const today = koreanDate(draft.now);
+  const note = draft.get(INTERNAL, ANNOUNCED_ID);
+  const known = new Set(note?.announced);
+  const problems = [...found.values()].slice(0, MOST_PROBLEMS);
+  const announced = [];
+  const dates = {};
+
+  for (const member of activeMembers(draft.data.members, plus)) {
+    // One edit can uncover a week of rides. One of them pops up, and the inbox has the rest.
+    let hasBanner = quiet;
+    for (const problem of problems.filter((candidate) => concerns(member, candidate))) {
+      const tag = `${member.id}/${problem.key}`;
+      const named = note?.dates?.[problem.key] ?? problem.date;
+      announced.push(tag);
+      dates[problem.key] = named < today ? named : problem.date;
+      if (known.delete(tag)) {
+        if (named < today || named === problem.date) continue;
+        await redate(
+          draft,
+          tag,
+          { ...noticeOf(draft, member.id, problem), quiet },
+          problem.date < named,
+        );
+      } else {
+        draft.notify({
+          ...noticeOf(draft, member.id, problem),
+          quiet: hasBanner || problem.estimated,
+        });
+        hasBanner ||= !problem.estimated;
+      }
+    }
+  }
+
+  if (known.size > 0) await draft.load(["notifications"]);
+  for (const tag of known) for (const { id } of noticesAbout(draft, tag)) withdrawNotice(draft, id);
+  if (note || announced.length > 0) {
+    draft.put(INTERNAL, ANNOUNCED_ID, { announced: announced.sort(), dates });
+  }
+}
+
+/** For when time alone has changed something. */
+export async function checkProblems(draft, { quiet }) {
+  const today = koreanDate(draft.now);
+  const planner = plannerFrom(draft, today, { keptDays: 1 });
+  const found = new Map();
+  for (const date of datesToCheck(draft.data, today)) {
+    noteProblems(found, planner, date);
+    await breathe();
+  }
+  await announceProblems(draft, found, { plus: planner.plus, quiet });
+}
