@@ -17,6 +17,21 @@ async function sendNotices({ context, now }, family, count) {
   }
 }
 
+/** Mom adds two rides that overlap this afternoon, and gives the first one's id. */
+async function addClash({ mom }, driver) {
+  const { id: childId } = await mom.api.post("/children", { name: "민준" });
+  const ride = {
+    childId,
+    kind: "ride",
+    title: "픽업",
+    date: "2027-03-10",
+    driverMemberId: driver.member.id,
+  };
+  const first = await mom.api.post("/events", { ...ride, start: "15:00", end: "15:30" });
+  await mom.api.post("/events", { ...ride, start: "15:20", end: "15:50" });
+  return first.id;
+}
+
 test("Acceptance 11: Mark all read brings five unread items to 0", async ({
   backend,
   family,
@@ -68,4 +83,61 @@ test("a tap on an overlap notice opens its fixes", async ({ sample, mom }) => {
   await mom.getByTestId("notice").filter({ hasText: "Overlap" }).first().click();
   await expect(mom).toHaveURL(/\/overlap\?date=2027-03-1\d&pair=/);
   await expect(mom.getByText(/엄마 has two rides/).last()).toBeVisible();
+});
+
+test("signing in replays no notice, and an unknown type stops no later banner", async ({
+  backend,
+  family,
+  openPhone,
+}) => {
+  const tell = (id, body) =>
+    backend.context.families.write(family.id, (draft) => {
+      draft.notify({ id, memberId: family.mom.member.id, type: "fromTheFuture", params: {} });
+      draft.put("notifications", id, { body });
+    });
+  await tell("old", "Before signing in");
+  const mom = await openPhone(family.mom);
+  await expect(mom.getByRole("button", { name: /1 unread/ })).toBeVisible();
+  await tell("new", "After signing in");
+  await expect(mom.getByTestId("news")).toContainText("After signing in");
+  await mom.getByTestId("news").getByRole("button").click();
+  await mom.getByRole("tab", { name: "More" }).click();
+  await addClash(family, family.mom);
+  await expect(mom.getByTestId("news")).toContainText("엄마 has two rides");
+});
+
+test("an overlap does not pop up over its own banner, and is not unread once fixed", async ({
+  family,
+  mom,
+  dad,
+}) => {
+  await dad.getByRole("tab", { name: "More" }).click();
+  const id = await addClash(family, family.mom);
+  await expect(dad.getByTestId("news")).toContainText("엄마 has two rides");
+  await expect(mom.getByRole("button", { name: /1 unread/ })).toBeVisible();
+  await mom.clock.runFor(1000);
+  await expect(mom.getByText(/엄마 has two rides/)).toHaveCount(1);
+  await expect(mom.getByTestId("news")).toHaveCount(0);
+
+  await family.mom.api.delete(`/events/${id}`);
+  await dad.getByRole("button", { name: /^Inbox/ }).click();
+  await expect(dad.getByTestId("notice")).toContainText("No longer applies");
+  await expect(dad.getByText("0 unread").last()).toBeVisible();
+});
+
+test("a tap on a lost edit opens its record", async ({ backend, sample, mom }) => {
+  await backend.context.families.write(sample.id, (draft) => {
+    const params = {
+      collection: "events",
+      id: "piano",
+      eventId: "piano",
+      name: "피아노",
+      by: "아빠",
+    };
+    const notice = { memberId: sample.mom.member.id, type: "lostEdit", quiet: true };
+    draft.notify({ ...notice, params: { ...params, lost: { end: "17:30" } } });
+  });
+  await mom.goto("/inbox");
+  await mom.getByTestId("notice").filter({ hasText: "(End 17:30)" }).click();
+  await expect(mom).toHaveURL(/\/event\/piano\?/);
 });

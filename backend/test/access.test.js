@@ -44,6 +44,7 @@ const ROUTES = {
   "POST /notifications/read-all": MEMBERS,
   "POST /notifications/test": PARENTS,
   "POST /arrivals": PARENTS,
+  "DELETE /arrivals/:id": PARENTS,
   "GET /schools": PARENTS,
   "GET /school-days": MEMBERS,
   "POST /school-days/refresh": MEMBERS,
@@ -52,7 +53,8 @@ const ROUTES = {
   "POST /scans": PARENTS,
   "GET /scans/progress": PARENTS,
   ...Object.fromEntries(
-    FAMILY_COLLECTIONS.flatMap((collection) => [
+    // Owners last, since a record is deleted with its owner.
+    FAMILY_COLLECTIONS.toReversed().flatMap((collection) => [
       [`GET /${collection}`, readersOf(collection)],
       [`GET /${collection}/:id`, readersOf(collection)],
       [`POST /${collection}`, PARENTS],

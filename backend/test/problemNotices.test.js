@@ -65,7 +65,7 @@ test("the parents hear of rides that lose their driver when the plan ends or a m
   await addRide(dad, "17:00", "17:30", { weekdays: [5] });
   await server.setTime(Date.parse((await mom.get("/family")).family.planExpiresAt) + 1000);
   assert.deepEqual(await unread(mom, "uncovered"), ["noDriver 2028-03-16"]);
-  await mom.delete(`/family/members/${dad.member.id}`);
+  await mom.delete(`/members/${dad.member.id}`);
   assert.deepEqual(await unread(mom, "uncovered"), ["noDriver 2028-03-10", "noDriver 2028-03-16"]);
 });
 
