@@ -1,4 +1,4 @@
-const ES_MODULE_PACKAGES = ["@reduxjs", "immer", "react-redux", "d3-", "geolib", "@hyunbinseo"];
+const ES_MODULE_PACKAGES = ["@reduxjs", "immer", "react-redux", "geolib", "@hyunbinseo"];
 
 function projectFor(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

@@ -1,9 +1,5 @@
 // The dial's centre is (0, 0), midnight is at the top, and time runs clockwise.
-import { arc } from "d3-shape";
-
 export const DAY_MINUTES = 1440;
-
-const drawArc = arc();
 
 export const angleOf = (minute) => (minute / DAY_MINUTES) * 2 * Math.PI;
 export const lengthOf = (minutes, radius) => angleOf(minutes) * radius;
@@ -18,19 +14,21 @@ export function polarOf({ x, y }) {
   return { minute: ((turn + 1) % 1) * DAY_MINUTES, radius: Math.hypot(x, y) };
 }
 
-/** A sector is `{ from, to }` in minutes and `{ inner, outer }` in points. */
-export const sectorPath = ({ from, to, inner, outer }) =>
-  drawArc({
-    startAngle: angleOf(from),
-    endAngle: angleOf(to),
-    innerRadius: inner,
-    outerRadius: outer,
-  });
-
-export function radialPath(minute, inner, outer) {
-  const [a, b] = [pointAt(minute, inner), pointAt(minute, outer)];
-  return `M${a.x.toFixed(2)} ${a.y.toFixed(2)}L${b.x.toFixed(2)} ${b.y.toFixed(2)}`;
+function place(minute, radius) {
+  const { x, y } = pointAt(minute, radius);
+  return `${x.toFixed(2)} ${y.toFixed(2)}`;
 }
+
+/** A sector is `{ from, to }` in minutes, less than a day apart, and `{ inner, outer }` in points. */
+export function sectorPath({ from, to, inner, outer }) {
+  const isLong = Number(to - from > DAY_MINUTES / 2);
+  const curve = (minute, radius, clockwise) =>
+    `A${radius} ${radius} 0 ${isLong} ${clockwise} ${place(minute, radius)}`;
+  return `M${place(from, outer)}${curve(to, outer, 1)}L${place(to, inner)}${curve(from, inner, 0)}Z`;
+}
+
+export const radialPath = (minute, inner, outer) =>
+  `M${place(minute, inner)}L${place(minute, outer)}`;
 
 /** How far `value` lies outside `low..high`. */
 export const distanceOutside = (value, low, high) => Math.max(low - value, value - high, 0);
