@@ -81,7 +81,7 @@ test.describe("a guardian who drives", () => {
     await grandma.goto("/settings");
     await button(grandma, "20 min before").click();
     await expect
-      .poll(async () => JSON.stringify(await guardian.api.get("/settings")))
+      .poll(async () => JSON.stringify(await guardian.api.sync()))
       .toContain('"leaveMinutes":20');
 
     await setTime(at("16:10"));

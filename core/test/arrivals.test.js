@@ -1,7 +1,15 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import * as core from "../src/index.js";
-import { academy, east, familyWith, lesson, relayAll, ride } from "./support/neighbourhood.js";
+import {
+  academy,
+  east,
+  familyWith,
+  lesson,
+  phoneAt,
+  relayAll,
+  ride,
+} from "./support/neighbourhood.js";
 import { everyEnter, scoreTrips, stateMachine } from "./support/noisyTrips.js";
 
 const DATE = "2027-03-10";
@@ -111,6 +119,22 @@ describe("the decision", () => {
       assert.equal(backAfter(NEXT_DOOR), false);
       assert.equal(backAfter(FAR, fix(10, "16:25")), false);
     });
+  });
+
+  test("a few minutes away is enough when another handover has come due", () => {
+    const planner = core.plannerFor(familyWith([], [lesson("piano", "15:40", "16:40")]), 0);
+    const arrivalsWith = (...steps) =>
+      phoneAt([PLACE])(
+        steps.map(([type, time]) => ({ type, placeId: PLACE.id, at: at(time) })),
+        planner,
+      ).length;
+    const back = (time) => [
+      ["exit", "15:25"],
+      ["enter", time],
+    ];
+    assert.equal(arrivalsWith(["enter", "15:05"], ...back("15:30")), 2);
+    assert.equal(arrivalsWith(["enter", "15:05"], ...back("15:26")), 1);
+    assert.equal(arrivalsWith(["enter", "15:15"], ...back("15:30")), 1);
   });
 
   test("nudging the pin while inside announces nothing", () => {

@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import * as core from "../src/index.js";
 import { academy, DAD, familyWith, lesson, MOM, relayAll, ride } from "./support/neighbourhood.js";
+import { byEveryEnter, byHandovers, scoreStreets } from "./support/streetScore.js";
 
 const DATE = "2027-03-10";
 const iso = (time) => new Date(core.instantOf(DATE, time)).toISOString();
@@ -76,6 +77,13 @@ describe("on a street", () => {
       assert.deepEqual(marked(street(200, fields), [PAST_MATHS[0]]), [["toMaths"]]);
     }
   });
+});
+
+test("noisy afternoons on a street name the right children, where every Enter does not", () => {
+  const { handovers, wrong, missed, doubled } = scoreStreets(byHandovers, 200);
+  assert.ok(handovers > 500);
+  assert.deepEqual({ wrong, missed, doubled }, { wrong: 0, missed: 0, doubled: 0 });
+  assert.ok(scoreStreets(byEveryEnter, 20).wrong > 0);
 });
 
 describe("in one building", () => {

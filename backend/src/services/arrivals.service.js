@@ -50,7 +50,8 @@ function checkOwnership(draft, member, { id, academyId }) {
 }
 
 /** The notice is the newest entry's, and replaces those of the entries before it. */
-function tellOthers(draft, { memberId, date, entries }, { params, quiet }) {
+async function tellOthers(draft, { memberId, date, entries }, { params, quiet }) {
+  if (entries.length > 1) await draft.load(["notifications"]);
   for (const id of noticeIdsOf(draft, entries.slice(0, -1))) draft.remove("notifications", id);
   const late = date < koreanDate(draft.now);
   for (const other of membersWithAccess(draft)) {
@@ -61,8 +62,8 @@ function tellOthers(draft, { memberId, date, entries }, { params, quiet }) {
 }
 
 /** Stores an arrival once, whatever is resent, and tells the other members. Gives its record. */
-export const relayArrival = ({ families }, familyId, memberId, input) =>
-  families.write(familyId, (draft) => {
+export function relayArrival({ families }, familyId, memberId, input) {
+  async function relay(draft) {
     const member = actingMember(draft, memberId);
     checkOwnership(draft, member, input);
     const { id, academyId = null, rideId = null } = input;
@@ -71,9 +72,11 @@ export const relayArrival = ({ families }, familyId, memberId, input) =>
     const plan = planRelay(draft.data, planner, member, entry);
     if (!plan) throw refusal("unknownReference", "rideId");
     const record = draft.put("arrivals", plan.id, plan.fields);
-    if (plan.notice) tellOthers(draft, record, plan.notice);
+    if (plan.notice) await tellOthers(draft, record, plan.notice);
     return record;
-  });
+  }
+  return families.write(familyId, relay, { reads: ["arrivals"] });
+}
 
 /** Takes back the member's arrival, and the others' notices of it. An unknown id is already gone. */
 export const undoArrival = ({ families }, familyId, memberId, id) =>

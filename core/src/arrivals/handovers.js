@@ -74,10 +74,10 @@ export function handoversDue(planner, at) {
 export const isRideDue = (planner, ride, at) =>
   isDueAt(handoverOf(planner, ride, koreanDate(at)), at);
 
-/** Which academy of one building is due nearest to `at`, and whether any is. */
+/** Which academy of one building is due nearest to `at`, whether any is, and the last one due. */
 export function nearestDue(planner, academyIds, at) {
-  const [nearest] = handoversDue(planner, at)
-    .filter(({ academyId }) => academyIds.includes(academyId))
-    .sort((a, b) => gapTo(a, at) - gapTo(b, at));
-  return { academyId: nearest?.academyId ?? academyIds[0], isDue: Boolean(nearest) };
+  const due = handoversDue(planner, at).filter(({ academyId }) => academyIds.includes(academyId));
+  const [nearest] = [...due].sort((a, b) => gapTo(a, at) - gapTo(b, at));
+  const academyId = nearest?.academyId ?? academyIds[0];
+  return { academyId, isDue: Boolean(nearest), latestId: due.at(-1)?.id };
 }

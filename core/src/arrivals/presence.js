@@ -8,6 +8,7 @@
 //   side    "inside", "outside" or "unknown"
 //   since   when the last visit ended (outside; null if none did), or the watch began (unknown)
 //   seenAt  when the phone was last known to be inside, if ever
+//   toldAt  when the last arrival there was, if any
 // A fix is `{ lat, lng, accuracy, at }` or null. Times are epoch milliseconds.
 import { MINUTE_MS } from "../time/dates.js";
 import { FENCE_RADIUS, fencesOverlap, isSamePlace, metresBetween } from "./geo.js";
@@ -16,6 +17,8 @@ import { FENCE_RADIUS, fencesOverlap, isSamePlace, metresBetween } from "./geo.j
 const REPLAY_MS = 10 * MINUTE_MS;
 /** A shorter time outside is jitter at the edge, or a turn around the block. */
 const MIN_AWAY_MS = 10 * MINUTE_MS;
+/** Jitter is shorter still, so this is enough when another handover has come due meanwhile. */
+const MIN_AWAY_FOR_ANOTHER_MS = 3 * MINUTE_MS;
 /** With no Enter for this long, the last visit is over whatever became of its Exit. */
 const LONGEST_VISIT_MS = 12 * 60 * MINUTE_MS;
 const CLEARLY_AWAY_METRES = 300;
@@ -38,20 +41,24 @@ export function sideOf(place, position) {
   return metres - position.accuracy > FENCE_RADIUS ? "outside" : "unknown";
 }
 
-/** Nobody saw this visit end, so it counts as having ended when it was last seen. */
+/** Inside, or so lately out that the Exit may have been jitter, or a replay of one long lost. */
+const mayBeVisiting = ({ side, since }, at) =>
+  side === "inside" || (side === "outside" && since !== null && at - since < MIN_AWAY_MS);
+
+/** The phone has clearly left, and the visit counts as having ended when it was last seen. */
 const lapse = (place) => ({ ...place, side: "outside", since: place.seenAt ?? null });
 
 /** An Exit can be lost, so a good fix outside stands in for one. */
 function afterFix(place, { at, fix }) {
-  if (place.side !== "inside" || !isGoodFix(fix, at) || fix.at < place.seenAt) return place;
+  if (!mayBeVisiting(place, at) || !isGoodFix(fix, at) || fix.at < place.seenAt) return place;
   if (isClearlyAway(place, fix, at)) return lapse(place);
   return sideOf(place, fix) === "outside" ? afterExit(place, { at }) : place;
 }
 
 /** So does an Enter of a fence too far away to be in both, unless a fix says otherwise. */
 function afterEnterOf(entered, place, signal) {
-  if (place.side !== "inside") return place;
   const { at, fix } = signal;
+  if (!mayBeVisiting(place, at)) return place;
   const isStillHere = isGoodFix(fix, at) && sideOf(place, fix) === "inside";
   return fencesOverlap(place, entered) || isStillHere ? afterFix(place, signal) : lapse(place);
 }
@@ -79,22 +86,25 @@ function afterExit(place, { at }) {
   return { ...place, side: "outside", since: place.side === "inside" ? at : null };
 }
 
-function isNewVisit({ side, since }, at) {
-  if (side === "inside") return false;
-  if (side === "unknown") return at - since >= REPLAY_MS;
-  return since === null || at - since >= MIN_AWAY_MS;
+const isNewVisit = (place, at) =>
+  place.side === "unknown" ? at - place.since >= REPLAY_MS : !mayBeVisiting(place, at);
+
+/** The last visit may not seem over, but it cannot have been for what is due now. */
+function isBackForAnother({ side, since, seenAt, toldAt = seenAt }, at, due) {
+  if (at - seenAt >= LONGEST_VISIT_MS) return true;
+  const wasAway = side === "outside" && at - since >= MIN_AWAY_FOR_ANOTHER_MS;
+  return wasAway && Boolean(toldAt) && due(toldAt).latestId !== due(at).latestId;
 }
 
 /**
  * Applies one signal `{ type: "enter" | "exit", placeId, at, fix }`, and gives the next presence
- * and the arrival `{ academyId, at }`, if it was one. `dueAt(academyIds, at)` says which academy
- * of a place is meant and whether anything is on there: `{ academyId, isDue }`.
+ * and the arrival `{ academyId, at }`, if it was one. `dueAt(academyIds, at)` answers as
+ * `nearestDue` does.
  */
 export function readSignal(presence, signal, dueAt) {
   const { at, fix } = signal;
   const index = presence.findIndex(({ id }) => id === signal.placeId);
-  const unchanged = { presence, arrival: null };
-  if (index < 0) return unchanged;
+  if (index < 0) return { presence, arrival: null };
   const withPlace = (places, next) => places.map((other, each) => (each === index ? next : other));
   if (signal.type === "exit") {
     return { presence: withPlace(presence, afterExit(presence[index], signal)), arrival: null };
@@ -102,13 +112,14 @@ export function readSignal(presence, signal, dueAt) {
 
   const known = presence.map((other) => afterEnterOf(presence[index], other, signal));
   const place = known[index];
-  const inside = withPlace(known, { ...place, side: "inside", since: null, seenAt: at });
-  const isLongUnseen = at - place.seenAt >= LONGEST_VISIT_MS;
-  if (!isNewVisit(place, at) && !isLongUnseen) return { presence: inside, arrival: null };
-
-  const { academyId, isDue } = dueAt(place.academyIds, at);
-  if (isDue) return { presence: inside, arrival: { academyId, at } };
+  const due = (moment) => dueAt(place.academyIds, moment);
+  const { academyId, isDue } = due(at);
   // A stray Enter is dropped only on good evidence, and never when someone is expected.
-  if (isClearlyAway(place, fix, at)) return unchanged;
-  return { presence: inside, arrival: isNewVisit(place, at) ? { academyId, at } : null };
+  if (!isDue && isClearlyAway(place, fix, at)) {
+    return { presence: presence.map((other) => afterFix(other, signal)), arrival: null };
+  }
+  const isArrival = isNewVisit(place, at) || (isDue && isBackForAnother(place, at, due));
+  const inside = { ...place, side: "inside", since: null, seenAt: at };
+  if (!isArrival) return { presence: withPlace(known, inside), arrival: null };
+  return { presence: withPlace(known, { ...inside, toldAt: at }), arrival: { academyId, at } };
 }

@@ -1,6 +1,6 @@
 // A small family and its academies, for the arrival tests and benchmark.
 import { computeDestinationPoint } from "geolib";
-import { planRelay, plannerFor } from "../../src/index.js";
+import { nearestDue, planRelay, plannerFor, readSignal, watchPlaces } from "../../src/index.js";
 
 const CENTRE = { lat: 37.4979, lng: 127.0605 };
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
@@ -54,6 +54,23 @@ export const familyWith = (academies, events = []) => ({
   settings: [],
   arrivals: [],
 });
+
+/** A phone that watches `places`. Called with signals, it gives the arrivals that it would send. */
+export function phoneAt(places) {
+  let presence = watchPlaces([], places, { at: 0, fix: null });
+  return (signals, planner) =>
+    signals.flatMap((signal, index) => {
+      if (signal.type === "register") {
+        presence = watchPlaces(presence, places, signal);
+        return [];
+      }
+      const result = readSignal(presence, signal, (ids, at) => nearestDue(planner, ids, at));
+      presence = result.presence;
+      if (!result.arrival) return [];
+      const { academyId, at } = result.arrival;
+      return { id: `a${index}`, academyId, arrivedAt: new Date(at).toISOString() };
+    });
+}
 
 /** Relays sent arrivals (Mom's, unless `by` another) as the backend does, and gives the records and the recipient's notices. */
 export function relayAll(family, entries, planner = plannerFor(family, 0)) {

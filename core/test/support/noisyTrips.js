@@ -1,7 +1,7 @@
 // Seeded trips as the platforms report them, scored against what the parent really did.
 import fc from "fast-check";
 import * as core from "../../src/index.js";
-import { academy, east, familyWith, lesson, relayAll } from "./neighbourhood.js";
+import { academy, east, familyWith, lesson, phoneAt, relayAll } from "./neighbourhood.js";
 
 const { MINUTE_MS, addDays, instantOf } = core;
 
@@ -119,21 +119,9 @@ function playTrip({ outing, noise, strayEnter }, date) {
 
 /** The product: the phone's state machine, then the backend's relay. */
 export function stateMachine() {
-  let presence = [];
-  const dueAt = (academyIds, at) => core.nearestDue(PLANNER, academyIds, at);
+  const phone = phoneAt(PLACES);
   return (signals, { resent }) => {
-    const sent = [];
-    for (const signal of signals) {
-      if (signal.type === "register") {
-        presence = core.watchPlaces(presence, PLACES, signal);
-        continue;
-      }
-      const { arrival, presence: next } = core.readSignal(presence, signal, dueAt);
-      presence = next;
-      if (!arrival) continue;
-      const arrivedAt = new Date(arrival.at).toISOString();
-      sent.push({ id: `a${sent.length}`, academyId: arrival.academyId, arrivedAt });
-    }
+    const sent = phone(signals, PLANNER);
     const { notices } = relayAll(FAMILY, resent ? [...sent, ...sent] : sent, PLANNER);
     return notices.map(({ params, quiet }) => ({ at: Date.parse(params.arrivedAt), quiet }));
   };
