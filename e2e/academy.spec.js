@@ -84,6 +84,7 @@ test("saving keeps what the other parent changed meanwhile", async ({ mom, famil
   const { id } = await family.mom.api.post("/academies", PIANO);
   await mom.goto(`/academy/${id}`);
   await mom.getByLabel("Name").fill("Piano");
+  await button(mom, /^Closed$/).click();
   const pulled = mom.waitForResponse(
     async (response) =>
       response.url().endsWith("/sync") && (await response.text()).includes("120000"),
@@ -93,7 +94,7 @@ test("saving keeps what the other parent changed meanwhile", async ({ mom, famil
   await button(mom, "Save").click();
   await expect
     .poll(() => family.dad.api.get(`/academies/${id}`))
-    .toMatchObject({ name: "Piano", monthlyFee: 120000, lat: PIANO.lat });
+    .toMatchObject({ name: "Piano", monthlyFee: 120000, lat: PIANO.lat, closedOnHolidays: true });
 });
 
 test("deleting asks, says what becomes of the classes, and can be undone", async ({

@@ -80,8 +80,9 @@ test("a school that is named like an activity does not hide the activity", () =>
 });
 
 test("a kindergarten and its class are learnt from the family's events", () => {
-  const atSchool = (childId, title) => ({ kind: "school", childId, title });
+  const atSchool = (childId, title) => ({ id: title, kind: "school", childId, title });
   const events = [atSchool("sol", "햇살유치원 달님반"), atSchool("sol", "리틀 베어")];
+  events.push({ id: "later", seriesId: "리틀 베어", startsOn: TODAY, end: "15:00" });
   const mask = createMask([{ id: "sol", name: "김솔" }], "en", { events });
   assert.equal(mask("햇살 달님반 소풍"), "Kindergarten 소풍");
   assert.equal(mask("리틀베어 픽업"), "School 픽업");

@@ -1,4 +1,5 @@
 // Takes children's names, schools and classes out of free text. In doubt it masks too much.
+import { resolvedEvents } from "../planner/series.js";
 import { nameForms } from "./nameForms.js";
 import { classPattern, schoolForms } from "./schoolForms.js";
 
@@ -15,7 +16,7 @@ export const maskedSchoolName = (language) => LABELS[language].school;
  * `academies` tell it of kindergartens and classes that no child's record names.
  */
 export function createMask(children, language, { events = [], academies = [] } = {}) {
-  const stored = { children, events, academies };
+  const stored = { children, events: resolvedEvents(events), academies };
   const forms = [
     ...children.flatMap(({ name }, position) => {
       const label = maskedChildName(position, language);

@@ -7,13 +7,21 @@ import {
   RECORD_COLORS,
   recordSchemas,
   refusalText,
+  resolvedEvents,
   seriesIdOf,
 } from "@family-planner/core";
 import { useLocalSearchParams } from "expo-router";
 import { memo, useState } from "react";
 import { useController } from "react-hook-form";
 
-import { ColorField, FieldPair, TextField, useCheckedForm, useLeaveGuard } from "@/components/form";
+import {
+  ChoiceField,
+  ColorField,
+  FieldPair,
+  TextField,
+  useCheckedForm,
+  useLeaveGuard,
+} from "@/components/form";
 import LocationField from "@/components/map/LocationField";
 import {
   AfterFirstPaint,
@@ -32,6 +40,8 @@ import FeeChangeSheet from "./FeeChangeSheet";
 import LeaveAcademy from "./LeaveAcademy";
 import WonField, { tidyWon } from "./WonField";
 
+const ON_HOLIDAYS = { closed: true, open: false, ask: null };
+
 function formValues(academy, academies) {
   const freeColor = RECORD_COLORS.find((free) => academies.every((other) => other.color !== free));
   return {
@@ -41,6 +51,7 @@ function formValues(academy, academies) {
     lng: academy?.lng ?? null,
     monthlyFee: academy?.monthlyFee ? tidyWon(academy.monthlyFee) : "",
     dueDay: String(academy?.dueDay ?? ""),
+    closedOnHolidays: academy?.closedOnHolidays ?? null,
     color: academy?.color ?? freeColor ?? RECORD_COLORS[0],
   };
 }
@@ -73,7 +84,7 @@ function DeleteButton({ academy, leave }) {
   const events = useRecords("events");
 
   async function handleDelete() {
-    const held = events.filter(
+    const held = resolvedEvents(events).filter(
       ({ academyId, kind }) => academyId === academy.id && kind !== "ride",
     );
     const classes = new Set(held.map(seriesIdOf)).size;
@@ -146,6 +157,15 @@ function AcademyForm({ academy, academies }) {
           inputMode="numeric"
         />
       </FieldPair>
+      <ChoiceField
+        control={control}
+        name="closedOnHolidays"
+        label={t("academy.holidays.label")}
+        options={Object.entries(ON_HOLIDAYS).map(([name, value]) => ({
+          value,
+          title: t(`academy.holidays.${name}`),
+        }))}
+      />
       <ColorField control={control} name="color" label={t("academy.color")} />
       {academy ? (
         <AfterFirstPaint>
