@@ -37,11 +37,12 @@ test("a new parent starts a family, and the other joins with a loosely typed cod
   await register(dad, ACCOUNTS.dad);
   await field(dad, "Invite code").fill("AAAA AAAA");
   await button(dad, "Join family").click();
-  await expect(dad.getByRole("alert")).toContainText("No family has this invite code");
+  await expect(dad.getByRole("alert")).toContainText("This invite code is wrong");
   await field(dad, "Invite code").fill(` ${code.toLowerCase().replace(" ", "-")} `);
   await button(dad, "Join family").click();
   await expect(dad).toHaveURL("/child/add");
-  await expect(mom.getByText("아빠")).toBeVisible();
+  await expect(mom.getByText("아빠 joined the family as a parent")).toBeVisible();
+  await expect(mom.getByText("아빠", { exact: true })).toBeVisible();
 });
 
 test("joining a family that has children leads to Today", async ({ openPhone, family }) => {
@@ -127,10 +128,12 @@ test("a removed parent's open screen is cleared, and the last parent can delete 
   await dad.goto("/settings");
   await mom.goto("/members");
   await button(mom, "Remove 아빠").click();
-  await expect(dad).toHaveURL("/sign-in");
+  await expect(dad.getByText("If you are still in the family")).toBeVisible();
   await expect
     .poll(() => dad.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain("민준이네");
+  await signIn(dad, ACCOUNTS.dad);
+  await expect(dad.getByText(/any unsent edits were cleared/)).toBeVisible();
 
   await button(mom, "Leave family").click();
   await expect(mom).toHaveURL("/family");
@@ -183,4 +186,63 @@ test("settings are saved, and two devices in two languages do not fight", async 
   await button(mom, "한국어").click();
   await mom.reload();
   await expect(mom.getByRole("heading", { name: "설정" })).toBeVisible();
+});
+
+test("a language chosen in Settings reaches a second phone, and can be taken back", async ({
+  mom,
+  openPhone,
+  family,
+}) => {
+  await mom.goto("/settings");
+  await button(mom, "한국어").click();
+  const second = await openPhone(family.mom);
+  await expect(second.getByRole("tab", { name: "더보기" })).toBeVisible();
+  await button(mom, "휴대폰 설정대로").click();
+  await expect(second.getByRole("tab", { name: "More" })).toBeVisible();
+});
+
+test("when the reply to Create is lost, trying again opens the family", async ({ openPhone }) => {
+  const mom = await openPhone(null);
+  await register(mom, ACCOUNTS.mom);
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await mom.route("**/api/families", loseReply, { times: 1 });
+  await field(mom, "Family name").fill("민준이네");
+  await button(mom, "Create family").click();
+  await expect(mom.getByRole("alert")).toBeVisible();
+  await button(mom, "Create family").click();
+  await expect(mom).toHaveURL("/child/add");
+});
+
+test("a sign-out made offline ends the token once the server is reached", async ({
+  mom,
+  family,
+}) => {
+  const status = async () => (await family.mom.api.request("GET", "/auth/me")).status;
+  await mom.goto("/account");
+  await mom.route("**/api/auth/logout", (route) => route.abort());
+  const tried = mom.waitForEvent("requestfailed", (request) => request.url().endsWith("/logout"));
+  await button(mom, "Sign out").click();
+  await tried;
+  expect(await status()).toBe(200);
+
+  await mom.unrouteAll();
+  await mom.reload();
+  await expect.poll(status).toBe(401);
+  await expect
+    .poll(() => mom.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(family.mom.api.token);
+});
+
+test.describe(() => {
+  test.use({ plus: true });
+
+  test("Renew asks before it adds a year", async ({ mom }) => {
+    await mom.goto("/plan");
+    mom.once("dialog", (dialog) => dialog.dismiss());
+    await button(mom, "Renew the plan").click();
+    await expect(mom.getByText(/^Until .* 2028/)).toBeVisible();
+    mom.once("dialog", (dialog) => dialog.accept());
+    await button(mom, "Renew the plan").click();
+    await expect(mom.getByText(/^Until .* 2029/)).toBeVisible();
+  });
 });

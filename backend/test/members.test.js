@@ -124,7 +124,7 @@ test("a guardian loses access when the plan ends, and has it back on renewal", a
   const family = await createFamily(server, { plus: true });
   const { mom, dad } = family;
   const [grandma, helper] = [await addGuardian(server, family), await addGuardian(server, family)];
-  const { guardianInviteCode, planExpiresAt } = (await mom.get("/family")).family;
+  const { planExpiresAt } = (await mom.get("/family")).family;
   assert.equal(planExpiresAt, "2028-03-10T05:00:00.000Z");
   const socket = await openSocket(t, server, helper.token);
   const closed = once(socket, "disconnect");
@@ -133,6 +133,7 @@ test("a guardian loses access when the plan ends, and has it back on renewal", a
 
   await server.setTime(planExpiresAt);
   await assertRefused(grandma.request("GET", "/events"), 402, "guardianExpired");
+  const { guardianInviteCode } = (await server.context.families.read(family.id)).family;
   await assertRefused(join(await signUp(server), guardianInviteCode), 402, "guardianNeedsPlan");
   assert.equal((await mom.get("/family")).members.length, 4);
   await mom.post("/children", { name: "민준" });

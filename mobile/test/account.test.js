@@ -3,6 +3,7 @@ import { NOW, renderApp } from "./support/renderApp";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Alert, Share } from "react-native";
 
+import { arrivalState } from "@/services/arrivals/state";
 import { saveChanges } from "@/services/edits.service";
 import { chooseLanguage } from "@/services/session.service";
 import { selectMe, store } from "@/store";
@@ -83,12 +84,28 @@ test("a guardian's invitation goes to the share sheet", async () => {
   const family = {
     collection: "family",
     id: "family",
-    fields: { ...fields, guardianInviteCode: "WXYZ6789" },
+    fields: { ...fields, guardianInviteCode: "WXYZ6789", invitesExpireAt: "2027-03-17T05:00:00Z" },
   };
   await renderApp("/members", { plus: true, records: [family] });
   await press(/Invite guardian/);
   await press("Share invitation");
-  expect(share.mock.calls[0][0].message).toMatch(/민준이네.*WXYZ 6789/);
+  expect(share.mock.calls[0][0].message).toMatch(/민준이네.*WXYZ 6789 by Wed 17 Mar 14:00/);
+});
+
+test("offline, a lapsed code is not shown", async () => {
+  const fields = { name: "민준이네", plan: "plus", planExpiresAt: "2028-01-01T00:00:00Z" };
+  const codes = { guardianInviteCode: "WXYZ6789", invitesExpireAt: "2027-03-09T05:00:00Z" };
+  const records = [{ collection: "family", id: "family", fields: { ...fields, ...codes } }];
+  await renderApp("/members", { plus: true, records });
+  await press(/Invite guardian/);
+  expect(screen.getByText(/The last code has lapsed/)).toBeOnTheScreen();
+  expect(screen.queryByTestId("invite-code")).toBeNull();
+});
+
+test("the founder has no Remove button", async () => {
+  await renderApp("/members", { as: "dad", plus: true });
+  expect(screen.queryByLabelText("Remove 엄마")).toBeNull();
+  expect(screen.getByLabelText("Remove 할머니")).toBeOnTheScreen();
 });
 
 test("a guardian sees nothing to edit, and nothing at all once the plan ends", async () => {
@@ -124,6 +141,19 @@ test("signing out with unsent edits asks first", async () => {
   expect(title).toBe("Sign out and lose unsent edits?");
   await act(async () => signOut.onPress());
   expect(screen).toHavePathname("/sign-in");
+});
+
+test("signing out with an unsent arrival asks first", async () => {
+  const alert = jest.spyOn(Alert, "alert");
+  await renderApp("/account");
+  const unsent = [{ id: "a", academyId: "piano", arrivedAt: new Date(NOW).toISOString() }];
+  await act(() => arrivalState.update({ unsent }));
+  await press("Sign out");
+  await act(async () => alert.mock.lastCall[2][1].onPress());
+  expect(alert.mock.lastCall[0]).toBe("Sign out before your arrival is sent?");
+  await act(async () => alert.mock.lastCall[2][0].onPress());
+  expect(screen).toHavePathname("/account");
+  await act(() => arrivalState.clear());
 });
 
 test("unsent edits, refused edits and a failed write are all shown", async () => {

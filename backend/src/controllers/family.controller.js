@@ -1,14 +1,16 @@
 import { z } from "zod";
-import { accountSchemas, field } from "#core";
+import { accountSchemas, byJoining, field } from "#core";
 import { userOf } from "../services/auth/accounts.service.js";
 import { checkAccess, findMembership } from "../services/auth/sessions.service.js";
+import { CODE_FIELDS, haveCodesLapsed, replaceLapsedCodes } from "../services/family/invites.js";
+import { leaveFamily, removeMember } from "../services/family/leaving.service.js";
 import * as members from "../services/family/members.service.js";
 import { planOf, purchasePlan } from "../services/family/plan.service.js";
 import { presenterFor } from "../services/family/present.js";
 import { parseInput, refusal } from "../utils/ApiError.js";
 import { reply } from "../utils/reply.js";
 
-const inviteSchema = z.object({ role: field.oneOf(Object.keys(members.CODE_FIELDS)) });
+const inviteSchema = z.object({ role: field.oneOf(Object.keys(CODE_FIELDS)) });
 
 export default function createFamilyController(context) {
   async function userWithoutFamily({ session }) {
@@ -24,7 +26,9 @@ export default function createFamilyController(context) {
   return {
     async create(req, res) {
       const { name } = parseInput(accountSchemas.createFamily, req.body);
-      const membership = await members.createFamily(context, await userWithoutFamily(req), name);
+      const user = await userWithoutFamily(req);
+      await members.checkSignUpOpen(context);
+      const membership = await members.createFamily(context, user, name);
       reply(res, presentMembership(membership), 201);
     },
 
@@ -34,19 +38,21 @@ export default function createFamilyController(context) {
       reply(res, presentMembership(await members.joinFamily(context, user, inviteCode)));
     },
 
-    show(req, res) {
-      const present = presenterFor(req.member, req.family, context.now());
-      const byJoining = req.members.toSorted((a, b) => a.joinedAt.localeCompare(b.joinedAt));
+    async show(req, res) {
+      // The job that replaces lapsed codes may not have had its turn yet.
+      const family = haveCodesLapsed(req.family, context.now())
+        ? await context.families.write(req.family.id, replaceLapsedCodes)
+        : req.family;
+      const present = presenterFor(req.member, family, context.now());
       reply(res, {
-        family: present("family", req.family),
-        members: byJoining.map((member) => present("members", member)),
+        family: present("family", family),
+        members: req.members.toSorted(byJoining).map((member) => present("members", member)),
       });
     },
 
-    invite(req, res) {
+    async invite(req, res) {
       const { role } = parseInput(inviteSchema, req.body);
-      members.checkSeat(req, role, context.now());
-      reply(res, { role, inviteCode: req.family[members.CODE_FIELDS[role]] });
+      reply(res, await members.invite(context, req.family.id, req.member.id, role));
     },
 
     // An expired guardian can still leave, so this route cannot stand behind requireMember.
@@ -54,12 +60,12 @@ export default function createFamilyController(context) {
       const { member, family } = (await findMembership(context, req.session)) ?? {};
       if (member?.id === req.params.id) {
         const eraseIfLast = req.query.eraseFamily === "true";
-        await members.leaveFamily(context, req.session, { eraseIfLast });
+        await leaveFamily(context, req.session, { eraseIfLast });
       } else {
         checkAccess(member, family, context.now());
         if (member.role !== "parent") throw refusal("parentsOnly");
         const removal = { familyId: family.id, parentId: member.id, memberId: req.params.id };
-        await members.removeMember(context, removal);
+        await removeMember(context, removal);
       }
       reply(res);
     },
@@ -69,7 +75,8 @@ export default function createFamilyController(context) {
     },
 
     async purchase(req, res) {
-      const family = await purchasePlan(context, req.family.id, req.member.id);
+      const seen = parseInput(accountSchemas.purchase, req.body);
+      const family = await purchasePlan(context, req.family.id, req.member.id, seen);
       reply(res, presenterFor(req.member, family, context.now())("family", family));
     },
   };

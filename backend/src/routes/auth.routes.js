@@ -12,7 +12,7 @@ export default function authRoutes(context) {
 
   // Only failures count, since a mobile carrier puts thousands of people behind one address. The
   // tightest limit includes the address, so a stranger's guesses do not lock the owner out.
-  const failuresByAddress = limit({ limit: 300, key: byAddress, countOnly: [401, 409] });
+  const failuresByAddress = limit({ limit: 300, key: byAddress, countOnly: [401, 404, 409] });
   const loginFailures = [
     limit({ limit: 10, key: byEmailAndAddress, countOnly: [401] }),
     limit({ limit: 100, key: byEmail, countOnly: [401] }),

@@ -23,6 +23,7 @@ export async function createFamily(server, { plus = false } = {}) {
   const mom = await signUp(server, "엄마");
   const { family, member } = await mom.post("/families", { name: "민준이네" });
   const dad = await join(server, "아빠", family.inviteCode);
+  await mom.post("/notifications/read-all");
   if (plus) await mom.post("/plan/purchase");
   return { id: family.id, inviteCode: family.inviteCode, mom: { ...mom, member }, dad };
 }

@@ -1,10 +1,11 @@
+import account from "./account.js";
 import arrival from "./arrival.js";
 import daily from "./daily.js";
 import lostEdit from "./lostEdit.js";
 import problem from "./problem.js";
 import ride from "./ride.js";
 
-const WRITERS = { ...arrival, ...daily, ...lostEdit, ...ride, ...problem };
+const WRITERS = { ...account, ...arrival, ...daily, ...lostEdit, ...ride, ...problem };
 
 /**
  * A notice's `{ title, body }`, the same on the server and the phone. A newer server may send a

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { text } from "./fields.js";
+import { instant, optional, text } from "./fields.js";
 import { parseInviteCode } from "./typedInput.js";
 
 // bcrypt reads only this many bytes, so a longer password would be cut without a word.
@@ -11,16 +11,22 @@ const newPassword = password
   .min(8, "shortPassword")
   .refine((value) => new TextEncoder().encode(value).length <= PASSWORD_BYTES, "longPassword");
 
+const inviteCode = z.preprocess(
+  parseInviteCode,
+  z.string("required").regex(/^[A-Z\d]{8}$/, "badInviteCode"),
+);
+
 export const accountSchemas = {
-  register: z.object({ email, password: newPassword, displayName: text }),
+  register: z.object({
+    email,
+    password: newPassword,
+    displayName: text,
+    inviteCode: optional(inviteCode),
+  }),
   login: z.object({ email, password }),
   changePassword: z.object({ password, newPassword }),
   deleteAccount: z.object({ password }),
   createFamily: z.object({ name: text }),
-  joinFamily: z.object({
-    inviteCode: z.preprocess(
-      parseInviteCode,
-      z.string("required").regex(/^[A-Z\d]{8}$/, "badInviteCode"),
-    ),
-  }),
+  joinFamily: z.object({ inviteCode }),
+  purchase: z.object({ planExpiresAt: optional(instant) }),
 };

@@ -4,6 +4,7 @@ export * from "./errorText.js";
 export * as field from "./fields.js";
 export * from "./limits.js";
 export * from "./meantTime.js";
+export * from "./membership.js";
 export * from "./owners.js";
 export * from "./patches.js";
 export * from "./records.js";

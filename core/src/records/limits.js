@@ -1,5 +1,6 @@
 export const LIMITS = {
   parents: 2,
+  guardians: 10,
   children: 12,
   academies: 100,
   records: 10_000,

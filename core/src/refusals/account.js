@@ -1,3 +1,5 @@
+import { LIMITS } from "../records/limits.js";
+
 export default {
   signedOut: { status: 401, en: "Sign in to continue.", ko: "다시 로그인해 주세요." },
   wrongLogin: {
@@ -18,8 +20,18 @@ export default {
   },
   unknownInviteCode: {
     status: 404,
-    en: "No family has this invite code. Check it, or ask for a new one.",
-    ko: "없는 초대 코드예요. 다시 확인하거나 새 코드를 받아 주세요.",
+    en: "This invite code is wrong or has lapsed. Check it, or ask for a new one.",
+    ko: "없거나 기간이 지난 초대 코드예요. 다시 확인하거나 새 코드를 받아 주세요.",
+  },
+  inviteRequired: {
+    status: 403,
+    en: "This server admits only people with an invite code.",
+    ko: "이 서버는 초대 코드가 있어야 쓸 수 있어요.",
+  },
+  founderStays: {
+    status: 403,
+    en: "The parent who started the family cannot be removed by someone else.",
+    ko: "가족을 만든 부모는 다른 사람이 내보낼 수 없어요.",
   },
   alreadyInFamily: {
     status: 409,
@@ -45,6 +57,11 @@ export default {
     status: 402,
     en: "Guardians can join only a family that has the family plan.",
     ko: "보호자는 패밀리 플랜을 쓰는 가족에만 참여할 수 있어요.",
+  },
+  guardianSeatsFull: {
+    status: 409,
+    en: `A family can have at most ${LIMITS.guardians} guardians.`,
+    ko: `보호자는 ${LIMITS.guardians}명까지 함께할 수 있어요.`,
   },
   guardianExpired: {
     status: 402,

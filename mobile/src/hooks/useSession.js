@@ -3,11 +3,12 @@ import { useEffect, useRef } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { showToast } from "@/components/ui";
-import { useText } from "@/i18n";
+import { phoneLanguage, useText } from "@/i18n";
 import { explainRefusal } from "@/services/api";
 import { saveChanges } from "@/services/edits.service";
 import { followDevice, followFamily } from "@/services/live.service";
-import { selectStage } from "@/store";
+import { showInLanguage } from "@/services/session.service";
+import { selectMe, selectStage } from "@/store";
 import { sessionUpdated } from "@/store/slices/session";
 import { statusChanged } from "@/store/slices/status";
 
@@ -22,19 +23,27 @@ export function useLiveUpdates() {
 }
 
 /**
- * Tells the server which language to write notices in. A phone speaks up only when its own
- * language changes, so a member's two devices do not keep overwriting each other.
+ * Follows the language that the member chose on any phone, and tells the server which to write
+ * notices in. A phone speaks up only when its own language changes, so a member's two devices do
+ * not keep overwriting each other.
  */
-export function useLanguageReport() {
+export function useMemberLanguage() {
   const dispatch = useDispatch();
   const ready = useStage() === "ready";
-  const { account, reportedLanguage } = useSession();
-  const { language } = useText();
+  const { account, language: chosenHere, reportedLanguage } = useSession();
+  const chosen = useSelector((state) => selectMe(state).settings.chosenLanguage);
   useEffect(() => {
-    if (!ready || language === reportedLanguage) return;
-    saveChanges([{ collection: "settings", id: account.memberId, fields: { language } }]);
+    if (!ready) return;
+    // A choice made before signing in stands until the member has one.
+    const choice = chosen === "phone" ? null : (chosen ?? chosenHere);
+    if (choice !== chosenHere) showInLanguage(choice);
+    const language = choice ?? phoneLanguage();
+    const isNewChoice = choice && !chosen;
+    if (language === reportedLanguage && !isNewChoice) return;
+    const fields = isNewChoice ? { language, chosenLanguage: choice } : { language };
+    saveChanges([{ collection: "settings", id: account.memberId, fields }]);
     dispatch(sessionUpdated({ reportedLanguage: language }));
-  }, [ready, language, reportedLanguage, account, dispatch]);
+  }, [ready, chosen, chosenHere, reportedLanguage, account, dispatch]);
 }
 
 /** Opens the plan offer when the server refuses something for want of the plan. */

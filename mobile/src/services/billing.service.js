@@ -21,8 +21,9 @@ function getPlan() {
 export const BillingService = {
   getPlan,
 
-  async purchase() {
-    await api.post("/plan/purchase");
+  /** Adds a year to the plan that ends at `expiresAt`, so that a repeat of it adds no second one. */
+  async purchase({ expiresAt } = getPlan()) {
+    await api.post("/plan/purchase", { planExpiresAt: expiresAt });
     await syncNow();
     return getPlan();
   },

@@ -4,9 +4,12 @@ import { io } from "socket.io-client";
 
 import { client } from "@/store";
 import { SERVER_ADDRESS } from "./serverAddress";
+import { deliverSignOuts } from "./signOuts";
 import { syncNow } from "./sync.service";
 
 const READMIT_MS = 5000;
+
+const catchUp = () => Promise.all([syncNow(), deliverSignOuts()]);
 
 /** Syncs now, on each return to the app and on each change of network. Returns how to stop. */
 export function followDevice() {
@@ -15,17 +18,17 @@ export function followDevice() {
   let network;
   const stopNetwork = NetInfo.addEventListener(({ type, isConnected }) => {
     const next = `${type} ${isConnected}`;
-    if (network && next !== network) syncNow();
+    if (network && next !== network) catchUp();
     network = next;
   });
 
   function handleAppState(state) {
     client.setActive(state !== "background");
-    if (state === "active") syncNow();
+    if (state === "active") catchUp();
   }
   const appState = AppState.addEventListener("change", handleAppState);
   client.setActive(AppState.currentState !== "background");
-  syncNow();
+  catchUp();
 
   return () => {
     stopNetwork();

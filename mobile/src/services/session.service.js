@@ -1,7 +1,8 @@
-import { setLanguage } from "@/i18n";
-import { client, store } from "@/store";
+import { phoneLanguage, setLanguage } from "@/i18n";
+import { client, selectMe, store } from "@/store";
 import { sessionUpdated } from "@/store/slices/session";
 import api from "./api";
+import { deliverSignOuts, queueSignOut } from "./signOuts";
 
 /** Loads the store from the phone's storage, once. It needs no screen and no network. */
 export async function openStore() {
@@ -16,24 +17,34 @@ export const flushStore = () => client.flush();
 export const onSignOut = (listener) => client.onSignOut(listener);
 
 /** "ko", "en", or null to follow the phone. */
-export function chooseLanguage(language) {
+export function showInLanguage(language) {
   store.dispatch(sessionUpdated({ language }));
   setLanguage(language);
 }
 
+/** The same for all of the member's phones. */
+export function chooseLanguage(language) {
+  const { member } = selectMe(store.getState());
+  const fields = { chosenLanguage: language ?? "phone", language: language ?? phoneLanguage() };
+  if (member) client.edit([{ collection: "settings", id: member.id, fields }]);
+  showInLanguage(language);
+}
+
 async function startSession(path, credentials) {
   const { token } = (await api.post(path, credentials)).data.data;
+  deliverSignOuts();
   await client.signIn(token);
 }
 
 export const signIn = (credentials) => startSession("/auth/login", credentials);
 export const register = (account) => startSession("/auth/register", account);
 
-/** Signs out at once, also offline. If the server can be reached, it ends the token too. */
+/** Signs out at once, also offline. The server ends the token when it can next be reached. */
 export async function signOut() {
-  const headers = { Authorization: `Bearer ${store.getState().session.token}` };
+  const { token } = store.getState().session;
   await client.signOut();
-  await Promise.allSettled([api.post("/auth/logout", undefined, { headers })]);
+  await queueSignOut(token);
+  await deliverSignOuts();
 }
 
 export const changePassword = (passwords) => api.post("/auth/password", passwords);

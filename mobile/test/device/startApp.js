@@ -99,7 +99,7 @@ export default function startApp(phone, process) {
 
   function Background() {
     app.useLiveUpdates();
-    app.useLanguageReport();
+    app.useMemberLanguage();
     app.useArrivals();
     app.useNotices();
     return null;

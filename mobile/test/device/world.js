@@ -98,6 +98,7 @@ export function setUpWorlds() {
     const { family, member } = await mom.api.post("/families", { name: "Kim" });
     mom.member = member;
     dad.member = (await dad.api.post("/families/join", { inviteCode: family.inviteCode })).member;
+    await mom.api.post("/notifications/read-all");
     return { mom, dad, phoneOf, signUp, setTime, settle, until };
   };
 }

@@ -27,14 +27,25 @@ const MEMBERS = [
 
 function familyRecords(memberId, plus) {
   const plan = plus ? { plan: "plus", planExpiresAt: "2028-01-01T00:00:00Z" } : { plan: "free" };
-  const family = { name: "민준이네", inviteCode: "ABCD2345", scansUsed: 0, ...plan };
+  const family = {
+    name: "민준이네",
+    inviteCode: "ABCD2345",
+    createdAt: new Date(NOW).toISOString(),
+    scansUsed: 0,
+    ...plan,
+  };
   return [
     { collection: "family", id: "family", fields: family },
     { collection: "settings", id: memberId, fields: DEFAULT_SETTINGS },
-    ...MEMBERS.filter(({ role }) => plus || role === "parent").map(({ id, ...fields }) => ({
+    ...MEMBERS.filter(({ role }) => plus || role === "parent").map(({ id, ...fields }, place) => ({
       collection: "members",
       id,
-      fields: { ...fields, userId: id, unseenRideIds: [] },
+      fields: {
+        ...fields,
+        userId: id,
+        joinedAt: new Date(NOW + place).toISOString(),
+        unseenRideIds: [],
+      },
     })),
   ];
 }

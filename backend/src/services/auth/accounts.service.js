@@ -1,13 +1,23 @@
 import { randomUUID } from "node:crypto";
 import { accountSchemas } from "#core";
 import { parseInput, refusal } from "../../utils/ApiError.js";
-import { leaveFamily } from "../family/members.service.js";
+import { leaveFamily } from "../family/leaving.service.js";
+import { checkInvite, checkSignUpOpen, joinFamily } from "../family/members.service.js";
 import { hashPassword, isPasswordRight } from "./passwords.js";
 import { endSession, endSessions, openSession } from "./sessions.service.js";
 
-export async function register(context, { email, password, displayName }) {
+/** With an invite code, the account is made only together with its seat in that family. */
+export async function register(context, { email, password, displayName, inviteCode }) {
+  // First, so that a closed server does not say which emails it knows.
+  await (inviteCode ? checkInvite(context, inviteCode) : checkSignUpOpen(context, "inviteCode"));
   const user = { id: randomUUID(), email, displayName, passwordHash: await hashPassword(password) };
   if (!(await context.store.createUser(user))) throw refusal("emailTaken", "email");
+  try {
+    if (inviteCode) await joinFamily(context, user, inviteCode);
+  } catch (error) {
+    await context.store.deleteUser(user.id);
+    throw error;
+  }
   return (await openSession(context, user.id)).token;
 }
 

@@ -1,16 +1,24 @@
 import { randomUUID } from "node:crypto";
-import { hasAccess } from "#core";
+import { DAY_MS, hasAccess, MINUTE_MS } from "#core";
 import { refusal } from "../../utils/ApiError.js";
 
-export async function openSession({ store, tokens }, userId) {
+/** A session ends once it has gone unused for this long. */
+export const SESSION_LIFE_MS = 90 * DAY_MS;
+const USE_NOTED_EVERY_MS = 60 * MINUTE_MS;
+
+export async function openSession({ now, store, tokens }, userId) {
   const id = randomUUID();
-  await store.createSession({ id, userId });
+  await store.createSession({ id, userId, usedAt: now() });
   return { id, token: tokens.sign(id) };
 }
 
-async function resumeSession({ store }, id) {
+async function resumeSession({ log, now, store }, id) {
   const session = id && (await store.findSession(id));
   if (!session) throw refusal("signedOut");
+  const idleMs = now() - session.usedAt;
+  if (idleMs >= SESSION_LIFE_MS) throw refusal("signedOut");
+  // A full disk must not keep anyone from reading.
+  if (Math.abs(idleMs) >= USE_NOTED_EVERY_MS) await store.touchSession(id, now()).catch(log.error);
   return { id, ...session };
 }
 

@@ -16,8 +16,8 @@ function unlessInvalid(verify) {
 }
 
 /**
- * A token names a stored session and holds until that ends. It has no expiry, because a phone
- * that sat in a pocket for weeks must still be able to report an arrival.
+ * A token names a stored session and holds until that ends. It has no expiry of its own, because
+ * the session lasts for as long as a phone keeps using it.
  */
 export function createTokens(key) {
   // Checking a signature was the largest part of an idle sync. The session is still looked up.

@@ -1,18 +1,11 @@
-import { randomInt, randomUUID } from "node:crypto";
+// Starting a family, and being let into one.
+import { randomUUID } from "node:crypto";
 import { DEFAULT_SETTINGS, isPlusActive, LIMITS } from "#core";
 import { refusal } from "../../utils/ApiError.js";
-import { checkAccess, endSessions } from "../auth/sessions.service.js";
+import { checkAccess } from "../auth/sessions.service.js";
+import { CODE_FIELDS, fullTerm, newCodes, replaceLapsedCodes, roleOfCode } from "./invites.js";
 
-// No 0, O, 1, I or L, which are misread when a code is copied by hand.
-const CODE_LETTERS = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
-const CODE_LENGTH = 8;
-
-export const CODE_FIELDS = { parent: "inviteCode", guardian: "guardianInviteCode" };
-
-const newCode = () =>
-  Array.from({ length: CODE_LENGTH }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join("");
-const newCodes = () => ({ inviteCode: newCode(), guardianInviteCode: newCode() });
-const parentsOf = (members) => members.filter((member) => member.role === "parent");
+export const parentsOf = (members) => members.filter((member) => member.role === "parent");
 
 /** The member as the transaction finds them: they may have been removed since the request began. */
 export function actingMember(draft, memberId) {
@@ -21,23 +14,39 @@ export function actingMember(draft, memberId) {
   return member;
 }
 
-export function checkSeat({ family, members }, role, nowMs) {
-  if (role === "parent" && parentsOf(members).length >= LIMITS.parents) {
-    throw refusal("parentSeatsFull");
+function checkSeat({ family, members }, role, nowMs) {
+  const taken = members.filter((member) => member.role === role).length;
+  if (role === "parent") {
+    if (taken >= LIMITS.parents) throw refusal("parentSeatsFull");
+  } else {
+    if (!isPlusActive(family, nowMs)) throw refusal("guardianNeedsPlan");
+    if (taken >= LIMITS.guardians) throw refusal("guardianSeatsFull");
   }
-  if (role === "guardian" && !isPlusActive(family, nowMs)) throw refusal("guardianNeedsPlan");
 }
 
 function addMember(draft, user, role) {
+  const { members } = draft.data;
+  // The order of joining says who the founder is, so it must hold whatever the clock reads.
+  const at = Math.max(draft.now, ...members.map(({ joinedAt }) => Date.parse(joinedAt) + 1));
   const member = draft.put("members", randomUUID(), {
     userId: user.id,
     displayName: user.displayName,
     role,
-    joinedAt: new Date(draft.now).toISOString(),
+    joinedAt: new Date(at).toISOString(),
     unseenRideIds: [],
   });
   draft.put("settings", member.id, DEFAULT_SETTINGS);
+  for (const { id: memberId } of parentsOf(members)) {
+    draft.notify({ memberId, type: "joined", params: { who: member.displayName, role } });
+  }
   return { family: draft.data.family, member };
+}
+
+/** With SIGN_UP=invite, there is no way in but a code once the server has a family. */
+export async function checkSignUpOpen({ config, store }, field) {
+  if (config.signUp === "invite" && (await store.hasFamilies())) {
+    throw refusal("inviteRequired", field);
+  }
 }
 
 export function createFamily({ families }, user, name) {
@@ -46,7 +55,7 @@ export function createFamily({ families }, user, name) {
   function found(draft) {
     draft.put("family", familyId, {
       name,
-      ...newCodes(),
+      ...newCodes(draft.now),
       plan: "free",
       planExpiresAt: null,
       scansUsed: 0,
@@ -58,56 +67,37 @@ export function createFamily({ families }, user, name) {
   return families.write(familyId, found, { isNew: true });
 }
 
-export async function joinFamily({ families, store }, user, inviteCode) {
+/** Runs `edit(draft, role)` on the family whose code this is. */
+async function withInvite({ families, store }, inviteCode, edit) {
   const unknownCode = refusal("unknownInviteCode", "inviteCode");
   const familyId = await store.findFamilyIdByCode(inviteCode);
   if (!familyId) throw unknownCode;
 
   return families.write(familyId, (draft) => {
-    const { family, members } = draft.data;
-    const role = Object.keys(CODE_FIELDS).find((key) => family[CODE_FIELDS[key]] === inviteCode);
+    const role = roleOfCode(draft.data.family, inviteCode, draft.now);
     if (!role) throw unknownCode;
-    if (members.some((member) => member.userId === user.id)) throw refusal("alreadyInFamily");
+    return edit(draft, role);
+  });
+}
+
+/** Refuses unless the code would admit someone now. */
+export const checkInvite = (context, inviteCode) =>
+  withInvite(context, inviteCode, (draft, role) => checkSeat(draft.data, role, draft.now));
+
+export const joinFamily = (context, user, inviteCode) =>
+  withInvite(context, inviteCode, (draft, role) => {
+    const isIn = draft.data.members.some((member) => member.userId === user.id);
+    if (isIn) throw refusal("alreadyInFamily");
     checkSeat(draft.data, role, draft.now);
     return addMember(draft, user, role);
   });
-}
 
-function takeOut(draft, memberId) {
-  draft.remove("members", memberId);
-  draft.remove("settings", memberId);
-  for (const notice of draft.data.notifications) {
-    if (notice.memberId === memberId) draft.remove("notifications", notice.id);
-  }
-  // They know the old codes.
-  draft.put("family", draft.data.family.id, newCodes());
-}
-
-/** A parent removes someone else, which also signs that person out everywhere. */
-export async function removeMember(context, { familyId, parentId, memberId }) {
-  const { userId } = await context.families.write(familyId, (draft) => {
-    actingMember(draft, parentId);
-    const member = draft.get("members", memberId);
-    if (!member) throw refusal("notFound");
-    takeOut(draft, memberId);
-    return member;
+/** A code that is about to be handed out gets a full term, however old it is. */
+export const invite = ({ families }, familyId, memberId, role) =>
+  families.write(familyId, (draft) => {
+    actingMember(draft, memberId);
+    checkSeat(draft.data, role, draft.now);
+    replaceLapsedCodes(draft);
+    const family = draft.put("family", familyId, fullTerm(draft.now));
+    return { role, inviteCode: family[CODE_FIELDS[role]], expiresAt: family.invitesExpireAt };
   });
-  await endSessions(context, userId);
-}
-
-/** A family cannot go on without a parent, so the last one has to ask for it to be erased. */
-export async function leaveFamily({ families, sockets }, { familyId, userId }, { eraseIfLast }) {
-  const gone = await families.write(familyId, (draft) => {
-    const { members } = draft.data;
-    const member = members.find((candidate) => candidate.userId === userId);
-    if (!member) throw refusal("noFamily");
-    if (parentsOf(members).some((parent) => parent !== member)) {
-      takeOut(draft, member.id);
-      return [member];
-    }
-    if (!eraseIfLast) throw refusal("lastParent");
-    draft.erase();
-    return members;
-  });
-  for (const member of gone) sockets.disconnectUser(member.userId);
-}

@@ -1,4 +1,4 @@
-import { isPlusActive, LIMITS } from "#core";
+import { isPlusActive, LIMITS, planYearEnd } from "#core";
 import { actingMember } from "./members.service.js";
 
 export function planOf(family, nowMs) {
@@ -8,16 +8,19 @@ export function planOf(family, nowMs) {
   return { plan, planExpiresAt, active, scansUsed, scansRemaining };
 }
 
-/** Adds a plan year, with its own scans. Renewing early loses none of the time that was left. */
-export function purchasePlan({ families }, familyId, memberId) {
+/**
+ * Adds a plan year, with its own scans. A buyer who gives the `planExpiresAt` that they saw adds
+ * nothing once that has moved: their own lost request, or the other parent, has already bought it.
+ */
+export function purchasePlan({ families }, familyId, memberId, { planExpiresAt: seen }) {
   return families.write(familyId, (draft) => {
     actingMember(draft, memberId);
     const { family } = draft.data;
-    const expiry = new Date(isPlusActive(family, draft.now) ? family.planExpiresAt : draft.now);
-    expiry.setUTCFullYear(expiry.getUTCFullYear() + 1);
+    const isBought = seen !== undefined && seen !== family.planExpiresAt;
+    if (isBought && isPlusActive(family, draft.now)) return family;
     return draft.put("family", familyId, {
       plan: "plus",
-      planExpiresAt: expiry.toISOString(),
+      planExpiresAt: new Date(planYearEnd(family, draft.now)).toISOString(),
       scansUsed: 0,
     });
   });

@@ -22,6 +22,8 @@ const schema = z.object({
   leaveMinutes: field.optional(field.whole(0, 120)),
   maskNames: withDefault(field.flag, DEFAULT_SETTINGS.maskNames),
   language: withDefault(field.oneOf(LANGUAGES), DEFAULT_SETTINGS.language),
+  // What the member chose, for all their phones. `language` is what a phone last showed.
+  chosenLanguage: field.optional(field.oneOf(["phone", ...LANGUAGES])),
   mutedAcademyIds: withDefault(z.array(field.recordId, "badId").max(LIMITS.academies, "badId"), []),
 });
 

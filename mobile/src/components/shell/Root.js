@@ -8,7 +8,7 @@ import { TapShield, ToastHost } from "@/components/ui";
 import { useArrivals } from "@/hooks/useArrivals";
 import { useNotices } from "@/hooks/useNotices";
 import {
-  useLanguageReport,
+  useMemberLanguage,
   useLiveUpdates,
   usePlanOffer,
   useSaveWarnings,
@@ -35,7 +35,7 @@ function usePageLanguage() {
 /** Apart from the navigator, so that what these hooks watch renders no screen again. */
 function Background() {
   useLiveUpdates();
-  useLanguageReport();
+  useMemberLanguage();
   usePlanOffer();
   useSaveWarnings();
   usePageLanguage();

@@ -21,13 +21,18 @@ export default {
       toRegister: "New here? Create an account",
       toSignIn: "I already have an account",
       expired: "Please sign in again",
-      editsKept: "Any unsent edits are kept, and go out once you are back in.",
+      editsKept: "If you are still in the family, any unsent edits go out once you are back in.",
     },
     signOut: {
       action: "Sign out",
       unsent: {
         title: "Sign out and lose unsent edits?",
         message: "Edits not sent yet: {{unsent}}. To keep them, connect first.",
+        action: "Sign out",
+      },
+      unsentArrival: {
+        title: "Sign out before your arrival is sent?",
+        message: "Your family has not been told of it yet. To tell them, connect first.",
         action: "Sign out",
       },
     },
@@ -40,7 +45,8 @@ export default {
     },
     remove: {
       title: "Delete account",
-      message: "Your account is deleted for good. Anything you entered stays with the family.",
+      message:
+        "Your account, arrivals and notices are deleted for good. Schedules that you entered stay with the family.",
       withFamily:
         "You are the only parent, so the family and all its schedules are deleted with your account, for good.",
       action: "Delete for good",
@@ -48,9 +54,9 @@ export default {
     family: {
       title: "Your family",
       signedInAs: "Start a family, or join one with its code.\n{{email}}",
-      removed: "You are no longer in that family, so its schedules were cleared from this phone.",
-      planOffer:
-        "The family plan adds guardians. Ask a parent to start it and send you the guardian code.",
+      removed:
+        "You are no longer in that family, so its schedules and any unsent edits were cleared from this phone.",
+      planOffer: "To join as a guardian, ask a parent for the code under “Invite guardian”.",
       create: { label: "Family name", hint: "Such as The Kims.", action: "Create family" },
       join: {
         label: "Invite code",
@@ -86,13 +92,18 @@ export default {
       toRegister: "처음이에요, 계정 만들기",
       toSignIn: "이미 계정이 있어요",
       expired: "다시 로그인해 주세요",
-      editsKept: "보내지 못한 변경 내용은 보관해 두었다가 로그인하면 보내요.",
+      editsKept: "아직 가족 구성원이라면, 보내지 못한 변경 내용은 로그인한 뒤에 보내요.",
     },
     signOut: {
       action: "로그아웃",
       unsent: {
         title: "보내지 못한 내용이 있어요. 로그아웃할까요?",
         message: "변경 내용 {{unsent}}건이 사라져요. 남기려면 인터넷에 먼저 연결해 주세요.",
+        action: "로그아웃",
+      },
+      unsentArrival: {
+        title: "보내지 못한 도착 알림이 있어요. 로그아웃할까요?",
+        message: "가족에게 아직 알리지 못했어요. 알리려면 인터넷에 먼저 연결해 주세요.",
         action: "로그아웃",
       },
     },
@@ -105,16 +116,17 @@ export default {
     },
     remove: {
       title: "계정 삭제",
-      message: "계정을 삭제하면 되돌릴 수 없어요. 입력한 일정은 가족에게 남아요.",
+      message:
+        "계정과 내 도착 기록, 알림이 삭제되고 되돌릴 수 없어요. 입력한 일정은 가족에게 남아요.",
       withFamily: "다른 부모가 없어서 가족과 모든 일정도 계정과 함께 삭제돼요. 되돌릴 수 없어요.",
       action: "영구 삭제",
     },
     family: {
       title: "가족 시작하기",
       signedInAs: "새로 만들거나 초대 코드로 참여해요.\n{{email}}",
-      removed: "더 이상 그 가족의 구성원이 아니어서 이 휴대폰에서 일정을 지웠어요.",
-      planOffer:
-        "패밀리 플랜에서는 보호자로 참여할 수 있어요. 부모에게 보호자 초대 코드를 받아 주세요.",
+      removed:
+        "더 이상 그 가족의 구성원이 아니어서 이 휴대폰에서 일정과 보내지 못한 변경 내용을 지웠어요.",
+      planOffer: "보호자로 참여하려면 부모에게 ‘보호자 초대’에 있는 코드를 받아 주세요.",
       create: { label: "가족 이름", hint: "예: 서연이네", action: "가족 만들기" },
       join: {
         label: "초대 코드",

@@ -11,10 +11,13 @@ export default {
       guardian: "Sees schedules and marks rides done. With the family plan.",
     },
     howToJoin: "They create an account, then enter this code. Send it only to people you trust.",
+    validUntil: "It works until {{until}}.",
+    lapsed: "The last code has lapsed. A new one shows here once the server is reached.",
     copy: "Copy code",
     copied: "Copied",
     share: "Share invitation",
-    invitation: "Join {{family}} on Family Planner. Create an account and enter the code {{code}}",
+    invitation:
+      "Join {{family}} on Family Planner. Create an account and enter the code {{code}} by {{until}}.",
     removeLabel: "Remove {{name}}",
     remove: {
       title: "Remove {{name}}?",
@@ -47,11 +50,13 @@ export default {
       guardian: "일정을 보고 라이드 완료를 표시해요. 패밀리 플랜 전용이에요.",
     },
     howToJoin: "계정을 만든 뒤 이 코드를 입력하면 돼요. 믿을 수 있는 분에게만 보내 주세요.",
+    validUntil: "{{until}}까지 쓸 수 있어요.",
+    lapsed: "지난 코드는 기간이 끝났어요. 서버에 연결되면 새 코드가 나와요.",
     copy: "코드 복사",
     copied: "복사했어요",
     share: "초대장 보내기",
     invitation:
-      "‘우리집 하루’에서 {{family}} 일정을 함께 봐요. 가입한 뒤 초대 코드를 입력해 주세요: {{code}}",
+      "‘우리집 하루’에서 {{family}} 일정을 함께 봐요. 가입한 뒤 초대 코드를 입력해 주세요: {{code}} ({{until}}까지)",
     removeLabel: "{{name}} 내보내기",
     remove: {
       title: "{{name}} 님을 내보낼까요?",

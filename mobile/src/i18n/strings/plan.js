@@ -30,6 +30,11 @@ export default {
     noPayment: "No payment is taken in this version.",
     purchase: "Start the family plan",
     renew: "Renew the plan",
+    askRenew: {
+      title: "Add another year?",
+      message: "The plan will run until {{date}}, and scans start again at {{scans}}.",
+      action: "Add a year",
+    },
     restore: "Restore purchase",
     confirmed: "Your family has the plan",
     nothingToRestore: "This family has no running plan to restore",
@@ -60,6 +65,11 @@ export default {
     noPayment: "이 버전에서는 실제로 결제되지 않아요.",
     purchase: "패밀리 플랜 시작하기",
     renew: "플랜 연장하기",
+    askRenew: {
+      title: "1년 더 연장할까요?",
+      message: "{{date}}까지 쓸 수 있고, 남은 스캔은 {{scans}}회로 다시 시작해요.",
+      action: "1년 연장",
+    },
     restore: "구매 복원",
     confirmed: "패밀리 플랜이 적용됐어요",
     nothingToRestore: "복원할 플랜이 없어요",

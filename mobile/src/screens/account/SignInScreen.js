@@ -7,6 +7,7 @@ import { Banner, Button } from "@/components/ui";
 import useRequest from "@/hooks/useRequest";
 import { useSession } from "@/hooks/useSession";
 import { useText } from "@/i18n";
+import { refusalOf } from "@/services/api";
 import { chooseLanguage, register, signIn } from "@/services/session.service";
 import EntryFrame from "./EntryFrame";
 import PasswordField from "./PasswordField";
@@ -15,15 +16,23 @@ export default function SignInScreen() {
   const { t, language } = useText();
   const { account, ended } = useSession();
   const [isNew, setIsNew] = useState(false);
+  // Only a server that has closed sign-up asks for the code this early.
+  const [needsCode, setNeedsCode] = useState(false);
   const form = useCheckedForm(isNew ? accountSchemas.register : accountSchemas.login, {
     displayName: "",
     email: account?.email ?? "",
     password: "",
+    inviteCode: "",
   });
   const request = useRequest(form);
 
+  const createAccount = (values) =>
+    register(values).catch((error) => {
+      if (refusalOf(error)?.code === "inviteRequired") setNeedsCode(true);
+      throw error;
+    });
   const handleSubmit = form.handleSubmit((values) =>
-    request.run(() => (isNew ? register(values) : signIn(values))),
+    request.run(() => (isNew ? createAccount(values) : signIn(values))),
   );
   const handleSwitch = () => {
     form.clearErrors();
@@ -69,6 +78,18 @@ export default function SignInScreen() {
         returnKeyType="go"
         onSubmitEditing={handleSubmit}
       />
+      {isNew && needsCode ? (
+        <TextField
+          control={form.control}
+          name="inviteCode"
+          label={t("account.family.join.label")}
+          hint={t("account.family.join.hint")}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="go"
+          onSubmitEditing={handleSubmit}
+        />
+      ) : null}
       <RequestProblem request={request} />
       <Button
         testID="sign-in-submit"

@@ -2,11 +2,21 @@ import { useState } from "react";
 
 import { Button, confirm } from "@/components/ui";
 import { useText } from "@/i18n";
+import { sendArrivals } from "@/services/arrivals/outbox";
+import { arrivalState } from "@/services/arrivals/state";
 import { signOut } from "@/services/session.service";
 import { syncNow } from "@/services/sync.service";
 import { store } from "@/store";
 
-const countUnsent = () => store.getState().outbox.pending.length;
+/** One question for each kind of thing that signing out would lose. */
+function questions(t) {
+  const unsent = store.getState().outbox.pending.length;
+  const texts = { unsent, returnObjects: true };
+  return [
+    unsent > 0 && t("account.signOut.unsent", texts),
+    arrivalState.get().unsent.length > 0 && t("account.signOut.unsentArrival", texts),
+  ].filter(Boolean);
+}
 
 export default function SignOutButton({ variant = "plain" }) {
   const { t } = useText();
@@ -14,11 +24,11 @@ export default function SignOutButton({ variant = "plain" }) {
 
   const handlePress = async () => {
     setBusy(true);
-    if (countUnsent() > 0) await syncNow();
+    await arrivalState.load();
+    if (questions(t).length > 0) await Promise.allSettled([syncNow(), sendArrivals()]);
     setBusy(false);
-    const unsent = countUnsent();
-    const question = t("account.signOut.unsent", { unsent, returnObjects: true });
-    if (unsent === 0 || (await confirm(question))) await signOut();
+    for (const question of questions(t)) if (!(await confirm(question))) return;
+    await signOut();
   };
   return (
     <Button

@@ -16,6 +16,7 @@ const LOOKS = {
   tuition: { icon: "wallet", color: colors.warning },
   exam: { icon: "school", color: colors.primary },
   ride: { icon: "car", color: colors.primary },
+  joined: { icon: "person-add", color: colors.primary },
   lostEdit: { icon: "git-compare", color: colors.warning },
 };
 

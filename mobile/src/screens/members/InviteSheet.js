@@ -1,26 +1,30 @@
+import { formatDate, invitesExpireAt, koreanDate, koreanTime } from "@family-planner/core";
 import { setStringAsync } from "expo-clipboard";
 import { useState } from "react";
 import { Platform, Share, StyleSheet } from "react-native";
 
+import RequestProblem from "@/components/RequestProblem";
 import { Button, Sheet, Text } from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
+import { useNow } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { colors, radius, space } from "@/theme";
 
-export default function InviteSheet({ role, code, onClose }) {
-  const { t } = useText();
-  const { family } = useMe();
+function Code({ code, family }) {
+  const { t, language } = useText();
+  const expiresAt = invitesExpireAt(family);
+  const until = `${formatDate(koreanDate(expiresAt), language)} ${koreanTime(expiresAt)}`;
   const [copied, setCopied] = useState(false);
   const spaced = `${code.slice(0, 4)} ${code.slice(4)}`;
 
   const handleCopy = async () => setCopied(await setStringAsync(code));
   const handleShare = () =>
     Share.share({
-      message: t("members.invitation", { family: family.name, code: spaced }),
+      message: t("members.invitation", { family: family.name, code: spaced, until }),
     });
 
   return (
-    <Sheet title={t(`members.invite.${role}`)} onClose={onClose}>
+    <>
       <Text>{t("members.howToJoin")}</Text>
       <Text
         variant="title"
@@ -31,6 +35,7 @@ export default function InviteSheet({ role, code, onClose }) {
       >
         {spaced}
       </Text>
+      <Text variant="caption">{t("members.validUntil", { until })}</Text>
       <Button
         icon={copied ? "checkmark" : "copy-outline"}
         title={t(copied ? "members.copied" : "members.copy")}
@@ -44,6 +49,21 @@ export default function InviteSheet({ role, code, onClose }) {
           onPress={handleShare}
         />
       )}
+    </>
+  );
+}
+
+/** `request` is the call that renews the code. Without an answer, this phone's copy may do. */
+export default function InviteSheet({ role, code, request, onClose }) {
+  const { t } = useText();
+  const { family } = useMe();
+  const { now } = useNow();
+  const isCurrent = invitesExpireAt(family) > now;
+  const isUsable = isCurrent && !request.error?.response;
+  return (
+    <Sheet title={t(`members.invite.${role}`)} onClose={onClose}>
+      {isCurrent ? null : <Text>{t("members.lapsed")}</Text>}
+      {isUsable ? <Code code={code} family={family} /> : <RequestProblem request={request} />}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { LIMITS } from "@family-planner/core";
+import { byJoining, founderOf, LIMITS } from "@family-planner/core";
 import { router } from "expo-router";
 import { useState } from "react";
 
@@ -8,14 +8,12 @@ import { confirm, IconButton, Row, Screen, Section, showToast } from "@/componen
 import { useMe, useRecords } from "@/hooks/useFamily";
 import useRequest from "@/hooks/useRequest";
 import { useText } from "@/i18n";
-import { removeMember } from "@/services/family.service";
+import { prepareInvite, removeMember } from "@/services/family.service";
 import { colors } from "@/theme";
 import InviteSheet from "./InviteSheet";
 import LeaveFamilyButton from "./LeaveFamilyButton";
 
-const byJoining = (a, b) => Date.parse(a.joinedAt) - Date.parse(b.joinedAt);
-
-function MemberRow({ member, onRemove }) {
+function MemberRow({ member, isFounder, onRemove }) {
   const { t } = useText();
   const { member: me, isParent, plus } = useMe();
   const isMe = member.id === me.id;
@@ -32,7 +30,7 @@ function MemberRow({ member, onRemove }) {
       title={member.displayName}
       subtitle={notes.filter(Boolean).join(" · ")}
       right={
-        isParent && !isMe ? (
+        isParent && !isMe && !isFounder ? (
           <IconButton
             icon="person-remove-outline"
             color={colors.danger}
@@ -49,6 +47,7 @@ function Invites({ members }) {
   const { t } = useText();
   const { family, plus } = useMe();
   const [invited, setInvited] = useState(null);
+  const request = useRequest();
   const parents = members.filter(({ role }) => role === "parent").length;
   const codes = { parent: family.inviteCode, guardian: family.guardianInviteCode };
   const refusals = {
@@ -57,8 +56,10 @@ function Invites({ members }) {
   };
 
   const handleInvite = (role) => {
-    if (refusals[role]) router.push({ pathname: "/plan", params: { reason: refusals[role] } });
-    else setInvited(role);
+    const reason = refusals[role];
+    if (reason) return router.push({ pathname: "/plan", params: { reason } });
+    setInvited(role);
+    return request.run(() => prepareInvite(role));
   };
   return (
     <Section title={t("members.invites")}>
@@ -72,7 +73,12 @@ function Invites({ members }) {
         />
       ))}
       {codes[invited] ? (
-        <InviteSheet role={invited} code={codes[invited]} onClose={() => setInvited(null)} />
+        <InviteSheet
+          role={invited}
+          code={codes[invited]}
+          request={request}
+          onClose={() => setInvited(null)}
+        />
       ) : null}
     </Section>
   );
@@ -104,7 +110,12 @@ export default function MembersScreen() {
       <RequestProblem request={request} />
       <Section title={t("members.title")}>
         {members.map((member) => (
-          <MemberRow key={member.id} member={member} onRemove={handleRemove} />
+          <MemberRow
+            key={member.id}
+            member={member}
+            isFounder={member === founderOf(members)}
+            onRemove={handleRemove}
+          />
         ))}
       </Section>
       {isParent ? <Invites members={members} /> : null}

@@ -1,9 +1,16 @@
-import { formatDate, koreanDate, LIMITS, REFUSALS, refusalText } from "@family-planner/core";
+import {
+  formatDate,
+  koreanDate,
+  LIMITS,
+  planYearEnd,
+  REFUSALS,
+  refusalText,
+} from "@family-planner/core";
 import { useLocalSearchParams } from "expo-router";
 import { useSyncExternalStore } from "react";
 
 import RequestProblem from "@/components/RequestProblem";
-import { Banner, Button, Row, Screen, Section, showToast, Text } from "@/components/ui";
+import { Banner, Button, confirm, Row, Screen, Section, showToast, Text } from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
 import useRequest from "@/hooks/useRequest";
 import { useText } from "@/i18n";
@@ -17,9 +24,11 @@ const BENEFITS = {
   export: "download",
 };
 
+const dayOf = (ms, language) => formatDate(koreanDate(ms), language, "full");
+
 function PlanState({ plan: { active, expiresAt, scansLeft } }) {
   const { t, language } = useText();
-  const date = expiresAt && formatDate(koreanDate(Date.parse(expiresAt)), language, "full");
+  const date = expiresAt && dayOf(Date.parse(expiresAt), language);
   if (active) {
     const message = t("plan.until", { date, scansLeft });
     return <Banner tone="success" title={t("plan.on")} message={message} />;
@@ -28,15 +37,21 @@ function PlanState({ plan: { active, expiresAt, scansLeft } }) {
   return <Banner tone="neutral" title={t("plan.free")} message={message} />;
 }
 
-function Actions({ active }) {
-  const { t } = useText();
+function Actions({ plan }) {
+  const { t, language } = useText();
+  const { active } = plan;
   const purchase = useRequest();
   const restore = useRequest();
-  const handle = (request, action) => () =>
-    request.run(async () => {
-      const plan = await action();
-      showToast(t(plan.active ? "plan.confirmed" : "plan.nothingToRestore"));
-    });
+  const report = (after) => showToast(t(after.active ? "plan.confirmed" : "plan.nothingToRestore"));
+
+  async function handlePurchase() {
+    const date = dayOf(planYearEnd({ planExpiresAt: plan.expiresAt }, Date.now()), language);
+    const question = t("plan.askRenew", { date, scans: LIMITS.scansPerYear, returnObjects: true });
+    if (active && !(await confirm({ ...question, destructive: false }))) return;
+    report(await BillingService.purchase(plan));
+  }
+  const handleRestore = async () => report(await BillingService.restore());
+
   return (
     <>
       <RequestProblem request={purchase.problem ? purchase : restore} />
@@ -45,13 +60,13 @@ function Actions({ active }) {
         variant={active ? "secondary" : "primary"}
         title={t(active ? "plan.renew" : "plan.purchase")}
         busy={purchase.busy}
-        onPress={handle(purchase, BillingService.purchase)}
+        onPress={() => purchase.run(handlePurchase)}
       />
       <Button
         variant="plain"
         title={t("plan.restore")}
         busy={restore.busy}
-        onPress={handle(restore, BillingService.restore)}
+        onPress={() => restore.run(handleRestore)}
       />
     </>
   );
@@ -70,7 +85,7 @@ export default function PlanScreen() {
     <Screen
       back
       title={t("more.links.plan")}
-      footer={isParent ? <Actions active={plan.active} /> : <Text>{t("plan.askParent")}</Text>}
+      footer={isParent ? <Actions plan={plan} /> : <Text>{t("plan.askParent")}</Text>}
     >
       {refused ? (
         <Banner tone="warning" role="alert" title={refusalText(reason, language)} />
