@@ -1,6 +1,7 @@
 export * from "./academies/index.js";
 export * from "./arrivals/index.js";
 export * from "./briefings/noticeTimetable.js";
+export * from "./drivers/index.js";
 export * from "./edits/index.js";
 export * from "./exams/countdown.js";
 export * from "./makeups/index.js";

@@ -1,0 +1,2 @@
+export { SEARCH_LIMITS, TooManyRides } from "./search.js";
+export { suggestDrivers } from "./suggestDrivers.js";
