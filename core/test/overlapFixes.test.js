@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { createPlanner, findFixes, overlapsOn } from "../src/index.js";
+import { createPlanner, findFixes, problemsOn } from "../src/index.js";
 import { after, family, lesson, linesOn, pupil, ride, schoolDay } from "./support/families.js";
 import { naiveDay } from "./support/naivePlanner.js";
 import { DATES, randomFamily } from "./support/randomFamily.js";
@@ -14,7 +14,7 @@ const piano = lesson("piano", "15:30-16:30");
 
 function fixesFor(data) {
   const planner = createPlanner(data);
-  return findFixes(data, planner, overlapsOn(planner, MONDAY)[0]);
+  return findFixes(data, planner, problemsOn(planner, MONDAY)[0]);
 }
 const fixOf = (data, type) => fixesFor(data).find((fix) => fix.type === type);
 const countOn = (data, date) => createPlanner(data).day(date).overlaps.length;
@@ -92,8 +92,8 @@ test("by the naive planner, every offered fix clears its overlap and makes no ne
     naiveDay(data, date).overlaps.map(({ eventIds }) => eventIds.sort().join());
   const property = fc.property(randomFamily, (data) => {
     const planner = createPlanner(data);
-    const overlap = DATES.flatMap((date) => overlapsOn(planner, date)).find(
-      ({ type }) => type !== "child",
+    const overlap = DATES.flatMap((date) => problemsOn(planner, date)).find(
+      ({ type }) => type === "driver" || type === "travel",
     );
     for (const changes of overlap
       ? findFixes(data, planner, overlap).flatMap((fix) => [fix.day, fix.weekly])

@@ -12,6 +12,7 @@ const URLS = {
   "child/[id]": "/child/minjun",
   "child/bell": "/child/bell?childId=minjun",
   "academy/[id]": "/academy/piano",
+  "busy/[id]": "/busy/work",
   "exam/[id]": "/exam/midterm",
 };
 const ABSENCE = {

@@ -110,6 +110,16 @@ export function sampleChanges({ today, mom, dad, years = 0 }) {
     events: [...events, ...history.segments],
     exceptions: history.exceptions,
     absences: [{ childId: piano.childId, eventId: piano.id, date: missedOn }],
+    busyTimes: [
+      {
+        id: "work",
+        memberId: dad,
+        title: "근무",
+        weekdays: [1, 2, 3, 4, 5],
+        start: "09:00",
+        end: "13:00",
+      },
+    ],
     payments: paymentsUpTo(today, since),
     exams: [
       { id: "dictation", childId: "hajun", title: "받아쓰기", date: addDays(today, -4) },

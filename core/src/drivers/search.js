@@ -5,12 +5,14 @@
 // last car back: the finish with everyone free is a floor for every other state at that car, and it
 // cuts off nearly all of the search.
 
-export const SEARCH_LIMITS = { cars: 60, adults: 8, steps: 400_000 };
+export const SEARCH_LIMITS = { cars: 60, adults: 8, steps: 200_000 };
 
 export class TooManyRides extends RangeError {
   constructor() {
     const { cars, adults } = SEARCH_LIMITS;
-    super(`The day is too large to sort out: over ${cars} cars or ${adults} adults, or too many at once.`);
+    super(
+      `The day is too large to sort out: over ${cars} cars or ${adults} adults, or too many at once.`,
+    );
   }
 }
 

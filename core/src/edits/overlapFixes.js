@@ -1,7 +1,7 @@
-// Ways out of an overlap. Each is tried on the planner before it is offered.
-import { createPlanner } from "../planner/planner.js";
-import { datesToCheck, tripOf } from "../planner/upcoming.js";
-import { activeMembers, applyChanges, findRecord, schoolEventId } from "../records/records.js";
+// Ways to change the rides and times of a problem. problemFixes.js checks each before it is offered.
+import { isUncovered } from "../planner/problems.js";
+import { tripOf } from "../planner/upcoming.js";
+import { activeMembers, findRecord, schoolEventId } from "../records/records.js";
 import { toClock, weekdayOf } from "../time/dates.js";
 import { changeDay, swapDriver } from "./dayEdits.js";
 import { clearDay, editEvent, usualTripIds } from "./eventEdits.js";
@@ -12,73 +12,45 @@ const MOST_MINUTES_EARLIER = 30;
 // Past this, the clash is not a matter of a slightly wrong bell.
 const MOST_MINUTES_OF_BELL_ERROR = 90;
 
-const pairOf = ({ eventIds }) => [...eventIds].sort().join("|");
-const clashes = (day, pair) => day.overlaps.some((overlap) => pairOf(overlap) === pair);
-
-/** True when the changes clear the overlap, and no date gets a new or longer one. */
-function isSafe({ data, planner, overlap }, changes) {
-  const next = applyChanges(data, changes);
-  const after = createPlanner({ ...next, plus: planner.plus });
-  const [first, second] = overlap.items.map((item) => tripOf(planner.day(overlap.date), item));
-  const pairs = first.flatMap((a) =>
-    second.map((b) => pairOf({ eventIds: [a.eventId, b.eventId] })),
+function driverFromNowOn({ data, planner, problem: { date } }, ride, memberId, weekdays) {
+  const drivers = Object.fromEntries(weekdays.map((weekday) => [weekday, memberId]));
+  const withDriver = (segment) => ({
+    driversByWeekday: { ...segment.driversByWeekday, ...drivers },
+  });
+  const usualIds = usualTripIds(data, ride, date);
+  const guests = swapDriver(planner, ride, date, memberId).filter(
+    ({ fields }) => !usualIds.includes(fields.eventId),
   );
-  if (pairs.some((pair) => clashes(after.day(overlap.date), pair))) return false;
-
-  const wasThere = (date) => (now) =>
-    planner
-      .day(date)
-      .overlaps.some(
-        (old) => pairOf(old) === pairOf(now) && old.type === now.type && old.minutes >= now.minutes,
-      );
-  const onlyThatDay = changes.every(
-    ({ collection, fields }) => collection === "exceptions" && fields.date === overlap.date,
-  );
-  const dates = onlyThatDay ? [overlap.date] : datesToCheck(next, overlap.date);
-  return dates.every((date) => after.day(date).overlaps.every(wasThere(date)));
+  return [
+    ...usualIds.flatMap((id) => [
+      ...changeFrom(data, id, date, withDriver),
+      ...clearDay(data, id, date, ["driverMemberId"]),
+    ]),
+    ...guests,
+  ];
 }
 
-/** The weekdays on which this pair clashes again after the overlap's own date. */
-function clashingWeekdays({ data, planner, overlap }) {
-  const later = datesToCheck(data, overlap.date).slice(1);
-  return new Set(
-    later.filter((date) => clashes(planner.day(date), pairOf(overlap))).map(weekdayOf),
-  );
-}
-
-function driverFixes({ data, planner, overlap: { date, items }, repeatsOn }) {
-  const weekday = weekdayOf(date);
-  const everyWeek = (ride, memberId) => {
-    const withDriver = (segment) => ({
-      driversByWeekday: { ...segment.driversByWeekday, [weekday]: memberId },
-    });
-    const usualIds = usualTripIds(data, ride, date);
-    const guests = swapDriver(planner, ride, date, memberId).filter(
-      ({ fields }) => !usualIds.includes(fields.eventId),
-    );
-    return [
-      ...usualIds.flatMap((id) => [
-        ...changeFrom(data, id, date, withDriver),
-        ...clearDay(data, id, date, ["driverMemberId"]),
-      ]),
-      ...guests,
-    ];
-  };
+export function driverFixes(context) {
+  const { data, planner, problem, weekdayChoices } = context;
+  const rides = isUncovered(problem) ? [problem.items[0]] : [...problem.items].reverse();
   const others = activeMembers(data.members, planner.plus).filter(
-    ({ id }) => id !== items[0].driverMemberId,
+    ({ id }) => id !== problem.memberId,
   );
   return others.flatMap(({ id: memberId }) =>
-    [...items].reverse().map((item) => ({
+    rides.map((item) => ({
       type: "driver",
       item,
       memberId,
-      day: swapDriver(planner, item, date, memberId),
-      weekly: repeatsOn.has(weekday) && !item.event.date && everyWeek(item, memberId),
+      day: swapDriver(planner, item, problem.date, memberId),
+      weeklies: (item.event.date ? [] : weekdayChoices).map((weekdays) => ({
+        weekdays,
+        changes: driverFromNowOn(context, item, memberId, weekdays),
+      })),
     })),
   );
 }
 
-function earlierFix({ data, planner, overlap: { date, items, type, minutes }, repeatsOn }) {
+export function earlierFix({ data, planner, problem: { date, items, type, minutes }, repeatsOn }) {
   const [ride, next] = items;
   const trip = tripOf(planner.day(date), ride);
   const isDropOff = (item) =>
@@ -126,12 +98,12 @@ function earlierFix({ data, planner, overlap: { date, items, type, minutes }, re
       minutes: shift,
       start,
       day: move("day"),
-      weekly: always && move("from"),
+      weeklies: always ? [{ changes: move("from") }] : [],
     },
   ];
 }
 
-function sharedCarFix({ data, planner, overlap: { date, items }, repeatsOn }) {
+export function sharedCarFix({ data, planner, problem: { date, items }, repeatsOn }) {
   const [first, second] = items;
   if (first.childId === second.childId || first.mode !== second.mode) return [];
   const rides = items.flatMap((item) => tripOf(planner.day(date), item));
@@ -152,12 +124,12 @@ function sharedCarFix({ data, planner, overlap: { date, items }, repeatsOn }) {
       type: "sharedCar",
       item: first,
       day: rides.map(({ eventId }) => changeDay(eventId, date, { tripId })),
-      weekly: always && rides.flatMap(join),
+      weeklies: always ? [{ changes: rides.flatMap(join) }] : [],
     },
   ];
 }
 
-function dismissalFix({ data, planner, overlap: { date, items }, repeatsOn }) {
+export function dismissalFix({ data, planner, problem: { date, items }, repeatsOn }) {
   const [first, second] = items;
   const school = planner.item(schoolEventId(first.childId), date);
   const sooner = first.endMinute - second.startMinute;
@@ -165,36 +137,16 @@ function dismissalFix({ data, planner, overlap: { date, items }, repeatsOn }) {
   const end = toClock(school.endMinute - sooner);
   if (!(end > school.start)) return [];
   const child = findRecord(data.children, first.childId);
-  const dismissalByWeekday = { ...child.dismissalByWeekday, [weekdayOf(date)]: end };
+  const weekday = weekdayOf(date);
+  const dismissalByWeekday = { ...child.dismissalByWeekday, [weekday]: end };
+  const changes = [{ collection: "children", id: child.id, fields: { dismissalByWeekday } }];
   return [
     {
       type: "dismissal",
       item: school,
       end,
       day: [changeDay(school.eventId, date, { start: school.start, end })],
-      weekly: repeatsOn.has(weekdayOf(date)) && [
-        { collection: "children", id: child.id, fields: { dismissalByWeekday } },
-      ],
+      weeklies: repeatsOn.has(weekday) ? [{ weekdays: [weekday], changes }] : [],
     },
   ];
 }
-
-/**
- * Fixes for an entry of `overlapsOn`: `{ type, item, day, weekly, ... }`, where `day` and `weekly`
- * are the changes for this date or for every week, or null where that would not be safe.
- */
-export function findFixes(data, planner, overlap) {
-  const context = { data, planner, overlap };
-  context.repeatsOn = clashingWeekdays(context);
-  const finders =
-    overlap.type === "child" ? [dismissalFix, earlierFix] : [driverFixes, earlierFix, sharedCarFix];
-  const ifSafe = (changes) => (changes && isSafe(context, changes) ? changes : null);
-  return finders
-    .flatMap((find) => find(context))
-    .map((fix) => ({ ...fix, day: ifSafe(fix.day), weekly: ifSafe(fix.weekly) }))
-    .filter((fix) => fix.day || fix.weekly);
-}
-
-/** Whether the pair clashes again on the same weekday. */
-export const overlapRepeats = (data, planner, overlap) =>
-  clashingWeekdays({ data, planner, overlap }).has(weekdayOf(overlap.date));

@@ -1,6 +1,7 @@
 // Overlaps and uncovered items as people count them: each once, however many weeks or siblings it
 // involves. Every warning in the app and on the server comes from this list.
-import { LAST_MINUTE } from "../time/dates.js";
+import { LAST_MINUTE, weekdayOf } from "../time/dates.js";
+import { busySpanDuring, isWeeklyBusyTime } from "./busy.js";
 import { PICKUP_WAIT_MINUTES } from "./uncovered.js";
 import { datesToCheck, tripOf } from "./upcoming.js";
 
@@ -88,4 +89,29 @@ export function upcomingProblems(data, planner, from, minute = 0) {
     }
   }
   return [...next.values()];
+}
+
+/** The busy times that a `busy` problem runs into, and none for any other. */
+export const busySpansOf = (planner, { type, date, memberId, items }) =>
+  planner
+    .busy(date)
+    .filter(
+      (span) => type === "busy" && items.some((ride) => busySpanDuring([span], memberId, ride)),
+    );
+
+/** The same problem on each later date. Being away for a while is not a weekly matter. */
+export function recurrencesOf(data, planner, { date, key }) {
+  const isWeekly = (later) =>
+    later.type !== "busy" ||
+    busySpansOf(planner, later).some(({ busyTime }) => isWeeklyBusyTime(busyTime));
+  return datesToCheck(data, date)
+    .slice(1)
+    .flatMap((later) => problemsOn(planner, later).filter((other) => other.key === key))
+    .filter(isWeekly);
+}
+
+/** The weekdays on which these recur: that of `date` if any does, others if more than one does. */
+export function usualWeekdays(recurrences, date) {
+  const weekdays = [date, ...recurrences.map((later) => later.date)].map(weekdayOf);
+  return [...new Set(weekdays.filter((day, index) => weekdays.indexOf(day) < index))].sort();
 }

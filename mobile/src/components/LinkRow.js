@@ -8,6 +8,7 @@ const LINKS = {
   children: { href: "/child", icon: "happy" },
   academies: { href: "/academy", icon: "business" },
   breaks: { href: "/breaks", icon: "airplane" },
+  busy: { href: "/busy", icon: "briefcase" },
   exams: { href: "/exam", icon: "school" },
   share: { href: "/share", icon: "share-social" },
   scan: { href: "/scan", icon: "scan" },

@@ -10,7 +10,7 @@ import { selectFamilyData, selectMe, store } from "@/store";
 const TABS = { name: "(tabs)" };
 const ENTRY_ROUTES = { signedOut: "sign-in", noFamily: "family" };
 const PARENT_ROUTES =
-  /^(makeup\/|exam\/|(child|academy)\/\[id\]$|(arrivals|scan|export)$)|\/(add|edit|bell)$/;
+  /^(makeup\/|exam\/|(child|academy|busy)\/\[id\]$|(arrivals|scan|export|sort-out)$)|\/(add|edit|bell)$/;
 
 /** The link that the app was opened with while signed out, until it has been followed. */
 let openedWith;

@@ -2,6 +2,7 @@ import { byJoining, founderOf, LIMITS } from "@family-planner/core";
 import { router } from "expo-router";
 import { useState } from "react";
 
+import LinkRow from "@/components/LinkRow";
 import RenameForm from "@/components/RenameForm";
 import RequestProblem from "@/components/RequestProblem";
 import { confirm, IconButton, Row, Screen, Section, showToast } from "@/components/ui";
@@ -118,6 +119,7 @@ export default function MembersScreen() {
           />
         ))}
       </Section>
+      <LinkRow to="busy" />
       {isParent ? <Invites members={members} /> : null}
       <LeaveFamilyButton variant="danger" />
     </Screen>

@@ -48,6 +48,7 @@ export default function MoreScreen() {
       {isParent ? <ParentSections /> : <LinkRow to="share" />}
       <Section title={t("more.family")}>
         <LinkRow to="members" subtitle={listNames(members.map(({ displayName }) => displayName))} />
+        <LinkRow to="busy" />
         {isParent ? <LinkRow to="plan" subtitle={t(plus ? "plan.on" : "plan.free")} /> : null}
         <LinkRow to="settings" />
         <LinkRow to="account" subtitle={member.displayName} />

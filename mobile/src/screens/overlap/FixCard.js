@@ -1,43 +1,15 @@
-import { findRecord, formatDate, tripOf } from "@family-planner/core";
 import { StyleSheet, View } from "react-native";
-import { itemTitle } from "@/components/day";
-import { Button, Card, confirm, Text } from "@/components/ui";
-import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
+import { weekdaysText } from "@/components/adults/adultText";
+import { Button, Card, Text } from "@/components/ui";
 import { useText } from "@/i18n";
 import { space } from "@/theme";
 
-export default function FixCard({ fix, date, onApply }) {
+/** One way out, with a button for each of the changes that `fix` has: `day` and `weekly`. */
+export default function FixCard({ title, note, fix, quiet, onApply, ...props }) {
   const { t, language } = useText();
-  const { children, members } = useFamilyData();
-  const { member } = useMe();
-  const riders = tripOf(usePlanner().day(date), fix.item).map(
-    ({ childId }) => findRecord(children, childId).name,
-  );
-  const words = {
-    name: findRecord(members, fix.memberId)?.displayName,
-    child: riders.join(", "),
-    title: itemTitle(fix.item, t),
-    minutes: fix.minutes,
-    time: fix.start ?? fix.end,
-    weekday: formatDate(date, language, "weekday"),
-  };
-  const title = t(`overlap.${fix.type}.title`, words);
-  const isMine = fix.type === "driver" && fix.memberId === member.id;
-  // A driver and a dismissal are kept by weekday; other fixes change all of the ride's days.
-  const weekly = t(
-    fix.type === "driver" || fix.type === "dismissal"
-      ? "overlap.everyWeekday"
-      : "overlap.everyWeek",
-    words,
-  );
-
-  const handleApply = async (changes) => {
-    const question = {
-      ...t("overlap.sharedCar.question", { returnObjects: true }),
-      destructive: false,
-    };
-    if (fix.type !== "sharedCar" || (await confirm(question))) onApply(changes);
-  };
+  const weekly = fix.weekdays
+    ? t("overlap.everyWeekday", { weekday: weekdaysText(fix.weekdays, language) })
+    : t("overlap.everyWeek");
   const choice = (changes, text, variant) =>
     changes ? (
       <Button
@@ -45,18 +17,18 @@ export default function FixCard({ fix, date, onApply }) {
         title={text}
         label={`${title}: ${text}`}
         style={styles.choice}
-        onPress={() => handleApply(changes)}
+        onPress={() => onApply(changes)}
       />
     ) : null;
 
   return (
-    <Card testID={`fix-${fix.type}`}>
+    <Card {...props}>
       <View style={styles.words}>
         <Text variant="heading">{title}</Text>
-        <Text variant="caption">{isMine ? words.title : t(`overlap.${fix.type}.note`, words)}</Text>
+        <Text variant="caption">{note}</Text>
       </View>
       <View style={styles.choices}>
-        {choice(fix.day, t("overlap.thisDay"), "primary")}
+        {choice(fix.day, t("overlap.thisDay"), quiet ? "secondary" : "primary")}
         {choice(fix.weekly, weekly, "secondary")}
       </View>
     </Card>

@@ -1,131 +1,109 @@
 import {
-  findFixes,
+  busySpansOf,
   formatDate,
   isDate,
   isUncovered,
-  overlapHeadline,
-  overlapParams,
-  overlapRepeats,
+  problemHeadline,
+  problemParams,
+  problemRepeats,
   problemsOn,
   upcomingProblems,
 } from "@family-planner/core";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
+import { busyTitle, busyWhen } from "@/components/adults/adultText";
 import { ItemRow, ProblemBanner } from "@/components/day";
-import {
-  AfterFirstPaint,
-  Banner,
-  Button,
-  EmptyState,
-  goBack,
-  Screen,
-  Section,
-  Text,
-} from "@/components/ui";
+import { AfterFirstPaint, Banner, EmptyState, goBack, Screen, Section } from "@/components/ui";
 import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
-import { useToday } from "@/hooks/useNow";
+import { useNow } from "@/hooks/useNow";
+import useShownProblems from "@/hooks/useShownProblems";
 import { useText } from "@/i18n";
-import { saveWithUndo } from "@/services/edits.service";
-import FixCard from "./FixCard";
+import Fixes from "./Fixes";
 import WhoIsWhere from "./WhoIsWhere";
 
 const MOST_LISTED = 20;
 
-function Fixes({ overlap }) {
-  const { t } = useText();
-  const data = useFamilyData();
-  const planner = usePlanner();
-  const fixes = useMemo(() => findFixes(data, planner, overlap), [data, planner, overlap]);
-  const handleApply = (changes) => {
-    goBack();
-    saveWithUndo(changes, t("overlap.fixed"));
-  };
-  const handleBell = () =>
-    router.push({ pathname: "/child/bell", params: { childId: overlap.items[0].childId } });
-
+function Headline({ problem }) {
+  const text = useText();
+  const { t, language } = text;
+  const cause = busySpansOf(usePlanner(), problem)
+    .map(({ busyTime }) => `${busyTitle(busyTime, t)} · ${busyWhen(busyTime, text)}`)
+    .join("\n");
   return (
-    <Section title={t("overlap.ways")}>
-      <Text variant="caption">{t(fixes.length ? "overlap.checked" : "overlap.noWays")}</Text>
-      {fixes.map((fix) => (
-        <FixCard
-          key={`${fix.type}:${fix.item.eventId}:${fix.memberId}`}
-          fix={fix}
-          date={overlap.date}
-          onApply={handleApply}
-        />
-      ))}
-      {overlap.estimated ? (
-        <Button
-          variant="secondary"
-          icon="alarm-outline"
-          title={t("event.school.correctBell")}
-          onPress={handleBell}
-        />
-      ) : null}
-    </Section>
+    <Banner
+      testID="problem-headline"
+      tone={problem.estimated ? "warning" : "danger"}
+      title={problemHeadline(problemParams(useFamilyData(), problem), language)}
+      message={problem.estimated ? t("overlap.estimated") : cause}
+    />
   );
 }
 
-const isOverlap = (problem) => !isUncovered(problem);
-
+/** One problem with its fixes, and then the others. */
 export default function OverlapScreen() {
   const { t, language } = useText();
   const params = useLocalSearchParams();
   const data = useFamilyData();
   const planner = usePlanner();
   const { isParent } = useMe();
-  const today = useToday();
+  const { today, minutes } = useNow();
 
-  const { overlap, others } = useMemo(() => {
-    const onDay = isDate(params.date) ? problemsOn(planner, params.date).filter(isOverlap) : [];
-    const upcoming = upcomingProblems(data, planner, today).filter(isOverlap);
+  const { problem, others, repeats } = useMemo(() => {
+    const onDay = isDate(params.date) ? problemsOn(planner, params.date) : [];
+    const upcoming = upcomingProblems(data, planner, today, minutes);
     const shown = params.pair
       ? onDay.find(({ key }) => key === params.pair)
       : (onDay[0] ?? upcoming[0]);
-    const later = upcoming.filter(({ key }) => !onDay.some((other) => other.key === key));
-    return { overlap: shown, others: [...onDay, ...later].filter((other) => other !== shown) };
-  }, [data, planner, today, params.date, params.pair]);
+    const sameDay = params.date > today ? onDay : [];
+    const later = upcoming.filter(({ key }) => !sameDay.some((other) => other.key === key));
+    return {
+      problem: shown,
+      others: [...sameDay, ...later].filter(({ key }) => key !== shown?.key).slice(0, MOST_LISTED),
+      repeats: shown && problemRepeats(data, planner, shown),
+    };
+  }, [data, planner, today, minutes, params.date, params.pair]);
+  useShownProblems([params.pair, ...others.map(({ key }) => key)]);
 
-  const when = overlap && [
-    formatDate(overlap.date, language),
-    overlapRepeats(data, planner, overlap) && t("overlap.repeats"),
-  ];
+  const when = problem && [formatDate(problem.date, language), repeats && t("overlap.repeats")];
+  const isOverlap = problem && !isUncovered(problem);
+  const otherProblems = others.length > 0 && (
+    <Section title={t("overlap.others")}>
+      {others.map((other) => (
+        <ProblemBanner key={other.key} problem={other} />
+      ))}
+    </Section>
+  );
   return (
-    <Screen back title={t("overlap.title")} subtitle={when?.filter(Boolean).join(" · ")}>
-      {overlap ? (
+    <Screen
+      back
+      title={t(isOverlap ? "overlap.title" : "overlap.uncoveredTitle")}
+      subtitle={when?.filter(Boolean).join(" · ")}
+    >
+      {problem ? (
         <>
-          <Banner
-            tone={overlap.estimated ? "warning" : "danger"}
-            title={overlapHeadline(overlapParams(data, overlap), language)}
-            message={overlap.estimated ? t("overlap.estimated") : undefined}
-          />
-          {overlap.items.map((item) => (
-            <ItemRow key={item.eventId} item={item} date={overlap.date} />
+          <Headline problem={problem} />
+          {problem.items.map((item) => (
+            <ItemRow key={item.eventId} item={item} date={problem.date} />
           ))}
-          {isParent ? <Fixes overlap={overlap} /> : null}
+          {isParent ? <Fixes problem={problem} /> : null}
           <AfterFirstPaint>
             <Section title={t("overlap.whoIsWhere")}>
-              <WhoIsWhere overlap={overlap} />
+              <WhoIsWhere problem={problem} />
             </Section>
+            {otherProblems || null}
           </AfterFirstPaint>
         </>
       ) : (
-        <EmptyState
-          icon="checkmark"
-          title={t("overlap.gone")}
-          action={t("common.close")}
-          onPress={goBack}
-        />
+        <>
+          <EmptyState
+            icon="checkmark"
+            title={t("overlap.gone")}
+            action={t("common.close")}
+            onPress={goBack}
+          />
+          {otherProblems || null}
+        </>
       )}
-      {others.length ? (
-        <AfterFirstPaint>
-          <Section title={t("overlap.others")}>
-            {others.slice(0, MOST_LISTED).map((other) => (
-              <ProblemBanner key={other.key} problem={other} />
-            ))}
-          </Section>
-        </AfterFirstPaint>
-      ) : null}
     </Screen>
   );
 }
