@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import test from "node:test";
-import { changeAll, changeFrom, changeOnly, createPlanner, endSeries } from "#core";
+import { createPlanner, endSeries } from "#core";
+import { editOf, family } from "../../core/test/support/families.js";
 import { noticesOf, setUpTwoPhones } from "./support/index.js";
 
 const HOUR_MS = 3_600_000;
@@ -17,7 +18,7 @@ function testConflict(name, { momEdits, dadEdits, ...options }, check) {
       ]) {
         const changes =
           typeof edits === "function"
-            ? edits({ events: phone.list("events") })
+            ? edits(family({ events: phone.list("events"), children: phone.list("children") }))
             : [{ collection: "events", id: "piano", fields: edits }];
         for (const { collection, id, fields } of changes) phone.edit(collection, id, fields);
         await later();
@@ -45,7 +46,7 @@ function testConflict(name, { momEdits, dadEdits, ...options }, check) {
 const exceptionOn = (date, fields) => () => [
   { collection: "exceptions", id: `piano:${date}`, fields },
 ];
-const from = (date, fields) => (data) => changeFrom(data, "piano", date, () => fields);
+const from = (date, fields) => (data) => editOf(data, "piano", date, "from", fields);
 
 testConflict(
   "edits to different fields both stand",
@@ -112,10 +113,12 @@ testConflict(
   "an edit to all reaches a segment that it had not seen",
   {
     momEdits: from("2027-03-22", { start: "14:00" }),
-    dadEdits: (data) => changeAll(data, "piano", { title: "첼로", start: "15:30" }),
+    dadEdits: (data) =>
+      editOf(data, "piano", "2027-03-15", "all", { title: "첼로", start: "15:30" }),
   },
-  ({ on }) => {
-    assert.deepEqual(["2027-03-15", "2027-03-22"].map(on), ["첼로 15:30 on", "첼로 14:00 on"]);
+  ({ on, momLost, dadLost }) => {
+    assert.deepEqual(["2027-03-15", "2027-03-22"].map(on), ["첼로 15:30 on", "첼로 15:30 on"]);
+    assert.deepEqual([momLost.map(({ params }) => params.lost.start), dadLost], [["14:00"], []]);
   },
 );
 
@@ -138,7 +141,8 @@ testConflict(
   "an edit to one day does not spread into a later segment",
   {
     momEdits: from("2027-03-29", { start: "14:00" }),
-    dadEdits: (data) => changeOnly(data, "piano", "2027-03-15", { title: "연주회" }),
+    dadEdits: (data) =>
+      editOf(data, "piano", "2027-03-15", "between", { title: "연주회" }, { to: "2027-03-15" }),
   },
   ({ on }) => {
     assert.deepEqual(["2027-03-15", "2027-03-22", "2027-03-29"].map(on), [

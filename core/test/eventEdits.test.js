@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
-  addEvents,
+  addClass,
   changeDay,
   checkRecord,
   createPlanner,
@@ -148,7 +148,8 @@ test("a sibling who joins a ride does not lose it when the other child's class i
   const link = { lesson: itemOn(data, "piano", SECOND), anchor: "end", date: SECOND };
   const added = after(
     data,
-    addEvents(
+    addClass(
+      data,
       createPlanner(data),
       { childIds: ["ann", "ben"], fields: ride("x", "17:00-17:20"), link },
       () => ids.shift(),

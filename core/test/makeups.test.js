@@ -3,6 +3,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import * as core from "../src/index.js";
 import { familyWith, NOW, TODAY, weekly } from "./support/everydayFamily.js";
+import { editOf } from "./support/families.js";
 
 const { absenceStatus, applyChanges, makeupPocket, plannerFor } = core;
 const THURSDAY = { date: "2027-03-11", start: "16:00", end: "17:00" };
@@ -72,7 +73,7 @@ test("a dismissal holds unless the other parent booked the make-up", () => {
 
 test("the absence outlives a move of its class, but not its deletion", () => {
   const data = missPiano();
-  const moved = applyChanges(data, core.changeAll(data, "piano", { weekdays: [2] }));
+  const moved = applyChanges(data, editOf(data, "piano", "2027-03-15", "all", { weekdays: [2] }));
   assert.equal(lessonOf(moved).minutes, 60);
   assert.deepEqual(statuses(applyChanges(data, core.deleteSeries(data, "piano"))), []);
 });

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as core from "../src/index.js";
 import { familyWith, NOW, TODAY, weekly } from "./support/everydayFamily.js";
+import { editOf } from "./support/families.js";
 
 const { applyChanges, tuitionOverview } = core;
 
@@ -144,7 +145,7 @@ test("leaving ends classes, rides and dues from that date and keeps the past", (
 
 test("leaving spares a class that has moved to another academy", () => {
   const data = familyWith();
-  const move = core.changeFrom(data, "piano", "2027-03-01", () => ({ academyId: "other" }));
+  const move = editOf(data, "piano", "2027-03-01", "from", { academyId: "other" });
   assert.deepEqual(idsOn(leave(applyChanges(data, move), TODAY), "2027-03-15"), ["piano"]);
 });
 

@@ -27,7 +27,8 @@ export function createRecord(context, target, { id: givenId, ...fields }) {
   return write(context, target, (draft) => {
     const { id: sameId, deleted, ...old } = draft.row(collection, id)?.record ?? {};
     // What a deleted record held must not come back with a new one.
-    const cleared = deleted && collection !== "exceptions" ? valuesOf({}, Object.keys(old)) : {};
+    const isCleared = collection === "exceptions" || Boolean(fields.seriesId);
+    const cleared = deleted && !isCleared ? valuesOf({}, Object.keys(old)) : {};
     return { id, fields: { ...cleared, ...fields, deleted: false } };
   });
 }

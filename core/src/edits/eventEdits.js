@@ -1,158 +1,158 @@
-// What saving the event form changes, including the rides and siblings that go with the event.
-import { segmentOn, seriesIdOf } from "../planner/series.js";
-import { tripOf } from "../planner/upcoming.js";
-import { derivedId, findRecord } from "../records/records.js";
+// What saving the event form changes.
+import { firstClassOf, segmentsOf } from "../planner/series.js";
 import { NONE } from "../records/kinds/index.js";
-import { isSameValue } from "../sync/merge.js";
-import { toMinutes, weekdayOf } from "../time/dates.js";
-import { changeDay, swapDriver } from "./dayEdits.js";
-import { changeAll, changeFrom, changeOnly, rideIdsFor } from "./seriesEdits.js";
+import { overlaid } from "../records/patches.js";
+import { addDays, mondayOf, weekdayOf } from "../time/dates.js";
+import { belongingSteps } from "./belongings.js";
+import { changeDay, clearDay, swapDriver } from "./dayEdits.js";
+import { changeCompanions, driverValues, newDriver } from "./driverEdits.js";
+import {
+  classWeekdays,
+  DRIVER_FIELDS,
+  isEmpty,
+  pick,
+  rideWeekdays,
+  TIME_FIELDS,
+} from "./editValues.js";
+import { movedCopy } from "./movedClass.js";
+import {
+  ALWAYS,
+  changeSeries,
+  inTurn,
+  isInRange,
+  patchEvent,
+  setFirstDay,
+  setLastDay,
+} from "./seriesEdits.js";
+import { clearedTimes, dayTimes, timeValues } from "./timeEdits.js";
+import { movedByWeekday } from "./weekdayEdits.js";
 
-const DRIVER_FIELDS = ["driverMemberId", "driversByWeekday"];
-const EXCEPTION_FIELDS = ["start", "end", "tripId", ...DRIVER_FIELDS];
-const REPEAT_FIELDS = ["date", "weekdays", "startsOn", "endsOn"];
-const RIDE_FOLLOWS = [...REPEAT_FIELDS, "childId", "academyId"];
+// Besides times and drivers, what a single day can hold, and how it says "none".
+const DAY_FIELDS = { title: null, memo: NONE, mode: "car", travelMinutes: 0, tripId: NONE };
+const BY_WEEKDAY_FIELDS = [...TIME_FIELDS, ...DRIVER_FIELDS];
+const fitsDay = (name) => name in DAY_FIELDS || BY_WEEKDAY_FIELDS.includes(name);
 
-const pick = (fields, keep) =>
-  Object.fromEntries(Object.entries(fields).filter(([name]) => keep(name)));
-const hasAny = (fields, names) => names.some((name) => name in fields);
-const isEmpty = (fields) => Object.keys(fields).length === 0;
-
-/** Only what the person changed, so that the other parent's edits to other fields survive. */
-export function changedFields(before, after) {
-  const fields = pick(after, (name) => !isSameValue(before[name], after[name]));
-  return hasAny(fields, ["start", "end"])
-    ? { ...fields, start: after.start, end: after.end }
-    : fields;
+export function rangeOf({ item, date, scope, from = date, to }) {
+  if (scope === "all" || item.event?.date) return ALWAYS;
+  if (scope === "day") return { from: date, to: date };
+  return scope === "between" ? { from, to } : { from: date };
 }
 
-/** Which of "day", "from" and "all" make sense for these changed fields. */
-export function editScopes(event, fields) {
-  if (event.date || "startsOn" in fields) return ["all"];
-  return hasAny(fields, REPEAT_FIELDS) ? ["from", "all"] : ["day", "from", "all"];
-}
-
-export const offsetFrom = (lesson, anchor, start) => toMinutes(start) - toMinutes(lesson[anchor]);
-
-/** Drops a day's own values, which would hide a change to the series on the day it was made. */
-export function clearDay(data, eventId, date, names) {
-  const exception = findRecord(data.exceptions, derivedId("exceptions", { eventId, date }));
-  if (!names.some((name) => exception?.[name] != null)) return [];
-  return [changeDay(eventId, date, Object.fromEntries(names.map((name) => [name, null])))];
-}
-
-/** Series ids of the rides that usually share this ride's car, its own included. */
-export function usualTripIds(data, ride, date) {
-  const { tripId } = ride.event;
-  if (!tripId) return [ride.eventId];
-  const ids = new Set(data.events.filter((event) => event.tripId === tripId).map(seriesIdOf));
-  return [...ids].filter((id) => segmentOn(data, id, date).tripId === tripId);
-}
-
-function driverOn(event, date) {
-  return event.driversByWeekday?.[weekdayOf(date)] ?? event.driverMemberId;
-}
-
-function editDay(data, planner, item, date, fields) {
-  const { eventId, event } = item;
-  const others = pick(fields, (name) => !EXCEPTION_FIELDS.includes(name));
-  const own = {
-    ...pick(fields, (name) => name === "start" || name === "end"),
-    ...("tripId" in fields && { tripId: fields.tripId ?? NONE }),
+function weekdayValues({ data, fields: { weekdays }, pairs }, event, firstDate) {
+  const before = rideWeekdays(data, event, firstDate);
+  const held = event.forEventId ? classWeekdays(data, event.forEventId, firstDate) : [];
+  const goesAlways = held.length > 0 && held.every((day) => weekdays.includes(day));
+  return {
+    ...movedByWeekday(event, before, weekdays, pairs),
+    date: null,
+    weekdays: goesAlways ? null : weekdays,
   };
-  const ride = "tripId" in fields ? { ...item, tripId: null } : item;
-  return [
-    ...(isEmpty(others) ? [] : changeOnly(data, eventId, date, others)),
-    ...(isEmpty(own) ? [] : [changeDay(eventId, date, own)]),
-    ...(hasAny(fields, DRIVER_FIELDS)
-      ? swapDriver(planner, ride, date, driverOn({ ...event, ...fields }, date))
-      : []),
-  ];
 }
 
-/** Siblings in the same car change driver together, also those who join it for this day alone. */
-function changeTripDriver(data, planner, item, date, fields, change) {
-  const together = "tripId" in fields ? [] : tripOf(planner.day(date), item);
-  const usualIds = "tripId" in fields ? [item.eventId] : usualTripIds(data, item, date);
-  const drivers = pick(fields, (name) => DRIVER_FIELDS.includes(name));
-  const driverMemberId = driverOn({ ...item.event, ...fields }, date) ?? NONE;
-  return [
-    ...usualIds.filter((id) => id !== item.eventId).flatMap((id) => change(id, drivers)),
-    ...usualIds.flatMap((id) => clearDay(data, id, date, ["driverMemberId"])),
-    ...together
-      .filter(({ eventId }) => !usualIds.includes(eventId))
-      .map(({ eventId }) => changeDay(eventId, date, { driverMemberId })),
-  ];
+function nameValues({ planner, item, date, fields: { title } }) {
+  const lesson = title && item.forEventId && planner.item(item.forEventId, date);
+  return lesson ? { namedAfter: title.includes(lesson.title) ? lesson.title : null } : {};
 }
 
-/** Without this, moving a class to Tuesday would leave its rides behind on Monday. */
-function moveRidesAlong(data, item, date, fields, change) {
-  return rideIdsFor(data, item.eventId).flatMap((rideId) => {
-    const ride = segmentOn(data, rideId, date);
-    const follows = (name) =>
-      RIDE_FOLLOWS.includes(name) && isSameValue(ride[name], item.event[name]);
-    const moved = pick(fields, follows);
-    // A ride on some of the class's weekdays keeps those that remain.
-    const remaining = ride.weekdays?.filter((weekday) => fields.weekdays?.includes(weekday));
-    if (!moved.weekdays && remaining?.length) moved.weekdays = remaining;
-    return isEmpty(moved) || Boolean(ride.date) !== Boolean(item.event.date)
-      ? []
-      : change(rideId, moved);
+function changeOwnSeries(edit) {
+  const { data, item, range, fields } = edit;
+  const plain = pick(
+    fields,
+    (name) => ![...BY_WEEKDAY_FIELDS, "startsOn", "endsOn"].includes(name),
+  );
+  const timesFor = timeValues(edit);
+  const drivers = driverValues(edit);
+  return changeSeries(data, item.eventId, range, (event, firstDate) => {
+    // A ride's weekdays were chosen among its class's as the form showed them.
+    const moved = fields.weekdays?.length
+      ? weekdayValues(edit, event, event.forEventId ? edit.date : firstDate)
+      : {};
+    const times = timesFor(overlaid(event, moved));
+    return { ...plain, ...nameValues(edit), ...moved, ...times, ...drivers };
   });
 }
 
-/** The changes for editing a planner `item` of `date`, with `scope` one of `editScopes`. */
-export function editEvent(data, planner, { item, date, scope, fields }) {
-  if (isEmpty(fields)) return [];
-  if (scope === "day") return editDay(data, planner, item, date, fields);
+/** New weekdays can put the first class in another week, from which a fortnight would be counted. */
+function keepRhythm({ data, item: { eventId } }, now) {
+  const firstOf = (records) => segmentsOf(records, eventId).find(({ id }) => id === eventId);
+  const [was, is] = [firstOf(data), firstOf(now)];
+  const skipsWeeks = segmentsOf(now, eventId).some(({ everyWeeks }) => everyWeeks > 1);
+  const shifts = mondayOf(firstClassOf(was)) !== mondayOf(firstClassOf(is));
+  return skipsWeeks && shifts && !is.rhythmFrom
+    ? [patchEvent(eventId, { rhythmFrom: firstClassOf(was) })]
+    : [];
+}
 
-  const change = (eventId, values) =>
-    scope === "all"
-      ? changeAll(data, eventId, values)
-      : changeFrom(data, eventId, date, () => values);
-  const { anchor } = item.event;
-  const lesson = anchor && fields.start && planner.item(item.forEventId, date);
-  const offset = lesson ? { offsetMinutes: offsetFrom(lesson, anchor, fields.start) } : {};
+function lastDayOf({ range: { from }, fields: { endsOn } }) {
+  // The days before the scope keep their classes.
+  return endsOn && endsOn < from ? addDays(from, -1) : endsOn;
+}
+
+/** Drops the opened day's own values, which would hide the change where it was made. */
+function clearOpenedDay(edit) {
+  const { data, item, date, range, fields } = edit;
+  if (!isInRange(range, date)) return [];
+  const names = Object.keys(fields).filter((name) => name in DAY_FIELDS);
+  if (newDriver(edit, driverValues(edit), weekdayOf(date))) names.push("driverMemberId");
+  const times = clearedTimes(edit);
   return [
-    ...change(item.eventId, { ...fields, ...offset }),
-    ...(fields.start ? clearDay(data, item.eventId, date, ["start", "end"]) : []),
-    ...("tripId" in fields ? clearDay(data, item.eventId, date, ["tripId"]) : []),
-    ...(hasAny(fields, DRIVER_FIELDS)
-      ? changeTripDriver(data, planner, item, date, fields, change)
-      : []),
-    ...moveRidesAlong(data, item, date, fields, change),
+    ...clearDay(data, item.eventId, date, names),
+    ...(isEmpty(times) ? [] : [changeDay(item.eventId, date, times)]),
   ];
 }
 
-/** The child's own class at the same place as `lesson`, for a sibling who joins the ride. */
-function lessonOf(planner, date, lesson, childId) {
-  if (childId === lesson.childId) return lesson;
-  const samePlace = (item) =>
-    lesson.event
-      ? lesson.academyId && item.academyId === lesson.academyId
-      : !item.event && item.title === lesson.title;
-  return planner
-    .day(date)
-    .items.find((item) => item.childId === childId && item.kind !== "ride" && samePlace(item));
+function editSeries(edit) {
+  const { data, item, fields } = edit;
+  const { eventId } = item;
+  const movesFirstDay = "startsOn" in fields;
+  return inTurn(data, [
+    () => changeOwnSeries(edit),
+    (now) => (movesFirstDay ? [] : keepRhythm(edit, now)),
+    () => clearOpenedDay(edit),
+    () => changeCompanions(edit, driverValues(edit)),
+    ...belongingSteps(edit),
+    // A record is checked after each change, and may never end before it starts.
+    (now) => (movesFirstDay && "endsOn" in fields ? setLastDay(now, eventId, null) : []),
+    (now) => (movesFirstDay ? setFirstDay(now, eventId, fields.startsOn, fields.rhythmFrom) : []),
+    (now) => ("endsOn" in fields ? setLastDay(now, eventId, lastDayOf(edit)) : []),
+  ]);
+}
+
+function editDay(edit) {
+  const { data, planner, item, date, fields } = edit;
+  const own = { ...dayTimes(edit) };
+  for (const [name, none] of Object.entries(DAY_FIELDS)) {
+    if (name in fields) own[name] = fields[name] ?? none;
+  }
+  const driverId = newDriver(edit, driverValues(edit), weekdayOf(date));
+  const ride = "tripId" in fields ? { ...item, tripId: null } : item;
+  // The rest takes a segment of one day.
+  const others = { ...edit, fields: pick(fields, (name) => !fitsDay(name)) };
+  return inTurn(data, [
+    () => (isEmpty(own) ? [] : [changeDay(item.eventId, date, own)]),
+    () => (driverId ? swapDriver(planner, ride, date, driverId) : []),
+    () => (isEmpty(others.fields) ? [] : changeOwnSeries(others)),
+    ...belongingSteps(edit),
+  ]);
 }
 
 /**
- * One new event for each child; their rides share a car. With `link` ({ lesson, anchor, date }),
- * each ride follows that class.
+ * The changes for editing a planner `item` of `date`. `fields` are those that differ from
+ * `editValues`, and `scope` is one of `editScopes`; "between" runs `from` one date `to` another.
+ * `pairs` answers `weekdayQuestion`.
  */
-export function addEvents(planner, { childIds, fields, link }, newId) {
-  const tripId = fields.kind === "ride" && childIds.length > 1 ? newId() : null;
-  return childIds.map((childId) => {
-    const lesson = link && lessonOf(planner, link.date, link.lesson, childId);
-    const follows = lesson && {
-      forEventId: lesson.eventId,
-      anchor: link.anchor,
-      offsetMinutes: offsetFrom(lesson, link.anchor, fields.start),
-    };
-    return {
-      collection: "events",
-      id: newId(),
-      fields: { ...fields, childId, tripId, ...follows },
-    };
-  });
+export function editEvent(data, planner, request) {
+  const { item, date, scope, fields } = request;
+  if (isEmpty(fields)) return [];
+  // The ride of a class that is held once has no other days to spare.
+  const isOnce = Boolean(item.event?.date || planner.item(item.forEventId, date)?.event?.date);
+  const edit = { ...request, data, planner, range: isOnce ? ALWAYS : rangeOf(request) };
+  if (isOnce || scope !== "day") return editSeries(edit);
+  const { date: newDate = date, ...others } = fields;
+  if (newDate !== date) return movedCopy(edit);
+  return editDay({ ...edit, fields: others });
 }
+
+/** Moves one day's class to `target.date`, and perhaps to new times, with its rides and drivers. */
+export const moveClass = (data, planner, item, date, target) =>
+  editEvent(data, planner, { item, date, scope: "day", fields: target });

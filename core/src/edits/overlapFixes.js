@@ -4,30 +4,18 @@ import { tripOf } from "../planner/upcoming.js";
 import { activeMembers, findRecord, schoolEventId } from "../records/records.js";
 import { toClock, weekdayOf } from "../time/dates.js";
 import { changeDay, swapDriver } from "./dayEdits.js";
-import { clearDay, editEvent, usualTripIds } from "./eventEdits.js";
-import { changeFrom } from "./seriesEdits.js";
+import { rideWeekdays } from "./editValues.js";
+import { editEvent } from "./eventEdits.js";
 
 // Any earlier, and the child would be left waiting at the door.
 const MOST_MINUTES_EARLIER = 30;
 // Past this, the clash is not a matter of a slightly wrong bell.
 const MOST_MINUTES_OF_BELL_ERROR = 90;
 
-function driverFromNowOn({ data, planner, problem: { date } }, ride, memberId, weekdays) {
-  const drivers = Object.fromEntries(weekdays.map((weekday) => [weekday, memberId]));
-  const withDriver = (segment) => ({
-    driversByWeekday: { ...segment.driversByWeekday, ...drivers },
-  });
-  const usualIds = usualTripIds(data, ride, date);
-  const guests = swapDriver(planner, ride, date, memberId).filter(
-    ({ fields }) => !usualIds.includes(fields.eventId),
-  );
-  return [
-    ...usualIds.flatMap((id) => [
-      ...changeFrom(data, id, date, withDriver),
-      ...clearDay(data, id, date, ["driverMemberId"]),
-    ]),
-    ...guests,
-  ];
+function driverFromNowOn({ data, planner, problem: { date } }, item, memberId, weekdays) {
+  const chosen = Object.fromEntries(weekdays.map((weekday) => [weekday, memberId]));
+  const fields = { driversByWeekday: { ...item.event.driversByWeekday, ...chosen } };
+  return editEvent(data, planner, { item, date, scope: "from", fields });
 }
 
 export function driverFixes(context) {
@@ -88,7 +76,8 @@ export function earlierFix({ data, planner, problem: { date, items, type, minute
     });
   // A series has one time for all its weekdays, so it moves only if all of them need it.
   const always = trip.every(
-    ({ event }) => !event.date && event.weekdays.every((day) => repeatsOn.has(day)),
+    ({ event }) =>
+      !event.date && rideWeekdays(data, event, date).every((day) => repeatsOn.has(day)),
   );
   const start = toClock(ride.startMinute - shift);
   return [
@@ -109,16 +98,14 @@ export function sharedCarFix({ data, planner, problem: { date, items }, repeatsO
   const rides = items.flatMap((item) => tripOf(planner.day(date), item));
   // Named for the date, so that it can never be mistaken for a car shared on other days.
   const tripId = `${first.eventId.slice(0, 100)}:${date}`;
-  const weekdays = rides.flatMap(({ event }) => event.weekdays ?? []);
+  const weekdays = rides.flatMap(({ event }) => rideWeekdays(data, event, date));
   const sharedDays = weekdays.filter((day, index) => weekdays.indexOf(day) !== index);
   const always =
     rides.every(({ event }) => !event.date) &&
     repeatsOn.size > 0 &&
     sharedDays.every((day) => repeatsOn.has(day));
-  const join = ({ eventId }) => [
-    ...changeFrom(data, eventId, date, () => ({ tripId })),
-    ...clearDay(data, eventId, date, ["tripId"]),
-  ];
+  const join = (item) =>
+    editEvent(data, planner, { item, date, scope: "from", fields: { tripId } });
   return [
     {
       type: "sharedCar",

@@ -3,9 +3,8 @@ import { takesTime } from "../planner/dayItems.js";
 import { problemsOn } from "../planner/problems.js";
 import { activeMembers } from "../records/records.js";
 import { LAST_MINUTE, toClock } from "../time/dates.js";
-import { addEvents, editEvent } from "./eventEdits.js";
-
-const USUAL_RIDE_MINUTES = 20;
+import { addClass, RIDE_MINUTES } from "./addClass.js";
+import { editEvent } from "./eventEdits.js";
 
 const nextAfter = (day, { childId, endMinute }) =>
   day.items.find(
@@ -39,7 +38,7 @@ export function pickupFixes({ data, planner, problem, newRide, weekdayChoices })
     .filter((other) => other.childId !== lesson.childId && endTogether(lesson, other));
   const waiting = [lesson, ...siblings];
   const endMinute = Math.min(
-    lesson.endMinute + USUAL_RIDE_MINUTES,
+    lesson.endMinute + RIDE_MINUTES,
     ...waiting.map((item) => nextAfter(planner.day(date), item)?.startMinute ?? LAST_MINUTE),
   );
   if (endMinute <= lesson.endMinute) return [];
@@ -50,7 +49,7 @@ export function pickupFixes({ data, planner, problem, newRide, weekdayChoices })
   return activeMembers(data.members, planner.plus).map(({ id: memberId }) => {
     const add = (when) => {
       const fields = { ...ride, ...when, driverMemberId: memberId };
-      return addEvents(planner, { childIds, fields, link }, newRide.newId);
+      return addClass(data, planner, { childIds, fields, link }, newRide.newId);
     };
     return {
       type: "pickup",

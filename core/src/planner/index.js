@@ -12,6 +12,7 @@ export {
   isOnWeek,
   recordsOf,
   resolvedEvents,
+  resolveSeries,
   segmentOn,
   segmentsOf,
   seriesIdOf,

@@ -7,6 +7,7 @@ export const WHOLE_SEGMENT = {
   academyId: null,
   date: null,
   weekdays: null,
+  timesByWeekday: null,
   endsOn: null,
   location: null,
   makeupOfAbsenceId: null,
@@ -50,7 +51,7 @@ export const timesOn = (event, weekday) => event.timesByWeekday?.[weekday] ?? ev
 export const driverOn = (event, weekday) =>
   event.driversByWeekday?.[weekday] ?? event.driverMemberId ?? null;
 
-function inheriting(previous, segment, first) {
+export function inheriting(previous, segment, first) {
   const event = overlaid(previous, isSparse(segment) ? segment : { ...WHOLE_SEGMENT, ...segment });
   if (segment.date) event.weekdays = null;
   else if (segment.weekdays?.length) event.date = null;

@@ -16,3 +16,7 @@ export const RECORD_COLORS = [
   "#134E4A",
   "#581C87",
 ];
+
+/** The first colour that none of these records has. */
+export const nextColor = (records) =>
+  RECORD_COLORS.find((free) => records.every(({ color }) => color !== free)) ?? RECORD_COLORS[0];

@@ -69,7 +69,9 @@ export const startsAfresh = (record, fields) =>
 
 export function withFields(stored, fields) {
   const record = startsAfresh(stored, fields) ? {} : (stored ?? {});
-  if (!isSparse({ ...record, ...fields })) return overlaid(record, fields);
+  if (!isSparse({ ...record, ...fields })) {
+    return overlaid(isSparse(record) ? overlaid({}, record) : record, fields);
+  }
   const entries = Object.entries({ ...byKey(record), ...byKey(fields) });
   return Object.fromEntries(entries.filter(([, value]) => !isInherit(value)));
 }

@@ -1,3 +1,4 @@
 export * from "./access.js";
 export * from "./merge.js";
 export * from "./segments.js";
+export { isSameDevice, lastWriteOf } from "./writes.js";

@@ -1,7 +1,16 @@
-// Last write wins, field by field. Beside each record the server keeps its `writes`: for every field
-// the write that set it, as `{ rev, at, deviceId, memberId, keys, before? }`. `keys` are the fields
-// that the write still holds, and `before` what they were until then.
+// Last write wins, field by field, and in a per-weekday map weekday by weekday.
 import { KINDS } from "../records/kinds/index.js";
+import {
+  byKey,
+  heldValues,
+  isInherit,
+  isSparse,
+  isWeekdayMap,
+  nested,
+  startsAfresh,
+  withFields,
+} from "../records/patches.js";
+import { historyOf, isSameDevice, lastWriteOf, valuesSeen, withoutKeys } from "./writes.js";
 
 // Two people who both tap "Mark paid" or "Done" agree, though their clocks do not.
 const MARKS = ["paidAt", "doneAt", "deleted"];
@@ -20,29 +29,50 @@ export function unitsOf(collection, names) {
   return [...new Set(units)];
 }
 
-export const lastWriteOf = (writes, [name]) => writes.find(({ keys }) => keys.includes(name));
-
-export const isSameDevice = (a, b) => a.deviceId === b.deviceId && a.memberId === b.memberId;
-
-const hasSeen = (change, write) => write.rev <= change.baseRev || isSameDevice(change, write);
-
 /** When an edit was made, on the server's clock. The phone's own may be hours off. */
 export const correctedTime = ({ editedAt, sentAt }, nowMs) =>
   Math.min(nowMs, Date.parse(editedAt) + nowMs - Date.parse(sentAt));
 
-function withoutKeys(writes, names) {
-  return writes.flatMap(({ before, ...write }) => {
-    const keys = write.keys.filter((name) => !names.includes(name));
-    if (keys.length === 0) return [];
-    return [{ ...write, keys, ...(before && { before: valuesOf(before, keys) }) }];
-  });
-}
+/** Values by key as a loss names them: whole fields, and a map with only the weekdays lost. */
+export const lostFields = (values) =>
+  nested(Object.fromEntries(Object.entries(values).filter(([, value]) => !isInherit(value))));
 
 // A deletion also takes away every edit that it had not seen.
-const lossesToDeletion = (record, writes, change) =>
+const lossesToDeletion = (record, writes, change, hasSeen) =>
   writes
-    .filter((write) => write.before && !hasSeen(change, write) && !write.keys.includes("deleted"))
-    .map((write) => ({ loser: write, winner: change, fields: valuesOf(record, write.keys) }));
+    .filter((write) => write.before && !hasSeen(write) && !write.keys.includes("deleted"))
+    .map((write) => ({
+      loser: write,
+      winner: change,
+      fields: lostFields(heldValues(record, write.keys)),
+    }));
+
+function rowToMergeInto(stored, fields) {
+  if (!stored) return { record: {}, writes: [] };
+  const { record, writes = [] } = stored;
+  if (!startsAfresh(record, fields)) return { record, writes };
+  const others = Object.keys(byKey(record)).filter((key) => key !== "deleted");
+  const { seriesId, startsOn } = record;
+  return { record: { seriesId, startsOn, deleted: true }, writes: withoutKeys(writes, others) };
+}
+
+// Of a whole map, only the weekdays that differ from what its author saw are an edit.
+function editedKeys(row, fields, hasSeen) {
+  const given = byKey(fields);
+  const seen = valuesSeen(row, Object.keys(given), hasSeen);
+  const setsAll = isSparse({ ...row.record, ...fields });
+  return Object.keys(given).filter(
+    (key) => key in fields || setsAll || !isSameValue(given[key], seen[key]),
+  );
+}
+
+// What a phone had seen decides which weekdays it changed, and how a series' segments merge.
+function olderWrites(collection, writes, keys) {
+  const kept = keys.filter((key) => collection === "events" || key.includes(":"));
+  const entries = kept.map((key) => [key, historyOf(writes, key).filter((old) => "was" in old)]);
+  const older = Object.fromEntries(entries.filter(([, history]) => history.length > 0));
+  return Object.keys(older).length > 0 ? { older } : {};
+}
 
 /**
  * Merges `change` (`{ fields, baseRev, rev, at, deviceId, memberId }`) into a stored record, or into
@@ -50,45 +80,52 @@ const lossesToDeletion = (record, writes, change) =>
  * field won, and each loss, `{ loser, winner, fields }`, is an edit that no longer shows.
  */
 export function mergeChange(collection, stored, change) {
-  const { record: current = {}, writes = [] } = stored ?? {};
-  const record = { ...current };
+  const row = rowToMergeInto(stored, change.fields);
+  const { record: current, writes } = row;
+  const hasSeen = (write) => write.rev <= change.baseRev || isSameDevice(change, write);
+  const given = byKey(change.fields);
+  const won = {};
   const before = {};
   const losses = [];
 
-  for (const unit of unitsOf(collection, Object.keys(change.fields))) {
+  for (const unit of unitsOf(collection, editedKeys(row, change.fields, hasSeen))) {
     const last = lastWriteOf(writes, unit);
-    const unseen = last && !hasSeen(change, last);
+    const unseen = last && !hasSeen(last);
+    const held = heldValues(current, unit);
     // A change that names part of a unit means the rest as its author saw it.
-    const seen = (unseen && last.before) || current;
-    const intended = { ...seen, ...change.fields };
-    const differs = unit.some((name) => !agree(name, intended[name], current[name]));
+    const intended = valuesSeen(row, unit, hasSeen);
+    for (const key of unit) if (key in given) intended[key] = given[key];
+    const differs = unit.some((key) => !agree(key, intended[key], held[key]));
 
     if (unseen && change.at < last.at) {
-      if (differs) losses.push({ loser: change, winner: last, fields: valuesOf(intended, unit) });
+      if (differs) losses.push({ loser: change, winner: last, fields: lostFields(intended) });
       continue;
     }
-    if (unseen && differs) {
-      losses.push({ loser: last, winner: change, fields: valuesOf(current, unit) });
+    if (unseen && differs) losses.push({ loser: last, winner: change, fields: lostFields(held) });
+    Object.assign(before, held);
+    for (const key of unit) {
+      if (key in given || !isSameValue(intended[key], held[key])) won[key] = intended[key];
     }
-    Object.assign(before, valuesOf(current, unit));
-    for (const name of unit) if (name in intended) record[name] = intended[name];
   }
 
+  const record = withFields(current, won);
+  if (!isSparse(record)) {
+    for (const name of Object.keys(change.fields).filter(isWeekdayMap)) record[name] ??= null;
+  }
   const keys = Object.keys(before);
+  const others = withoutKeys(writes, keys);
   const deletion = lastWriteOf(writes, ["deleted"]);
   if (record.deleted && !current.deleted) {
-    losses.push(...lossesToDeletion(current, withoutKeys(writes, keys), change));
-  } else if (record.deleted && !("deleted" in change.fields) && !isSameDevice(change, deletion)) {
-    losses.push({ loser: change, winner: deletion, fields: change.fields });
+    losses.push(...lossesToDeletion(current, others, change, hasSeen));
+  } else if (record.deleted && !isSameDevice(change, deletion)) {
+    const { deleted, ...content } = change.fields;
+    const isEdit = deleted === undefined || startsAfresh(current, change.fields);
+    if (isEdit) losses.push({ loser: change, winner: deletion, fields: lostFields(content) });
   }
 
   const { rev, at, deviceId, memberId } = change;
-  const write = { rev, at, deviceId, memberId, keys, ...(stored && { before }) };
+  const history = stored && { before, ...olderWrites(collection, writes, keys) };
+  const write = { rev, at, deviceId, memberId, keys, ...history };
   const applied = keys.length > 0;
-  return {
-    record,
-    writes: applied ? [...withoutKeys(writes, keys), write] : writes,
-    applied,
-    losses,
-  };
+  return { record, writes: applied ? [...others, write] : writes, applied, losses };
 }

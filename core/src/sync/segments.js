@@ -1,73 +1,148 @@
-// A "from this day" segment is a copy of the series as its author saw it. When the other parent
-// edits the series at the same time, the copy would hide that edit from its first day on. These
-// rules carry the edit into the copy, wherever the copy's author had left the value alone.
-//
-// They work on stored rows, `{ id, record, writes }`. `knows(write)` says whether the author of the
-// edits in hand had seen a write.
-import { bySegmentOrder } from "../planner/series.js";
+// Two edits to one series can land in different records, where neither meets the other and the
+// later segment hides the earlier one. So the series is merged as a whole, date by date, from three
+// versions: the one that the author saw, the author's, and the server's. Whichever side changed a
+// field has it; where both did, the later edit does, and the other is a loss.
+import { inheriting, resolveSeries, seriesIdOf, standingOn } from "../planner/series.js";
 import { recordSchemas } from "../records/kinds/index.js";
-import { isSameValue, lastWriteOf, unitsOf, valuesOf } from "./merge.js";
+import { byKey, keysOf, withFields } from "../records/patches.js";
+import { isSameValue, lostFields, unitsOf, valuesOf } from "./merge.js";
+import { lastWriteOf, valuesSeen } from "./writes.js";
 
-// A segment's first day is its own, so the fields that say when are carried one by one.
-const WHEN = ["date", "weekdays", "startsOn", "endsOn"];
-const CARRIED_UNITS = [
-  ["weekdays"],
-  ["endsOn"],
-  ...unitsOf(
-    "events",
-    Object.keys(recordSchemas.events.shape).filter((name) => ![...WHEN, "seriesId"].includes(name)),
-  ),
-];
+const OWN_FIELDS = ["seriesId", "startsOn", "source"];
+const UNITS = unitsOf(
+  "events",
+  Object.keys(recordSchemas.events.shape)
+    .filter((name) => !OWN_FIELDS.includes(name))
+    .flatMap(keysOf),
+);
 
-/** The write that made a segment, or brought it back. */
-export const makingOf = ({ writes = [] }) => lastWriteOf(writes, ["deleted"]) ?? writes[0];
+const isLive = (record) => !record.deleted;
+const latest = (writes) => writes.reduce((a, b) => (b.at >= a.at ? b : a));
 
-function standingBefore(rows, segment) {
-  const precedes = (a, b) => bySegmentOrder(a.record, b.record) < 0;
-  let latest;
-  for (const row of rows) {
-    if (precedes(row, segment) && (!latest || precedes(latest, row))) latest = row;
-  }
-  return latest;
+function recordSeen(row, knows) {
+  const keys = (row.writes ?? []).flatMap((write) => write.keys.flatMap(keysOf));
+  const making = lastWriteOf(row.writes ?? [], ["seriesId"]);
+  if (row.record.seriesId && making && !making.before && !knows(making)) return [];
+  const { seriesId, startsOn, ...seen } = valuesSeen(row, keys, knows);
+  return [withFields(row.record, seen)];
 }
 
-function asSeen({ record, writes = [] }, knows) {
-  return Object.assign({}, record, ...writes.map((write) => (knows(write) ? null : write.before)));
+function withChanges(records, changes) {
+  const byId = new Map(records.map((record) => [record.id, record]));
+  for (const { id, fields } of changes) byId.set(id, { ...withFields(byId.get(id), fields), id });
+  return [...byId.values()];
 }
 
-function carriesInto(segment, copied, source) {
-  const differ = (a, b, unit) => unit.some((name) => !isSameValue(a[name], b[name]));
-  return CARRIED_UNITS.filter(
-    (unit) => !differ(segment.record, copied, unit) && differ(source.record, copied, unit),
-  ).map((unit) => {
-    const fields = valuesOf(source.record, unit);
-    const isOutlived = fields.endsOn < segment.record.startsOn;
-    return {
-      id: segment.id,
-      fields: isOutlived ? { deleted: true } : fields,
-      write: lastWriteOf(source.writes ?? [], unit) ?? makingOf(source),
-    };
-  });
+/** One version of the series. `writesTo(id)` gives the writes to a record that set it apart. */
+function versionOf(records, writesTo) {
+  const segments = resolveSeries(records.filter(isLive));
+  const flat = new Map(segments.map((segment) => [segment, byKey(segment)]));
+  const writesUpTo = (date, unit) =>
+    segments
+      .filter(({ startsOn }) => !(startsOn > date))
+      .map(({ id }) => writesTo(id).filter(({ keys }) => unit.some((key) => keys.includes(key))));
+  return {
+    exists: segments.length > 0,
+    valuesOn: (date, unit) => valuesOf(flat.get(standingOn(segments, date)), unit),
+    // With no write to the unit, a segment was deleted or brought back.
+    writeOn: (date, unit) =>
+      latest(
+        writesUpTo(date, unit).findLast((writes) => writes.length > 0) ??
+          records.flatMap(({ id }) => writesTo(id)),
+      ),
+  };
+}
+
+/** The edit that a unit has on a date and the one that it beat, or null if neither side made one. */
+function verdictOn(date, unit, seen, sides) {
+  const edits = sides
+    .map((side) => ({ side, values: side.valuesOn(date, unit) }))
+    .filter(({ values }) => !isSameValue(values, seen.valuesOn(date, unit)))
+    .map(({ side, values }) => ({ side, values, write: side.writeOn(date, unit) }))
+    .sort((a, b) => b.write.at - a.write.at);
+  const [winner, loser] = edits;
+  if (!winner) return null;
+  return { unit, winner, loser: loser && !isSameValue(loser.values, winner.values) && loser };
+}
+
+const lossOf = (id, loser, winner) => ({
+  id,
+  loser: loser.write,
+  winner: winner.write,
+  fields: lostFields(loser.values),
+});
+
+/** A segment that begins after a last day that the other side set has no days left. */
+function outlived(record, verdicts) {
+  const ending = verdicts.find(({ unit }) => unit[0] === "endsOn")?.winner;
+  if (!(ending?.values.endsOn < record.startsOn)) return null;
+  const edits = verdicts.flatMap(({ winner, loser }) => [winner, loser]);
+  const lost = edits.filter((edit) => edit && edit.side !== ending.side);
+  return {
+    carries: [{ id: record.id, fields: { deleted: true }, write: ending.write }],
+    losses: lost.map((edit) => lossOf(record.id, edit, ending)),
+  };
 }
 
 /**
- * What to carry after one member's edits to a series, given its live rows before and after them.
- * Each entry is `{ id, fields, write }`, with the write that the values come from.
+ * Squares one member's `changes` (`{ id, fields, at, deviceId, memberId }`) to a series with the
+ * writes that they did not `know`. `before` and `after` are the series' rows around those changes,
+ * deleted ones too. Gives null if there is nothing to square, else the `carries`
+ * (`{ id, fields, write }`) that the later segments need, and their `losses`.
  */
-export function carriedEdits(before, after, knows) {
-  const oldIds = new Set(before.map(({ id }) => id));
-  const isKnown = (row) => !row.record.seriesId || !makingOf(row) || knows(makingOf(row));
-  const [knownBefore, knownAfter] = [before.filter(isKnown), after.filter(isKnown)];
+export function mergeSeries({ before, after, changes, knows }) {
+  const unseenIn = (row) => (row?.writes ?? []).filter((write) => !knows(write));
+  if (!before.some((row) => unseenIn(row).length > 0)) return null;
+  const seenRecords = before.flatMap((row) => recordSeen(row, knows));
+  const seen = versionOf(seenRecords, () => []);
+  const mine = versionOf(withChanges(seenRecords, changes), (id) =>
+    changes
+      .filter((change) => change.id === id)
+      .map(({ fields, at, deviceId, memberId }) => {
+        return { at, deviceId, memberId, keys: Object.keys(byKey(fields)) };
+      }),
+  );
+  const theirs = versionOf(
+    before.map(({ record }) => record),
+    (id) => unseenIn(before.find((row) => row.id === id)),
+  );
+  const records = after.map(({ record }) => record).filter(isLive);
+  const merged = resolveSeries(records);
+  if (merged.length === 0 || ![seen, mine, theirs].every(({ exists }) => exists)) return null;
 
-  return after.flatMap((segment) => {
-    const isNew = !oldIds.has(segment.id);
-    const mayHideEdits = segment.record.seriesId && (isNew || !isKnown(segment));
-    const original = mayHideEdits && standingBefore(knownBefore, segment);
-    if (!original) return [];
-    if (isNew) {
-      return carriesInto(segment, asSeen(original, knows), standingBefore(before, segment));
+  const first = records.find((record) => seriesIdOf(record) === record.id);
+  const result = { carries: [], losses: [] };
+  const told = new Set();
+  let previous = first;
+  for (const { id } of merged) {
+    let record = records.find((candidate) => candidate.id === id);
+    if (record === first) {
+      previous = first;
+      continue;
     }
-    const edited = standingBefore(knownAfter, segment);
-    return edited ? carriesInto(segment, original.record, edited) : [];
-  });
+    const verdicts = UNITS.map((unit) => verdictOn(record.startsOn, unit, seen, [mine, theirs]));
+    const decided = verdicts.filter(Boolean);
+    const ended = outlived(record, decided);
+    if (ended) {
+      result.carries.push(...ended.carries);
+      result.losses.push(...ended.losses);
+      continue;
+    }
+    const shown = byKey(inheriting(previous, record, first));
+    UNITS.forEach((unit, index) => {
+      const { winner, loser } = verdicts[index] ?? {};
+      const values = winner?.values ?? seen.valuesOn(record.startsOn, unit);
+      if (!isSameValue(values, valuesOf(shown, unit))) {
+        const write = (winner?.side ?? mine).writeOn(record.startsOn, unit);
+        result.carries.push({ id, fields: values, write });
+        record = withFields(record, values);
+      }
+      // A loss that runs through several segments is told at the first.
+      const edit = loser && JSON.stringify([loser.write.memberId, loser.values]);
+      if (edit && !told.has(edit)) result.losses.push(lossOf(id, loser, winner));
+      told.add(edit);
+    });
+    previous = inheriting(previous, record, first);
+  }
+  return result;
 }

@@ -1,5 +1,5 @@
 // Small builders for planner tests. March 2027 begins on a Monday.
-import { applyChanges, createPlanner } from "../../src/index.js";
+import { applyChanges, createPlanner, editEvent } from "../../src/index.js";
 
 export const family = (records = {}) => ({
   members: [
@@ -62,3 +62,10 @@ export const linesOn = (data, date) =>
   createPlanner(data)
     .day(date)
     .items.map(({ eventId, start, end, status }) => `${eventId} ${start}-${end} ${status}`);
+
+/** The changes that saving the edit form makes, as opened on `date`. */
+export function editOf(data, eventId, date, scope, fields, more) {
+  const planner = createPlanner(data);
+  const item = planner.item(eventId, date);
+  return editEvent(data, planner, { item, date, scope, fields, ...more });
+}

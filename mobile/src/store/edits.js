@@ -1,4 +1,15 @@
-import { checkRecord, isSameValue, unitsOf, valuesOf } from "@family-planner/core";
+import {
+  byKey,
+  checkRecord,
+  heldValues,
+  isSameValue,
+  recordSchemas,
+  seriesIdOf,
+  startsAfresh,
+  unitsOf,
+  valuesOf,
+  withFields,
+} from "@family-planner/core";
 
 import { replay } from "./selectors.js";
 
@@ -8,8 +19,9 @@ const EXCEPTION_KEY_FIELDS = ["eventId", "date", "deleted"];
  * Only what differs is sent, so that saving a form does not overwrite the other parent's edit to
  * another field. Fields that make sense only together travel together.
  */
-function changedNames(collection, before, after, given) {
-  const changed = given.filter((name) => !isSameValue(before[name], after[name]));
+function changedKeys(collection, before, after, given) {
+  const [was, is] = [heldValues(before, given), heldValues(after, given)];
+  const changed = given.filter((key) => !isSameValue(was[key], is[key]));
   return unitsOf(collection, changed).flat();
 }
 
@@ -26,20 +38,29 @@ function resolve(collection, before, input) {
   if (input.deleted)
     return wasLive ? { fields: { deleted: true }, undo: { deleted: false } } : null;
 
-  const checked = checkRecord(collection, { ...before, ...input });
+  const checked = checkRecord(collection, withFields(before, input));
   if (!checked.ok) return { fields: input, error: checked.error };
   const after = checked.fields;
-  const given = Object.keys(input).filter((name) => name in after);
+  const { shape } = recordSchemas[collection];
+  const given = Object.keys(byKey(input)).filter((key) => key.split(":")[0] in shape);
 
   if (wasLive) {
-    const names = changedNames(collection, before, after, given);
-    return names.length > 0
-      ? { fields: valuesOf(after, names), undo: valuesOf(before, names) }
+    const keys = changedKeys(collection, before, after, given);
+    return keys.length > 0
+      ? { fields: heldValues(after, keys), undo: heldValues(before, keys) }
       : null;
   }
-  const content = before ? valuesOf(after, given) : after;
+  const content = before && !startsAfresh(before, input) ? heldValues(after, given) : after;
   const fields = input.deleted === false ? { ...content, deleted: false } : content;
   return { fields, undo: undoOfCreation(collection, fields) };
+}
+
+/** The newest revision of a series that the edit was made on. The cursor may move before it is sent. */
+function seriesRev(stored = {}, event) {
+  const entries = Object.values(stored).filter(
+    ({ record }) => seriesIdOf(record) === seriesIdOf(event),
+  );
+  return Math.max(0, ...entries.map(({ rev }) => rev));
 }
 
 /** Turns `{ collection, id, fields }` edits into outbox entries and the edits that undo them. */
@@ -62,10 +83,13 @@ export function prepareChanges({ copy, outbox }, edits, { newId, now }) {
     const { fields, error } = resolved;
     const baseRev = stored?.[id]?.rev ?? 0;
     const editedAt = new Date(now()).toISOString();
-    const change = { changeId: newId(), collection, id, baseRev, editedAt, fields };
+    const seen = collection === "events" && {
+      seenRev: seriesRev(stored, { ...before, ...input, id }),
+    };
+    const change = { changeId: newId(), collection, id, baseRev, ...seen, editedAt, fields };
     changes.push(error ? { ...change, error } : change);
     if (error) continue;
-    views[collection].set(id, { ...before, ...fields, id });
+    views[collection].set(id, { ...withFields(before, fields), id });
     undo.unshift({ collection, id, fields: resolved.undo });
   }
   return { changes, undo };

@@ -8,6 +8,7 @@ import {
   PLANNER_COLLECTIONS,
   plannerFor,
   stamped,
+  withFields,
 } from "@family-planner/core";
 import { lruMemoize } from "@reduxjs/toolkit";
 
@@ -22,7 +23,12 @@ export function replay(collection, entriesById = {}, changes) {
   const records = new Map(Object.values(entriesById).map(({ record }) => [record.id, record]));
   for (const { id, fields, editedAt } of changes) {
     const before = records.get(id);
-    const after = stamped(collection, before, { ...before, ...fields, id }, Date.parse(editedAt));
+    const after = stamped(
+      collection,
+      before,
+      { ...withFields(before, fields), id },
+      Date.parse(editedAt),
+    );
     // An edit to a record that the server has since lost must not show as half a record.
     const appears = !after.deleted && (!before || before.deleted);
     if (!appears || checkRecord(collection, after).ok) records.set(id, after);

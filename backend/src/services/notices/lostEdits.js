@@ -1,10 +1,12 @@
 import {
   isSameDevice,
   isSameValue,
+  isWeekdayMap,
   lastWriteOf,
   REFERENCES,
   schoolChildId,
   seriesIdOf,
+  weekdayKey,
 } from "#core";
 
 const recordOf = (draft, collection, id) => (id ? draft.row(collection, id)?.record : undefined);
@@ -48,9 +50,20 @@ function worthTelling(fields, record) {
   return entries.length > 0 || record.deleted ? Object.fromEntries(entries) : fields;
 }
 
+/** Each weekday of a map is lost on its own. */
+function together(earlier = {}, later) {
+  const joined = ([name, value]) => [
+    name,
+    isWeekdayMap(name) && value ? { ...earlier[name], ...value } : value,
+  ];
+  return { ...earlier, ...Object.fromEntries(Object.entries(later).map(joined)) };
+}
+
 // A phone's queue may lose a field with one change and win it back with the next.
 function wasWonBack(row, { loser, fields }) {
-  const last = lastWriteOf(row.writes, Object.keys(fields));
+  const [[name, value] = []] = Object.entries(fields);
+  const key = name && isWeekdayMap(name) ? weekdayKey(name, Object.keys(value ?? {})[0]) : name;
+  const last = lastWriteOf(row.writes, [key]);
   return !row.record.deleted && Boolean(last) && isSameDevice(last, loser);
 }
 
@@ -64,7 +77,7 @@ export function notifyLostEdits(draft, losses) {
     const key = `${loser.memberId}/${collection}/${id}`;
     const other = winner.memberId !== loser.memberId && draft.get("members", winner.memberId);
     const { record } = row;
-    const lost = { ...notices.get(key)?.params.lost, ...worthTelling(fields, record) };
+    const lost = together(notices.get(key)?.params.lost, worthTelling(fields, record));
     notices.set(key, {
       memberId: loser.memberId,
       type: "lostEdit",

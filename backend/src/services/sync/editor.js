@@ -10,6 +10,7 @@ import {
   recordSchemas,
   stamped,
   valuesOf,
+  withDayOffset,
 } from "#core";
 import { refusal } from "../../utils/ApiError.js";
 import { actingMember } from "../family/members.service.js";
@@ -17,7 +18,13 @@ import { isLive } from "../../engine/state.js";
 import { notifyLostEdits } from "../notices/lostEdits.js";
 import { checkPermission } from "./permissions.js";
 import { reconcileSeries } from "./series.js";
-import { checkMerged, checkReferences, checkRoomFor, cleanFields } from "./validation.js";
+import {
+  checkInherited,
+  checkMerged,
+  checkReferences,
+  checkRoomFor,
+  cleanFields,
+} from "./validation.js";
 
 const LONGEST_BACKDATING_MS = 30 * DAY_MS;
 const EXCEPTION_ID = /^(.+):(\d{4}-\d\d-\d\d)$/;
@@ -39,7 +46,7 @@ function withoutEcho(draft, { id, fields }) {
 function asExceptionFields(id, fields) {
   if (fields.deleted === true) return { ...valuesOf({}, OVERRIDES), deleted: true };
   const [, eventId, date] = EXCEPTION_ID.exec(id) ?? [];
-  return { eventId, date, deleted: false, ...fields };
+  return { eventId, date, deleted: false, ...withDayOffset(fields) };
 }
 
 /** Loads what these changes, not yet checked, can read. */
@@ -52,7 +59,7 @@ const loadFor = (draft, changes) =>
     ),
   );
 
-function applyChange(draft, member, change) {
+function applyChange(draft, member, change, applied) {
   const { collection, id } = change;
   if (!Object.hasOwn(recordSchemas, collection)) throw refusal("unknownCollection", "collection");
   let given = withoutEcho(draft, change);
@@ -74,12 +81,14 @@ function applyChange(draft, member, change) {
   const editedAt = Math.max(change.at, draft.now - LONGEST_BACKDATING_MS);
   const checked = checkMerged(collection, id, merged.record);
   const record = stamped(collection, stored?.record, checked, editedAt);
+  checkInherited(draft, record);
   checkReferences(draft, fields);
   if (!record.deleted && !isLive(row)) checkRoomFor(draft, collection);
   if (merged.applied) {
     const deletedAt = record.deleted ? (row.deletedAt ?? draft.now) : undefined;
     draft.setRow({ collection, id, record, writes: merged.writes, deletedAt });
   }
+  applied.push({ ...change, fields });
   return merged.losses.map((loss) => ({ ...loss, collection, id }));
 }
 
@@ -97,12 +106,13 @@ export async function editAs(
   const member = actingMember(draft, memberId);
   await loadFor(draft, changes);
   const losses = [];
+  const applied = [];
   draft.author = member;
   const apply = (change) => {
-    losses.push(...applyChange(draft, member, { ...change, memberId, deviceId }));
+    losses.push(...applyChange(draft, member, { ...change, memberId, deviceId }, applied));
   };
   const result = await work(apply);
   draft.knows = (write) => write.rev <= seenRev || isSameDevice(write, { memberId, deviceId });
-  notifyLostEdits(draft, [...losses, ...reconcileSeries(draft, draft.knows)]);
+  notifyLostEdits(draft, [...reconcileSeries(draft, applied, losses)]);
   return result;
 }

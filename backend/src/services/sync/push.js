@@ -3,10 +3,12 @@ import { correctedTime, field } from "#core";
 import { ApiError, parseInput } from "../../utils/ApiError.js";
 import { editAs } from "./editor.js";
 
+const revision = z.int("range:0:9007199254740991").min(0, "range:0:9007199254740991").nullish();
 const changeSchema = z.object({
   collection: z.string("required"),
   id: field.recordId,
-  baseRev: z.int("range:0:9007199254740991").min(0, "range:0:9007199254740991").nullish(),
+  baseRev: revision,
+  seenRev: revision,
   editedAt: field.instant.nullish(),
   fields: z.record(z.string(), z.unknown(), "required"),
 });
@@ -25,9 +27,10 @@ export async function push({ families, now }, { familyId, memberId, call, positi
 
   function resultOf(apply, input) {
     try {
-      const { baseRev, editedAt, ...change } = parseInput(changeSchema, input);
+      const { baseRev, seenRev, editedAt, ...change } = parseInput(changeSchema, input);
       const at = correctedTime({ editedAt: editedAt ?? sentAt, sentAt }, receivedAt);
-      apply({ ...change, baseRev: (sharesHistory && baseRev) || 0, at });
+      const seen = sharesHistory ? { baseRev: baseRev ?? 0, seenRev } : { baseRev: 0 };
+      apply({ ...change, ...seen, at });
       return { ok: true };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;

@@ -1,4 +1,4 @@
-import { addEvents, isDate } from "@family-planner/core";
+import { addClass, isDate } from "@family-planner/core";
 import { useLocalSearchParams } from "expo-router";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { itemTitle } from "@/components/day";
@@ -15,6 +15,7 @@ import showFirstError from "./showFirstError";
 
 function NewEventForm({ initialValues, link, from, onAddAnother }) {
   const { t } = useText();
+  const data = useFamilyData();
   const planner = usePlanner();
   const form = useCheckedForm(eventFormSchema, initialValues);
   const leave = useLeaveGuard(form.formState.isDirty);
@@ -22,19 +23,20 @@ function NewEventForm({ initialValues, link, from, onAddAnother }) {
   const draftChanges = useCallback(
     (fields, values) => {
       let count = 0;
-      return addEvents(
+      return addClass(
+        data,
         planner,
         { childIds: values.childId, fields, link },
         () => `draft${count++}`,
       );
     },
-    [planner, link],
+    [data, planner, link],
   );
   const saveThen = (next) =>
     form.handleSubmit((fields) => {
       const values = form.getValues();
       saveWithUndo(
-        addEvents(planner, { childIds: values.childId, fields, link }, newId),
+        addClass(data, planner, { childIds: values.childId, fields, link }, newId),
         t("event.saved", { title: fields.title }),
       );
       if (!link) remember(values);

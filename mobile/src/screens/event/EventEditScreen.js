@@ -1,4 +1,11 @@
-import { changedFields, editEvent, editScopes, formatDate, segmentsOf } from "@family-planner/core";
+import {
+  changedFields,
+  editEvent,
+  editScopes,
+  formatDate,
+  editValues,
+  segmentsOf,
+} from "@family-planner/core";
 import { useCallback, useMemo, useState } from "react";
 import { itemTitle } from "@/components/day";
 import { useCheckedForm, useLeaveGuard } from "@/components/form";
@@ -20,14 +27,10 @@ function EditEventForm({ item, date }) {
   const planner = usePlanner();
   const today = useToday();
   const segments = segmentsOf(data, item.eventId);
-  const { endsOn } = segments[segments.length - 1];
   const opened = useMemo(() => {
-    const values = valuesOf(
-      { ...item.event, start: item.start, end: item.end, endsOn },
-      { date, today },
-    );
+    const values = valuesOf(editValues(data, item, date), { date, today });
     return { values, fields: eventFormSchema.parse(values) };
-  }, [item, endsOn, date, today]);
+  }, [data, item, date, today]);
   const form = useCheckedForm(eventFormSchema, opened.values);
   const leave = useLeaveGuard(form.formState.isDirty);
   const [asking, setAsking] = useState(null);
@@ -50,7 +53,9 @@ function EditEventForm({ item, date }) {
   };
   const handleSave = form.handleSubmit((entered) => {
     const fields = changedFields(opened.fields, entered);
-    const scopes = editScopes(item.event, fields);
+    const scopes = editScopes(item.event, fields).filter((scope) =>
+      ["day", "from", "all"].includes(scope),
+    );
     if (Object.keys(fields).length === 0) leave();
     else if (item.event.date) save("all", fields);
     else setAsking({ scopes, fields });
