@@ -1,6 +1,6 @@
 // "Time to leave", before each of a member's own rides. Only their phone schedules these.
 import { tripOf } from "../planner/upcoming.js";
-import { findRecord } from "../records/records.js";
+import { findRecord, isPlusActive } from "../records/records.js";
 import { MINUTE_MS, addDays, datesBetween, instantOf, koreanDate } from "../time/dates.js";
 
 const DAYS_AHEAD = 7;
@@ -21,6 +21,8 @@ function carsOf(day, memberId) {
 export function leaveRemindersAhead(data, planner, memberId, nowMs) {
   const leaveMinutes = findRecord(data.settings, memberId)?.leaveMinutes;
   if (leaveMinutes == null) return [];
+  // A guardian's rides end with the plan, and their phone then stops syncing.
+  const isParent = findRecord(data.members, memberId).role === "parent";
   const today = koreanDate(nowMs);
   const reminderFor = (date) => (rides) => {
     const [{ eventId: rideId, start, title, travelMinutes }] = rides;
@@ -36,5 +38,5 @@ export function leaveRemindersAhead(data, planner, memberId, nowMs) {
   };
   return datesBetween(today, addDays(today, DAYS_AHEAD))
     .flatMap((date) => carsOf(planner.day(date), memberId).map(reminderFor(date)))
-    .filter(({ at }) => at > nowMs);
+    .filter(({ at }) => at > nowMs && (isParent || isPlusActive(data.family, at)));
 }

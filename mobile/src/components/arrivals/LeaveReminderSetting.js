@@ -10,7 +10,7 @@ import { askToNotify } from "@/services/notification.service";
 import { runChores } from "@/services/wakeup.service";
 
 const USUAL_MINUTES = 10;
-const CHOICES = [5, 10, 15, 20, 30, 45, 60];
+const CHOICES = [5, 10, 15, 20, 30, 60];
 
 async function turnOn() {
   saveMySettings({ leaveMinutes: USUAL_MINUTES });

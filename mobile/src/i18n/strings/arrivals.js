@@ -195,7 +195,7 @@ export default {
     },
     pinHere: {
       title: "{{name}}에는 아직 핀이 없어요",
-      message: "지금 있는 곳에 핀을 놓으면 다음부터 도착 알림이 알아챌 수 있어요.",
+      message: "지금 있는 곳에 핀을 놓으면 다음부터는 도착을 자동으로 알릴 수 있어요.",
       action: "여기에 핀 놓기",
       pinned: "{{name}}에 핀을 놓았어요",
     },
