@@ -7,7 +7,7 @@ test("three phones on a bad network end equal to the server, with no edit lost",
   const server = await startTestServer(t);
   const run = await createSimulation(server);
   const tallies = [];
-  for (let seed = 1; seed <= 8; seed += 1) tallies.push(await run(seed));
+  for (let seed = 1; seed <= 12; seed += 1) tallies.push(await run(seed));
 
   for (const name of Object.keys(tallies[0])) {
     assert.ok(

@@ -4,7 +4,6 @@ import {
   heldValues,
   isSameValue,
   recordSchemas,
-  seriesIdOf,
   startsAfresh,
   unitsOf,
   valuesOf,
@@ -55,19 +54,18 @@ function resolve(collection, before, input) {
   return { fields, undo: undoOfCreation(collection, fields) };
 }
 
-/** The newest revision of a series that the edit was made on. The cursor may move before it is sent. */
-function seriesRev(stored = {}, event) {
-  const entries = Object.values(stored).filter(
-    ({ record }) => seriesIdOf(record) === seriesIdOf(event),
-  );
-  return Math.max(0, ...entries.map(({ rev }) => rev));
-}
+/** What the edit was made on. The cursor would not say, as it may move before the edit is sent. */
+const newestRev = (collections) =>
+  Object.values(collections)
+    .flatMap(Object.values)
+    .reduce((newest, { rev }) => Math.max(newest, rev), 0);
 
 /** Turns `{ collection, id, fields }` edits into outbox entries and the edits that undo them. */
 export function prepareChanges({ copy, outbox }, edits, { newId, now }) {
   const changes = [];
   const undo = [];
   const views = {};
+  const seenRev = newestRev(copy.collections);
   for (const { collection, id, fields: input } of edits) {
     const stored = copy.collections[collection];
     views[collection] ??= replay(
@@ -83,10 +81,7 @@ export function prepareChanges({ copy, outbox }, edits, { newId, now }) {
     const { fields, error } = resolved;
     const baseRev = stored?.[id]?.rev ?? 0;
     const editedAt = new Date(now()).toISOString();
-    const seen = collection === "events" && {
-      seenRev: seriesRev(stored, { ...before, ...input, id }),
-    };
-    const change = { changeId: newId(), collection, id, baseRev, ...seen, editedAt, fields };
+    const change = { changeId: newId(), collection, id, baseRev, seenRev, editedAt, fields };
     changes.push(error ? { ...change, error } : change);
     if (error) continue;
     views[collection].set(id, { ...withFields(before, fields), id });

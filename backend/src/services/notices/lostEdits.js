@@ -60,7 +60,8 @@ function together(earlier = {}, later) {
 }
 
 // A phone's queue may lose a field with one change and win it back with the next.
-function wasWonBack(row, { loser, fields }) {
+function wasWonBack(row, { loser, fields, stranded }) {
+  if (stranded) return false;
   const [[name, value] = []] = Object.entries(fields);
   const key = name && isWeekdayMap(name) ? weekdayKey(name, Object.keys(value ?? {})[0]) : name;
   const last = lastWriteOf(row.writes, [key]);

@@ -107,12 +107,14 @@ export async function editAs(
   await loadFor(draft, changes);
   const losses = [];
   const applied = [];
+  const author = { memberId, deviceId, rev: draft.rev };
   draft.author = member;
   const apply = (change) => {
     losses.push(...applyChange(draft, member, { ...change, memberId, deviceId }, applied));
   };
   const result = await work(apply);
-  draft.knows = (write) => write.rev <= seenRev || isSameDevice(write, { memberId, deviceId });
-  notifyLostEdits(draft, [...reconcileSeries(draft, applied, losses)]);
+  author.seenRev = Math.min(seenRev, ...applied.map((change) => change.seenRev ?? Infinity));
+  draft.knows = (write) => write.rev <= author.seenRev || isSameDevice(write, author);
+  notifyLostEdits(draft, reconcileSeries(draft, author, applied, losses));
   return result;
 }

@@ -1,6 +1,13 @@
 // One parent may add to a child, class or academy that the other has deleted. Nothing stays stored
 // without its owner, its author is told, and undoing the deletion brings it back.
-import { lastWriteOf, mergeChange, OWNED_COLLECTIONS, ownerOf, valuesOf } from "#core";
+import {
+  heldValues,
+  lastWriteOf,
+  lostFields,
+  mergeChange,
+  OWNED_COLLECTIONS,
+  ownerOf,
+} from "#core";
 import { isLive } from "../../engine/state.js";
 
 const OWNERS = ["children", "academies", "events", "members"];
@@ -39,7 +46,7 @@ function lossesOf(draft, row, owner) {
     id: row.id,
     loser: write,
     winner: deletionOf(owner) ?? {},
-    fields: valuesOf(row.record, write.keys),
+    fields: lostFields(heldValues(row.record, write.keys)),
     owner: owner.record,
   }));
 }

@@ -1,4 +1,12 @@
-import { checkRecord, isSameDevice, mergeChange, mergeSeries, seriesIdOf } from "#core";
+import {
+  checkRecord,
+  isSameDevice,
+  koreanDate,
+  mergeChange,
+  mergeSeries,
+  seriesIdOf,
+  strandedEdits,
+} from "#core";
 import { isLive } from "../../engine/state.js";
 
 function carry(draft, { id, fields, write: { at, deviceId, memberId } }) {
@@ -9,39 +17,70 @@ function carry(draft, { id, fields, write: { at, deviceId, memberId } }) {
   draft.setRow({ ...row, record, writes, deletedAt: record.deleted ? draft.now : undefined });
 }
 
-/**
- * Squares the `applied` changes to repeating events with what their author had not yet seen.
- * Returns `losses` with those of each such series' segments replaced by what the whole series lost.
- */
-export function reconcileSeries(draft, applied, losses) {
-  const changes = applied.filter(({ collection }) => collection === "events");
-  if (changes.length === 0) return losses;
-  const seriesOf = ({ id }) => seriesIdOf(draft.row("events", id)?.record ?? { id });
-  // A tombstone whose content was dropped has no writes.
-  const rows = [...draft.tables.events.values()].filter((row) => row.writes || isLive(row));
-  let standing = losses;
+// A tombstone whose content was dropped has no writes.
+const withContent = (rows) => [...rows].filter((row) => row?.writes);
 
-  for (const seriesId of new Set(changes.map(seriesOf))) {
-    const own = changes.filter((change) => seriesOf(change) === seriesId);
-    const after = rows.filter((row) => seriesIdOf(row.record) === seriesId);
-    const seenRev = Math.min(...own.map((change) => change.seenRev ?? Infinity));
-    const merged = mergeSeries({
-      before: after.map(({ id }) => draft.rowBefore("events", id)).filter((row) => row?.writes),
-      after,
-      changes: own,
-      knows: (write) => isSameDevice(write, own[0]) || (draft.knows(write) && write.rev <= seenRev),
-    });
-    if (!merged) continue;
-    const segmentIds = after
-      .filter((row) => isLive(row) && row.id !== seriesId)
-      .map(({ id }) => id);
-    for (const edit of merged.carries) carry(draft, edit);
-    standing = [
-      ...standing.filter(
-        ({ collection, id }) => collection !== "events" || !segmentIds.includes(id),
-      ),
-      ...merged.losses.map((loss) => ({ ...loss, collection: "events" })),
-    ];
+const rowsBefore = (draft, rows) =>
+  withContent(rows.map(({ id }) => draft.rowBefore("events", id)));
+
+/** Where a series has edits that the author had not seen, its segments' losses are decided anew. */
+function squareSeries(draft, seriesId, changes, losses) {
+  const after = withContent(draft.tables.events.values()).filter(
+    ({ record }) => seriesIdOf(record) === seriesId,
+  );
+  const merged = mergeSeries({
+    before: rowsBefore(draft, after),
+    after,
+    changes,
+    knows: draft.knows,
+  });
+  if (!merged) return losses;
+  const segmentIds = after.filter((row) => isLive(row) && row.id !== seriesId).map(({ id }) => id);
+  for (const edit of merged.carries) carry(draft, edit);
+  return [
+    ...losses.filter(({ collection, id }) => collection !== "events" || !segmentIds.includes(id)),
+    ...merged.losses.map((loss) => ({ ...loss, collection: "events" })),
+  ];
+}
+
+function strandedBy(draft, classId, author) {
+  const { children, events, exceptions } = draft.data;
+  const rides = events.filter(({ forEventId }) => forEventId === classId);
+  const seriesIds = new Set([classId, ...rides.map(seriesIdOf)]);
+  const after = withContent(draft.tables.events.values()).filter(({ record }) =>
+    seriesIds.has(seriesIdOf(record)),
+  );
+  const days = exceptions.filter(({ eventId }) => seriesIds.has(eventId));
+  return strandedEdits({
+    children,
+    before: rowsBefore(draft, after),
+    after,
+    days: withContent(days.map(({ id }) => draft.row("exceptions", id))),
+    isNew: (write) => write.rev > author.rev && isSameDevice(write, author),
+    knows: draft.knows,
+    today: koreanDate(draft.now),
+  });
+}
+
+/**
+ * Squares the `applied` changes to repeating events with what their `author` had not yet seen, and
+ * gives `losses` as they stand afterwards. `author.rev` is the family's revision before them.
+ */
+export function reconcileSeries(draft, author, applied, losses) {
+  if (author.seenRev >= author.rev) return losses;
+  const seriesOf = ({ collection, id }) => {
+    const record = draft.row(collection, id)?.record ?? { id };
+    return record.eventId ?? seriesIdOf(record);
+  };
+  const changesTo = (name) => applied.filter(({ collection }) => collection === name);
+  let standing = losses;
+  for (const seriesId of new Set(changesTo("events").map(seriesOf))) {
+    const changes = changesTo("events").filter((change) => seriesOf(change) === seriesId);
+    standing = squareSeries(draft, seriesId, changes, standing);
   }
-  return standing;
+  const classIds = [...changesTo("events"), ...changesTo("exceptions")]
+    .map(seriesOf)
+    .map((id) => draft.row("events", id)?.record.forEventId ?? id)
+    .filter((id) => isLive(draft.row("events", id)));
+  return [...standing, ...[...new Set(classIds)].flatMap((id) => strandedBy(draft, id, author))];
 }
