@@ -99,6 +99,16 @@ test("a tap needs no academy, but must name one of the day's rides", async (t) =
   assert.equal(params.rideId, ride.id);
 });
 
+test("a tap is told although the ride's academy has been deleted", async (t) => {
+  const { mom, dad, lesson, arrival } = await setUp(t);
+  const { childId, id: forEventId, weekdays } = lesson;
+  const fields = { kind: "ride", title: "등원", start: "15:15", end: "15:30" };
+  const ride = await mom.post("/events", { ...fields, childId, forEventId, weekdays });
+  await mom.delete(`/academies/${arrival.academyId}`);
+  await mom.post("/arrivals", { ...arrival, rideId: ride.id });
+  assert.match((await noticesOf(dad, "arrival"))[0].body, /피아노에 도착했어요 \(서연 15:30\)/);
+});
+
 test("each parent's arrival is their own", async (t) => {
   const { mom, dad, arrival } = await setUp(t);
   await mom.post("/arrivals", arrival);

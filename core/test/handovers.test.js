@@ -217,6 +217,12 @@ describe("time to leave", () => {
     assert.deepEqual(remindersOf(family, null), []);
   });
 
+  test("ends for a guardian with the plan", () => {
+    const plan = { plan: "plus", planExpiresAt: iso("16:00") };
+    const family = { ...street(900), family: plan, members: [{ ...MOM, role: "guardian" }] };
+    assert.deepEqual([remindersOf(street(900), 5).length, remindersOf(family, 5).length], [3, 2]);
+  });
+
   test("is one for a shared car, and none for a ride that is done", () => {
     const family = street(20, { tripId: "car", start: "15:20" });
     family.events[1].tripId = "car";

@@ -88,13 +88,17 @@ test("turning alerts off, or muting every academy, removes the fences", async ()
 });
 
 test("a member removed while the app is closed tells nobody, and loses the fences", async () => {
-  const { world, mom, goAt, inboxOf } = await begin();
-  mom.kill();
-  await world.dad.api.delete(`/members/${world.mom.member.id}`);
-  await goAt("15:00", PIANO);
-  expect(await inboxOf(world.dad)).toEqual([]);
-  expect([mom.tasks.size, mom.notifications.pending.size]).toEqual([0, 0]);
-  expect(mom.disk.has("arrivals/state")).toBe(false);
+  const { world, api, setTime, inboxOf } = await begin();
+  const dad = await world.phoneOf(world.dad, HOME);
+  await dad.turnAlertsOn();
+  expect(hasFenceTask(dad)).toBe(true);
+  dad.kill();
+  await api.delete(`/members/${world.dad.member.id}`);
+  await setTime("15:00");
+  await dad.moveTo(PIANO);
+  expect(await inboxOf(world.mom)).toEqual([]);
+  expect([dad.tasks.size, dad.notifications.pending.size]).toEqual([0, 0]);
+  expect(dad.disk.has("arrivals/state")).toBe(false);
 });
 
 test("an arrival at an academy added offline waits for that academy to be synced", async () => {

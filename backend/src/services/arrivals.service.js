@@ -42,9 +42,7 @@ function onServerClock({ arrivedAt, sentAt }, now) {
   return new Date(at).toISOString();
 }
 
-function checkOwnership(draft, member, { id, academyId }) {
-  if (academyId && !draft.get("academies", academyId))
-    throw refusal("unknownReference", "academyId");
+function checkOwnership(draft, member, { id }) {
   const owner = draft.get("arrivals", id)?.memberId ?? member.id;
   if (owner !== member.id) throw refuse(409, "idTaken", "id", "Another arrival has this id.");
 }
@@ -66,11 +64,13 @@ export function relayArrival({ families }, familyId, memberId, input) {
   async function relay(draft) {
     const member = actingMember(draft, memberId);
     checkOwnership(draft, member, input);
-    const { id, academyId = null, rideId = null } = input;
+    const { id, rideId = null } = input;
+    // A ride outlives its academy, and a tap on it is still told.
+    const academyId = draft.get("academies", input.academyId)?.id ?? null;
     const entry = { id, academyId, rideId, arrivedAt: onServerClock(input, draft.now) };
     const planner = plannerFrom(draft, koreanDate(Date.parse(entry.arrivedAt) - DAY_MS));
     const plan = planRelay(draft.data, planner, member, entry);
-    if (!plan) throw refusal("unknownReference", "rideId");
+    if (!plan) throw refusal("unknownReference", input.academyId ? "academyId" : "rideId");
     const record = draft.put("arrivals", plan.id, plan.fields);
     if (plan.notice) await tellOthers(draft, record, plan.notice);
     return record;
