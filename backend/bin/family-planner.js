@@ -3,12 +3,19 @@ import fs from "node:fs";
 import { program } from "commander";
 import dotenv from "dotenv";
 import { readConfig } from "../src/config/env.js";
+import { placeOf } from "../src/db/index.js";
 import { backUp, issueNewPassword, restore } from "../src/operator.js";
 
 const { version } = JSON.parse(fs.readFileSync(new URL("../../package.json", import.meta.url)));
 
 dotenv.config({ quiet: true });
-const config = () => readConfig(process.env);
+
+/** DATA_DIR and .env depend on the working folder, so each command says where it landed. */
+function config() {
+  const settings = readConfig(process.env);
+  console.log(`Data: ${placeOf(settings)}`);
+  return settings;
+}
 
 program
   .name("family-planner")
@@ -33,7 +40,12 @@ program
   .description("put a backup in place; phones reload and keep their unsent edits")
   .action(async (folder) => {
     const kept = await restore(config(), folder);
-    console.log(`Restored ${folder}${kept ? `\nThe data it replaced is kept in ${kept}` : ""}`);
+    console.log(`Restored ${folder}`);
+    console.log(
+      kept
+        ? `The data it replaced is kept in ${kept}`
+        : "There was no database there, so this made a new one.",
+    );
   });
 
 program

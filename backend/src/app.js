@@ -4,6 +4,7 @@ import express from "express";
 import helmet from "helmet";
 import { handleError, handleUnknownRoute } from "./middleware/errorHandler.js";
 import { jsonBody } from "./middleware/jsonBody.js";
+import { hintAtProxy } from "./middleware/proxyHint.js";
 import { logRefusals } from "./middleware/requestLog.js";
 import { serveWebApp } from "./middleware/webApp.js";
 import { loadModules } from "./utils/loadModules.js";
@@ -30,7 +31,7 @@ async function createApi(context) {
   const api = express.Router();
   // Tokens travel in a header, never a cookie, so any origin may call: Expo's dev server does.
   api.use(cors());
-  api.use(logRefusals(context.log));
+  api.use(logRefusals(context.log), hintAtProxy(context.log));
   api.use((req, res, next) => {
     res.set("Cache-Control", "no-store");
     next();

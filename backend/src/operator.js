@@ -3,8 +3,9 @@ import { randomBytes } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import { openStore } from "./db/index.js";
-import { requireDatabase } from "./db/sqliteBackup.js";
+import { loadJobs } from "./scheduler.js";
 import { resetPassword } from "./services/auth/accounts.service.js";
+import { createFamilies } from "./services/family/families.service.js";
 
 const backupsFor = ({ mongodbUri }) =>
   mongodbUri ? import("./db/mongoBackup.js") : import("./db/sqliteBackup.js");
@@ -27,11 +28,12 @@ export const restore = async (config, folder) => (await backupsFor(config)).rest
 
 /** Gives the new password. It is made here so that none is left in a shell's history. */
 export async function issueNewPassword(config, email) {
-  if (!config.mongodbUri) requireDatabase(config.dataDir);
-  const store = await openStore(config);
+  const store = await openStore(config, { guest: true });
   try {
     const password = randomBytes(8).toString("hex");
-    await resetPassword({ store }, email, password);
+    const context = { config, store, now: Date.now };
+    const families = createFamilies({ ...context, jobs: await loadJobs() });
+    await resetPassword({ ...context, families }, email, password);
     return password;
   } finally {
     await store.close();

@@ -1,20 +1,25 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { Cron } from "croner";
 import pLimit from "p-limit";
-import { isDue } from "./engine/wakes.js";
+import { isDue, latestPlanningAt } from "./engine/wakes.js";
+import { SESSION_LIFE_MS } from "./services/auth/sessions.service.js";
+import { loadModules } from "./utils/loadModules.js";
 
 // Small batches share a disk flush, and leave the API a turn between them.
 const BATCH_SIZE = 10;
 const PARALLEL_REFRESHES = 4;
 const RECEIPT_LIFE_MS = 90 * 24 * 3_600_000;
 
+export const loadJobs = () => loadModules(new URL("./jobs/", import.meta.url), ".job.js");
+
 /** Wakes each family when one of its jobs is due, and runs the jobs that are. */
 export function createScheduler(context, jobs) {
   const { families, log, now, store } = context;
-  const limitRefreshes = pLimit(PARALLEL_REFRESHES);
+  const refreshLimits = new Map(jobs.map((job) => [job, pLimit(PARALLEL_REFRESHES)]));
   const refreshes = new Map();
   let timers = [];
   let ticking = Promise.resolve();
+  let lastReading = now();
   let stopped = false;
 
   async function refresh(job, familyId) {
@@ -25,7 +30,9 @@ export function createScheduler(context, jobs) {
   function queueRefresh(job, familyId) {
     const key = `${job.name}/${familyId}`;
     if (!job.refresh || refreshes.has(key)) return;
-    const done = limitRefreshes(refresh, job, familyId).finally(() => refreshes.delete(key));
+    const done = refreshLimits
+      .get(job)(refresh, job, familyId)
+      .finally(() => refreshes.delete(key));
     refreshes.set(key, done);
   }
 
@@ -58,7 +65,11 @@ export function createScheduler(context, jobs) {
 
     // A family that fails stays due and is passed over. A batch of them means the store is down.
     while (!stopped && failed.size < BATCH_SIZE) {
-      const due = await store.findDueFamilyIds(now(), BATCH_SIZE + failed.size);
+      const due = await store.findDueFamilyIds({
+        now: now(),
+        plannedAfter: latestPlanningAt(now()),
+        limit: BATCH_SIZE + failed.size,
+      });
       const batch = due.filter((familyId) => !failed.has(familyId));
       if (batch.length === 0) return;
       await Promise.all(batch.map(wake));
@@ -71,8 +82,17 @@ export function createScheduler(context, jobs) {
     return ticking;
   }
 
+  // Goes by the earlier of two readings, so that one from a clock that is ahead deletes nothing.
   async function dropExpired() {
-    await store.dropExpired({ now: now(), receiptsBefore: now() - RECEIPT_LIFE_MS });
+    const at = Math.min(lastReading, now());
+    lastReading = now();
+    await store.dropExpired({
+      now: at,
+      receiptsBefore: at - RECEIPT_LIFE_MS,
+      sessionsBefore: at - SESSION_LIFE_MS,
+    });
+    // A backup in progress keeps an erasure from emptying the log.
+    await store.scrub();
   }
 
   return {
@@ -89,6 +109,8 @@ export function createScheduler(context, jobs) {
       await wakeInTurn();
       await Promise.all(refreshes.values());
     },
+
+    dropExpired,
 
     async stop() {
       stopped = true;

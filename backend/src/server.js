@@ -1,15 +1,13 @@
 import { once } from "node:events";
-import { mkdirSync } from "node:fs";
 import { createServer } from "node:http";
 import { createApp } from "./app.js";
 import { readConfig } from "./config/env.js";
 import { loadTokenKey } from "./config/tokenKey.js";
-import { openStore } from "./db/index.js";
-import { createScheduler } from "./scheduler.js";
+import { openStore, placeOf } from "./db/index.js";
+import { createScheduler, loadJobs } from "./scheduler.js";
 import { createTokens } from "./services/auth/tokens.js";
 import { createFamilies } from "./services/family/families.service.js";
 import { createSockets } from "./socket.js";
-import { loadModules } from "./utils/loadModules.js";
 import { createLog } from "./utils/log.js";
 
 const CLOSE_GRACE_MS = 2000;
@@ -22,11 +20,17 @@ function urlOf({ address, family, port }) {
 /** Starts the API, the socket, the scheduler and the web app. `log` has `info` and `error`. */
 export async function startServer({ env = process.env, now = Date.now, log = createLog() } = {}) {
   const config = readConfig(env);
-  if (config.dataDir) mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
-  const tokens = createTokens(loadTokenKey(config));
-  const jobs = await loadModules(new URL("./jobs/", import.meta.url), ".job.js");
-  const store = await openStore(config);
-  const families = createFamilies({ store, now, jobs });
+  const jobs = await loadJobs();
+  const store = await openStore(config, { now: now() });
+  if (store.isNew) log.info(`Made a new database in ${placeOf(config)}`);
+  let tokens;
+  try {
+    tokens = createTokens(loadTokenKey(config));
+  } catch (error) {
+    await store.close();
+    throw error;
+  }
+  const families = createFamilies({ store, now, jobs, config });
   const stopper = new AbortController();
   const context = { config, now, store, families, log, tokens, stopping: stopper.signal };
 

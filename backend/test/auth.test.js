@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 import test from "node:test";
+import { COLLECTIONS } from "../src/engine/state.js";
 import jwt from "jsonwebtoken";
 import { resetPassword } from "../src/services/auth/accounts.service.js";
 import {
@@ -111,7 +112,7 @@ test("deleting an account leaves the family to the other parent, and the last er
   assert.equal((await dad.get("/children")).length, 1);
 
   await dad.delete("/auth/account", { password: PASSWORD });
-  assert.deepEqual(await server.context.store.readRows(id), []);
+  assert.deepEqual(await server.context.store.readRows(id, COLLECTIONS), []);
 });
 
 test("ten wrong passwords stop guessing, and right ones are not counted", async (t) => {

@@ -37,7 +37,10 @@ test("with no arguments it serves, and it ends cleanly on SIGTERM", async (t) =>
   const env = { ...lastingStorage(), PORT: "0" };
   const child = spawn(process.execPath, [COMMAND], { env, cwd });
   t.after(() => child.kill("SIGKILL"));
-  const [url] = String(await once(child.stdout, "data")).match(/http:\S+/);
+  let printed = "";
+  while (!printed.includes("Data: ")) printed += await once(child.stdout, "data");
+  assert.match(printed, /new database/);
+  const [url] = printed.match(/http:\S+/);
 
   assert.equal((await fetch(`${url}/api/health`)).status, 200);
   child.kill("SIGTERM");
@@ -91,6 +94,7 @@ test("a restore in place keeps the data that it replaces", { skip: onMongo }, as
 
   const { stdout } = await command(storage, "restore", backup);
 
+  assert.ok(stdout.includes(`Data: ${storage.DATA_DIR}`));
   const open = async (env) => createClient((await startProcess(t, env)).url, api.token);
   const restored = await open(storage);
   assert.deepEqual(await namesOf(restored), ["before"]);

@@ -6,7 +6,8 @@ import test from "node:test";
 import Database from "libsql";
 import { createApp } from "../src/app.js";
 import { readConfig } from "../src/config/env.js";
-import { DATABASE_FILE, openSqliteStore } from "../src/db/sqliteStore.js";
+import { DATABASE_FILE } from "../src/db/dataFolder.js";
+import { openSqliteStore } from "../src/db/sqliteStore.js";
 import { startServer } from "../src/server.js";
 import { createClient, signUp, startTestServer } from "./support/index.js";
 import { temporaryFolder } from "./support/processes.js";
@@ -39,7 +40,7 @@ test("a port that is in use stops the start", async (t) => {
 test("a database from a newer version is left alone", () => {
   const dataDir = temporaryFolder();
   new Database(path.join(dataDir, DATABASE_FILE)).exec("PRAGMA user_version = 999");
-  assert.throws(() => openSqliteStore({ dataDir }), /Upgrade the server/);
+  assert.throws(() => openSqliteStore({ dataDir }, {}), /Upgrade the server/);
 });
 
 test("the web app is served for its own routes, and can run over plain HTTP", async (t) => {

@@ -1,9 +1,18 @@
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { z } from "zod";
+import { SHORTEST_SECRET } from "./tokenKey.js";
 
 const IN_MEMORY = ":memory:";
 const WEB_DIR = fileURLToPath(new URL("../../../mobile/dist", import.meta.url));
+
+const RANGE_NAME = z.enum(["loopback", "linklocal", "uniquelocal"]);
+const PROXY = z.union([RANGE_NAME, z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+function proxiesIn(value) {
+  if (/^(off|false)$/i.test(value)) return false;
+  return /^\d+$/.test(value) ? Number(value) : value.split(/\s*,\s*/);
+}
 
 const settingsSchema = z
   .object({
@@ -11,13 +20,25 @@ const settingsSchema = z
     HOST: z.string().default("127.0.0.1"),
     DATA_DIR: z.string().default("data"),
     MONGODB_URI: z.string().optional(),
-    JWT_SECRET: z.string().optional(),
+    JWT_SECRET: z
+      .string()
+      .min(
+        SHORTEST_SECRET,
+        `use at least ${SHORTEST_SECRET} characters, such as from: openssl rand -hex 32`,
+      )
+      .optional(),
     TRUST_PROXY: z
       .string()
-      .refine((value) => value !== "true", "give the number of proxies, or their addresses")
-      .transform((value) => (/^\d+$/.test(value) ? Number(value) : value !== "false" && value))
+      .transform(proxiesIn)
+      .refine(
+        (value) => !Array.isArray(value) || z.array(PROXY).safeParse(value).success,
+        'give "off", the number of proxies, or their addresses',
+      )
       .default(false),
     RATE_LIMITS: z.enum(["on", "off"]).default("on"),
+    SIGN_UP: z.enum(["open", "invite"]).default("open"),
+    NTFY_URL: z.url({ protocol: /^https?$/ }).optional(),
+    NTFY_TOKEN: z.string().optional(),
     NEIS_API_KEY: z.string().optional(),
     NEIS_BASE_URL: z.url().default("https://open.neis.go.kr/hub"),
   })
@@ -44,6 +65,10 @@ export function readConfig(env) {
     jwtSecret: settings.JWT_SECRET,
     trustProxy: settings.TRUST_PROXY,
     rateLimits: settings.RATE_LIMITS === "on",
+    signUp: settings.SIGN_UP,
+    ntfy: settings.NTFY_URL
+      ? { url: settings.NTFY_URL.replace(/\/+$/, ""), token: settings.NTFY_TOKEN }
+      : null,
     neisApiKey: settings.NEIS_API_KEY,
     neisBaseUrl: settings.NEIS_BASE_URL,
     webDir: WEB_DIR,

@@ -1,33 +1,37 @@
-import { absenceStatus, canRead, findRecord, koreanDate, makeupFor, overdueFeesOf } from "#core";
+import { absenceStatus, canRead, koreanDate, makeupFor, overdueFeesOf } from "#core";
 import { presenterFor } from "../services/family/present.js";
 import { createRecord, updateRecord } from "../services/records.service.js";
 import { refusal } from "../utils/ApiError.js";
-import { reply } from "../utils/reply.js";
+import { reply, replyInPages } from "../utils/reply.js";
 
-/** Fields that a reply works out from other records, and the bulky collections that it `needs`. */
+/** Fields that a reply works out from other records, and how to `read` those. */
 const DERIVED = {
   absences: {
+    read: (families, familyId) => families.readWithPast(familyId, []),
     fieldsOf: (absence, data, today) => ({
       status: absenceStatus(absence, data, today),
       makeupEventId: makeupFor(absence, data)?.id ?? null,
     }),
   },
   academies: {
-    needs: ["payments"],
+    read: (families, familyId) => families.read(familyId, ["payments"]),
     fieldsOf: (academy, data) => ({ overdueFees: overdueFeesOf(data, academy) }),
   },
 };
 
 export default function createRecordsController(context, collection) {
   const targetOf = (req) => ({ familyId: req.family.id, memberId: req.member.id, collection });
-  const { needs = [], fieldsOf } = DERIVED[collection] ?? {};
-  const read = (req) => context.families.read(req.family.id, [collection, ...needs]);
+  const { read, fieldsOf } = DERIVED[collection] ?? {};
 
-  function present(req, data, record) {
+  async function presenterOf(req) {
+    const data = await read?.(context.families, req.family.id);
     const nowMs = context.now();
-    const whole = { ...record, ...fieldsOf?.(record, data, koreanDate(nowMs)) };
-    return presenterFor(req.member, data.family, nowMs)(collection, whole);
+    const present = presenterFor(req.member, req.family, nowMs);
+    const today = koreanDate(nowMs);
+    return (record) => present(collection, { ...record, ...fieldsOf?.(record, data, today) });
   }
+
+  const presented = async (req, record) => (await presenterOf(req))(record);
 
   return {
     checkReader(req, res, next) {
@@ -36,34 +40,30 @@ export default function createRecordsController(context, collection) {
     },
 
     async list(req, res) {
-      const data = await read(req);
-      reply(
-        res,
-        data[collection].map((record) => present(req, data, record)),
-      );
+      const present = await presenterOf(req);
+      await replyInPages(res, context.families.list(req.family.id, collection), present);
     },
 
     async show(req, res) {
-      const data = await read(req);
-      const record = findRecord(data[collection], req.params.id);
+      const record = await context.families.find(req.family.id, collection, req.params.id);
       if (!record) throw refusal("notFound");
-      reply(res, present(req, data, record));
+      reply(res, await presented(req, record));
     },
 
     async create(req, res) {
       const record = await createRecord(context, targetOf(req), req.body);
-      reply(res, present(req, await read(req), record), 201);
+      reply(res, await presented(req, record), 201);
     },
 
     async update(req, res) {
       const record = await updateRecord(context, targetOf(req), req.params.id, req.body);
-      reply(res, present(req, await read(req), record));
+      reply(res, await presented(req, record));
     },
 
     async remove(req, res) {
       const { id } = req.params;
       const record = await updateRecord(context, targetOf(req), id, { deleted: true });
-      reply(res, { ...present(req, await read(req), record), deleted: true });
+      reply(res, { ...(await presented(req, record)), deleted: true });
     },
   };
 }

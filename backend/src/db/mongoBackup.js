@@ -1,10 +1,10 @@
 // A backup is one file a collection, with one Extended JSON document a line.
-import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import { createInterface } from "node:readline";
 import { pipeline } from "node:stream/promises";
 import mongoose from "mongoose";
+import { epochAfter } from "./epoch.js";
 import { connectMongo } from "./mongoModels.js";
 
 const { EJSON } = mongoose.mongo.BSON;
@@ -56,5 +56,6 @@ export const restore = (config, folder) =>
       throw new Error("That database is in use. Name a new one in MONGODB_URI.");
     }
     for (const part of parts) await load(part);
-    await models.Meta.updateOne({}, { epoch: randomUUID() });
+    const { epoch } = await models.Meta.findOne().lean();
+    await models.Meta.updateOne({}, { epoch: epochAfter(epoch) });
   });

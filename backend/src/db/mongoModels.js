@@ -1,28 +1,53 @@
 import mongoose from "mongoose";
 
-// A write is acknowledged only once it is on disk, and would outlive the primary.
-const CONNECTION_OPTIONS = { w: "majority", journal: true, readPreference: "primary" };
+const CONNECTION_OPTIONS = {
+  // A write is acknowledged only once it is on disk, and would outlive the primary.
+  w: "majority",
+  journal: true,
+  readPreference: "primary",
+  // While MongoDB is away, a request fails soon and the phone tries again.
+  serverSelectionTimeoutMS: 3000,
+  bufferCommands: false,
+};
+
+export const DUPLICATE_KEY = 11000;
+
+/** Sorts after every date, so that a row without a day is read from any day on. */
+export const NO_DAY = "~";
 
 // Rows, receipts and cache values are kept as JSON text, so MongoDB's rules for keys never apply.
 const SCHEMAS = {
-  Meta: { fields: { _id: String, epoch: String, format: Number } },
+  Meta: { fields: { _id: String, epoch: String, format: Number, starts: Number } },
   User: {
     fields: { _id: String, email: String, displayName: String, passwordHash: String },
     indexes: [[{ email: 1 }, { unique: true }]],
   },
-  Session: { fields: { _id: String, userId: String }, indexes: [[{ userId: 1 }]] },
+  Session: { fields: { _id: String, userId: String, usedAt: Number }, indexes: [[{ userId: 1 }]] },
   Family: {
-    fields: { _id: String, rev: Number, wakeAt: Number, userIds: [String], codes: [String] },
+    fields: {
+      _id: String,
+      rev: Number,
+      wakeAt: Number,
+      plannedAt: Number,
+      size: Number,
+      userIds: [String],
+      codes: [String],
+    },
     indexes: [
       [{ wakeAt: 1 }],
+      [{ plannedAt: 1 }],
       // A user or an invite code belongs to one family only.
       [{ userIds: 1 }, { unique: true, partialFilterExpression: { userIds: { $gte: "" } } }],
       [{ codes: 1 }, { unique: true, partialFilterExpression: { codes: { $gte: "" } } }],
     ],
   },
   Record: {
-    fields: { familyId: String, kind: String, key: String, rev: Number, body: String },
-    indexes: [[{ familyId: 1, kind: 1, key: 1 }, { unique: true }], [{ familyId: 1, rev: 1 }]],
+    fields: { familyId: String, kind: String, key: String, day: String, rev: Number, body: String },
+    indexes: [
+      [{ familyId: 1, kind: 1, key: 1 }, { unique: true }],
+      [{ familyId: 1, kind: 1, day: 1 }],
+      [{ familyId: 1, rev: 1 }],
+    ],
   },
   Receipt: {
     fields: { familyId: String, key: String, at: Number, result: String },

@@ -1,106 +1,7 @@
 import { createAdapter } from "@socket.io/mongo-adapter";
+import { familyMethods } from "./mongoFamilies.js";
 import { migrate } from "./mongoMigrations.js";
-import { connectMongo } from "./mongoModels.js";
-
-const DUPLICATE_KEY = 11000;
-
-function familyMethods(connection, { Family, Record, Receipt }) {
-  // One snapshot, or another process's commit could be seen in part.
-  async function findRows(filter, options) {
-    const records = await connection.transaction(
-      (session) =>
-        Record.find(filter, "-_id body", { ...options, session })
-          .lean()
-          .exec(),
-      { readConcern: "snapshot" },
-    );
-    return records.map(({ body }) => JSON.parse(body));
-  }
-
-  async function swapHead({ familyId, baseRev, rev, wakeAt, links }, session) {
-    const { matchedCount, upsertedCount } = await Family.updateOne(
-      { _id: familyId, rev: baseRev },
-      { rev, wakeAt, ...links },
-      { session, upsert: baseRev === 0 },
-    );
-    return matchedCount + upsertedCount > 0;
-  }
-
-  async function commit(write, session) {
-    if (!(await swapHead(write, session))) return "stale";
-    const { familyId, rows, dropped, receipts } = write;
-    const filterFor = ({ collection, id }) => ({ familyId, kind: collection, key: id });
-    const operations = [
-      ...rows.map((row) => ({
-        updateOne: {
-          filter: filterFor(row),
-          update: { rev: row.rev, body: JSON.stringify(row) },
-          upsert: true,
-        },
-      })),
-      ...dropped.map((row) => ({ deleteOne: { filter: filterFor(row) } })),
-    ];
-    await Record.bulkWrite(operations, { session });
-    await Receipt.insertMany(
-      receipts.map(({ id, at, result }) => ({
-        familyId,
-        key: id,
-        at,
-        result: JSON.stringify(result),
-      })),
-      { session, lean: true },
-    );
-    return "saved";
-  }
-
-  return {
-    readHead: (familyId) => Family.findById(familyId, "-_id rev wakeAt").lean().exec(),
-
-    readRows: (familyId, collections) =>
-      findRows({ familyId, ...(collections && { kind: { $in: collections } }) }),
-
-    async readRow(familyId, kind, key) {
-      const record = await Record.findOne({ familyId, kind, key }).lean();
-      return record && JSON.parse(record.body);
-    },
-
-    readRowsAfter: (familyId, rev, limit) =>
-      findRows({ familyId, rev: { $gt: rev } }, { sort: { rev: 1 }, limit }),
-
-    async findReceipts(familyId, ids) {
-      const receipts = await Receipt.find({ familyId, key: { $in: ids } }).lean();
-      return receipts.map(({ key, result }) => ({ id: key, result: JSON.parse(result) }));
-    },
-
-    async commit(write) {
-      try {
-        return await connection.transaction((session) => commit(write, session));
-      } catch (error) {
-        if (error.code !== DUPLICATE_KEY || !error.keyPattern) throw error;
-        return error.keyPattern._id ? "stale" : "taken";
-      }
-    },
-
-    eraseFamily: (familyId, baseRev) =>
-      connection.transaction(async (session) => {
-        const head = await Family.deleteOne({ _id: familyId, rev: baseRev }, { session });
-        if (head.deletedCount === 0) return "stale";
-        await Record.deleteMany({ familyId }, { session });
-        await Receipt.deleteMany({ familyId }, { session });
-        return "saved";
-      }),
-
-    findFamilyIdByCode: async (code) => (await Family.exists({ codes: code }))?._id ?? null,
-
-    async findDueFamilyIds(now, limit) {
-      const due = await Family.find({ wakeAt: { $lte: now } }, "_id")
-        .sort("wakeAt")
-        .limit(limit)
-        .lean();
-      return due.map((family) => family._id);
-    },
-  };
-}
+import { connectMongo, DUPLICATE_KEY } from "./mongoModels.js";
 
 function accountMethods({ Family, Session, User }) {
   async function userWhere(filter) {
@@ -123,14 +24,17 @@ function accountMethods({ Family, Session, User }) {
     findUser: (id) => userWhere({ _id: id }),
     findUserByEmail: (email) => userWhere({ email }),
     setPasswordHash: (id, passwordHash) => User.updateOne({ _id: id }, { passwordHash }).exec(),
+    setDisplayName: (id, displayName) => User.updateOne({ _id: id }, { displayName }).exec(),
     deleteUser: (id) => User.deleteOne({ _id: id }).exec(),
 
-    createSession: ({ id, userId }) => Session.create({ _id: id, userId }),
+    createSession: ({ id, ...session }) => Session.create({ _id: id, ...session }),
+    touchSession: (id, usedAt) => Session.updateOne({ _id: id }, { usedAt }).exec(),
     async findSession(id) {
       const session = await Session.findById(id).lean();
       if (!session) return null;
       const family = await Family.findOne({ userIds: session.userId }, "rev").lean();
-      return { userId: session.userId, familyId: family?._id ?? null, rev: family?.rev ?? null };
+      const { userId, usedAt } = session;
+      return { userId, usedAt, familyId: family?._id ?? null, rev: family?.rev ?? null };
     },
     deleteSession: (id) => Session.deleteOne({ _id: id }).exec(),
     deleteSessions: (userId, keptSessionId = "") =>
@@ -139,16 +43,20 @@ function accountMethods({ Family, Session, User }) {
 }
 
 /** The store of ./README.md in a MongoDB replica set, which several processes can share. */
-export async function openMongoStore({ mongodbUri }) {
+export async function openMongoStore({ mongodbUri }, { now, guest }) {
   const { connection, models } = await connectMongo(mongodbUri);
-  const { Cache, Receipt, SocketEvent } = models;
-  const { epoch } = await migrate(models).catch(async (error) => {
+  const { Cache, Meta, Receipt, Session, SocketEvent } = models;
+  if (guest && !(await Meta.exists({}))) {
+    await connection.close();
+    throw new Error("MONGODB_URI names an unused database.");
+  }
+  const opened = await migrate(models, now).catch(async (error) => {
     await connection.close();
     throw error;
   });
 
   return {
-    epoch,
+    ...opened,
     ...familyMethods(connection, models),
     ...accountMethods(models),
     socketAdapter: createAdapter(connection.db.collection(SocketEvent.collection.name), {
@@ -165,11 +73,15 @@ export async function openMongoStore({ mongodbUri }) {
         { expiresAt, value: JSON.stringify(value) },
         { upsert: true },
       ).exec(),
-    async dropExpired({ now, receiptsBefore }) {
+    async dropExpired({ now, receiptsBefore, sessionsBefore }) {
+      await Session.deleteMany({ usedAt: { $lt: sessionsBefore } });
       await Receipt.deleteMany({ at: { $lt: receiptsBefore } });
       await Cache.deleteMany({ expiresAt: { $lte: now } });
     },
 
+    // What MongoDB has deleted is for MongoDB to overwrite.
+    async scrub() {},
+    check: () => Meta.findOne().lean().exec(),
     close: () => connection.close(),
   };
 }

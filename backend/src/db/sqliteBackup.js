@@ -1,13 +1,17 @@
 // A backup is a copy of the database and of the token secret, which keeps phones signed in.
-import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import Database from "libsql";
-import { SECRET_FILE } from "../config/tokenKey.js";
+import {
+  DATABASE_FILE,
+  keepPrivate,
+  LOG_FILES,
+  makeFolder,
+  requireDatabase,
+  SECRET_FILE,
+} from "./dataFolder.js";
+import { epochAfter } from "./epoch.js";
 import { migrate } from "./sqliteSchema.js";
-import { DATABASE_FILE } from "./sqliteStore.js";
-
-const LOG_FILES = [`${DATABASE_FILE}-wal`, `${DATABASE_FILE}-shm`];
 
 function withDatabase(folder, work) {
   const db = new Database(path.join(folder, DATABASE_FILE));
@@ -15,12 +19,6 @@ function withDatabase(folder, work) {
     return work(db);
   } finally {
     db.close();
-  }
-}
-
-export function requireDatabase(folder) {
-  if (!folder || !fs.existsSync(path.join(folder, DATABASE_FILE))) {
-    throw new Error(`There is no ${DATABASE_FILE} in ${folder ?? "memory"}.`);
   }
 }
 
@@ -51,8 +49,9 @@ function isInUse(dataDir) {
 function checkAndRenew(db) {
   const { integrity_check: verdict } = db.prepare("PRAGMA integrity_check(1)").get();
   if (verdict !== "ok") throw new Error(verdict);
-  db.prepare("UPDATE meta SET value = ? WHERE key = 'epoch'").run(randomUUID());
-  migrate(db);
+  const { value: epoch } = db.prepare("SELECT value FROM meta WHERE key = 'epoch'").get();
+  db.prepare("UPDATE meta SET value = ? WHERE key = 'epoch'").run(epochAfter(epoch));
+  migrate(db, Date.now());
 }
 
 /** Copies the data into `folder` as of one instant, while the server goes on writing. */
@@ -63,18 +62,19 @@ export function backUp({ dataDir }, folder) {
   // VACUUM INTO leaves that to its caller.
   flush(copy);
   transfer(fs.copyFileSync, [SECRET_FILE], dataDir, folder);
+  keepPrivate(folder);
 }
 
 /** Puts a backup in place under a new epoch. Gives the folder that keeps what was there, if any. */
 export function restore({ dataDir }, folder) {
   requireDatabase(folder);
-  fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  makeFolder(dataDir);
   if (isInUse(dataDir)) throw new Error(`A server is using ${dataDir}. Stop it first.`);
 
   const staging = fs.mkdtempSync(path.join(dataDir, "restoring-"));
   try {
     transfer(fs.copyFileSync, [DATABASE_FILE, SECRET_FILE], folder, staging);
-    fs.chmodSync(path.join(staging, DATABASE_FILE), 0o600);
+    keepPrivate(staging);
     withDatabase(staging, checkAndRenew);
   } catch (error) {
     fs.rmSync(staging, { recursive: true });
@@ -88,5 +88,6 @@ export function restore({ dataDir }, folder) {
   transfer((file) => fs.rmSync(file), LOG_FILES, dataDir, staging);
   transfer(fs.renameSync, [SECRET_FILE, DATABASE_FILE], staging, dataDir);
   fs.rmSync(staging, { recursive: true });
+  keepPrivate(dataDir);
   return kept;
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { DAY_MS } from "#core";
 
 // Entry n turns format n into format n + 1. Add new ones at the end, and never edit a released one.
 const MIGRATIONS = [
@@ -33,21 +34,52 @@ const MIGRATIONS = [
     db.prepare("INSERT INTO meta VALUES ('epoch', ?)").run(randomUUID());
   },
   (db) => db.exec("CREATE INDEX records_by_rev ON records (family_id, body ->> 'rev')"),
+  (db, now) =>
+    db.exec(`
+      INSERT INTO meta VALUES ('starts', 0);
+      ALTER TABLE sessions ADD used_at INTEGER NOT NULL DEFAULT ${now};
+      ALTER TABLE families ADD size INTEGER NOT NULL DEFAULT 0;
+      ALTER TABLE families ADD planned_at INTEGER NOT NULL DEFAULT 0;
+      UPDATE families SET
+        planned_at = wake_at - ${DAY_MS},
+        size = (SELECT count(*) FROM records WHERE family_id = families.id);
+      CREATE INDEX families_by_plan ON families (planned_at);
+
+      ALTER TABLE records RENAME TO old_records;
+      CREATE TABLE records (
+        family_id TEXT NOT NULL, collection TEXT NOT NULL, day TEXT NOT NULL, id TEXT NOT NULL,
+        rev INTEGER NOT NULL, body TEXT NOT NULL, PRIMARY KEY (family_id, collection, day, id)
+      );
+      INSERT INTO records SELECT
+        family_id, collection, iif(collection = 'exceptions', substr(id, -10), '~'), id,
+        body ->> 'rev', iif(collection = 'exceptions', json_set(body, '$.day', substr(id, -10)), body)
+      FROM old_records ORDER BY family_id, collection, id;
+      DROP TABLE old_records;
+      CREATE INDEX records_by_rev ON records (family_id, rev);
+    `),
 ];
 
+export const FORMAT = MIGRATIONS.length;
+
+export const TABLES = "meta users sessions families links records receipts cache".split(" ");
+
+export const formatOf = (db) => db.prepare("PRAGMA user_version").get().user_version;
+
 /** Brings the database up to this version's format, one transaction a step. */
-export function migrate(db) {
-  const format = db.prepare("PRAGMA user_version").get().user_version;
-  if (format > MIGRATIONS.length) {
+export function migrate(db, now) {
+  const format = formatOf(db);
+  if (format > FORMAT) {
     throw new Error(
-      `The database has format ${format}, and this version reads up to ${MIGRATIONS.length}. ` +
+      `The database has format ${format}, and this version reads up to ${FORMAT}. ` +
         "Upgrade the server.",
     );
   }
-  for (let step = format; step < MIGRATIONS.length; step += 1) {
+  for (let step = format; step < FORMAT; step += 1) {
     db.transaction(() => {
-      MIGRATIONS[step](db);
+      MIGRATIONS[step](db, now);
       db.exec(`PRAGMA user_version = ${step + 1}`);
     }).immediate();
   }
+  // Format 2 left what it deleted in the file's free pages.
+  if (format > 0 && format < FORMAT) db.exec("VACUUM; PRAGMA wal_checkpoint(TRUNCATE)");
 }

@@ -1,18 +1,22 @@
 // SQLite blocks its thread until the disk has flushed, so a file's writes get a thread and a
 // connection of their own. Readers see a write only once it is committed.
 import { Piscina } from "piscina";
+import { requireDatabase } from "./dataFolder.js";
 
 const WRITES = [
   "commit",
   "eraseFamily",
   "createUser",
   "setPasswordHash",
+  "setDisplayName",
   "deleteUser",
   "createSession",
+  "touchSession",
   "deleteSession",
   "deleteSessions",
   "cacheSet",
   "dropExpired",
+  "scrub",
 ];
 
 /** The same store, with its writes made by ./sqliteWriter.worker.js. */
@@ -32,6 +36,11 @@ export function withWriterThread(store, { dataDir }) {
   return {
     ...store,
     ...Object.fromEntries(WRITES.map(inThread)),
+    async check() {
+      // Writes to a file that was deleted still succeed, and are gone at the next start.
+      requireDatabase(dataDir);
+      await Promise.all([store.check(), thread.run({ method: "check", args: [] })]);
+    },
     async close() {
       await thread.close();
       await store.close();

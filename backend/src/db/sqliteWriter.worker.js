@@ -1,7 +1,8 @@
 import { workerData } from "piscina";
-import { openSqliteStore } from "./sqliteStore.js";
+import { connect } from "./sqliteConnection.js";
+import { storeOn } from "./sqliteStore.js";
 
-const store = openSqliteStore(workerData);
+const store = storeOn(connect(workerData.dataDir));
 
 // libsql's own errors lose their message on the way to another thread.
 export default ({ method, args }) =>

@@ -1,28 +1,31 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import { koreanDate, noticeText } from "#core";
-import { isLive, isLoaded, refreshData } from "./state.js";
+import { isLive, isLoaded, keyOf, refreshData } from "./state.js";
 
 /** One transaction's working copy of a family. The state that it starts from stays untouched. */
 export class Draft {
   #base;
-  #extend;
+  #reader;
   #data;
   #touched = new Set();
   #stale = new Set();
   #changed = new Map();
-  #liveCounts = new Map();
+  #pastIds = new Set();
 
   dropped = [];
   receipts = [];
   erased = false;
+  /** How many dated rows are stored, once `loadPast` has missed one. */
+  datedRows = 0;
   /** The member whose edits these are, if they are not the server's own. */
   author = null;
   /** Whether the author had seen a write. */
   knows = () => true;
 
-  constructor(state, now, extend) {
-    this.#extend = extend;
+  constructor(state, now, reader) {
+    this.#reader = reader;
+    this.baseRev = state.rev;
     this.#base = state;
     this.#data = state.data;
     this.tables = { ...state.tables };
@@ -44,7 +47,7 @@ export class Draft {
 
   /** The family as it is stored once the transaction has committed. */
   get state() {
-    return { rev: this.rev, tables: this.tables, data: this.data };
+    return { ...this.#base, rev: this.rev, tables: this.tables, data: this.data };
   }
 
   get changedRows() {
@@ -55,7 +58,7 @@ export class Draft {
   async load(collections) {
     const missing = collections.filter((name) => !isLoaded(this, name));
     if (missing.length === 0) return;
-    this.#base = await this.#extend(this.#base, missing);
+    this.#base = await this.#reader.extend(this.#base, missing);
     for (const name of missing) {
       this.tables[name] = this.#base.tables[name];
       this.#data = { ...this.#data, [name]: this.#base.data[name] };
@@ -63,6 +66,33 @@ export class Draft {
     for (const row of this.#changed.values()) {
       if (missing.includes(row.collection)) this.#place(row);
     }
+  }
+
+  isPast({ day }) {
+    return day !== undefined && day < this.#base.firstDay;
+  }
+
+  get holdsPast() {
+    return this.#pastIds.size > 0;
+  }
+
+  /** Loads those of a dated collection's `ids` that are of past days. Call it before any write. */
+  async loadPast(collection, ids) {
+    const keys = ids.map((id) => keyOf(collection, id)).filter((key) => this.isPast(key));
+    if (keys.length === 0) return;
+    const rows = await this.#reader.findRows(keys);
+    if (rows.length < keys.length) this.datedRows = await this.#reader.countRows(collection);
+    for (const { id } of keys) this.#pastIds.add(id);
+    const table = new Map(this.tables[collection]);
+    for (const row of rows) table.set(row.id, row);
+    this.tables[collection] = table;
+    this.#data = refreshData(this.#data, this.tables, [collection]);
+    this.#base = { ...this.#base, tables: { ...this.tables }, data: this.#data };
+  }
+
+  /** A collection as it is stored, past days too, a page at a time. */
+  listStored(collection) {
+    return this.#reader.listRows(collection);
   }
 
   touches(collections) {
@@ -84,22 +114,13 @@ export class Draft {
     return isLive(row) ? row.record : undefined;
   }
 
-  countLive(collection) {
-    if (!this.#liveCounts.has(collection)) {
-      this.#liveCounts.set(collection, this.data[collection].length);
-    }
-    return this.#liveCounts.get(collection);
-  }
-
   /** Stores a row under the family's next revision. */
   setRow(row) {
-    const { collection, id, record, writes, deletedAt } = row;
-    if (this.#liveCounts.has(collection)) {
-      const difference = isLive(row) - isLive(this.row(collection, id));
-      this.#liveCounts.set(collection, this.#liveCounts.get(collection) + difference);
-    }
+    const { collection, id, record, writes, weight, deletedAt } = row;
+    const key = keyOf(collection, id);
+    if (this.isPast(key) && !this.#pastIds.has(id)) throw new Error("Call loadPast first.");
     this.rev += 1;
-    const stored = { collection, id, rev: this.rev, record, writes, deletedAt };
+    const stored = { ...key, rev: this.rev, record, writes, weight, deletedAt };
     this.#changed.set(`${collection}/${id}`, stored);
     this.#touched.add(collection);
     // Adding to a collection does not need it loaded.
@@ -124,10 +145,11 @@ export class Draft {
     this.setRow({ collection, id, record, deletedAt: row.deletedAt ?? this.now });
   }
 
-  /** Forgets a tombstone. */
+  /** Forgets a row, with no word to the phones. */
   drop(collection, id) {
     this.#ownTable(collection).delete(id);
-    this.dropped.push({ collection, id });
+    this.#changed.delete(`${collection}/${id}`);
+    this.dropped.push(keyOf(collection, id));
   }
 
   /** Puts a notice in a member's inbox. One with the same id is replaced. */

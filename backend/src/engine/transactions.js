@@ -1,14 +1,28 @@
+import { randomBytes } from "node:crypto";
 import AsyncLock from "async-lock";
 import { LRUCache } from "lru-cache";
+import pLimit from "p-limit";
 import { refusal } from "../utils/ApiError.js";
+import { breathe } from "../utils/breathe.js";
 import { Draft } from "./draft.js";
-import { ALWAYS_LOADED, COLLECTIONS, countRows, emptyState, isLoaded, withRows } from "./state.js";
+import { noteEra } from "./lineage.js";
+import {
+  ALWAYS_LOADED,
+  COLLECTIONS,
+  emptyState,
+  firstDayAt,
+  isLoaded,
+  sizeOf,
+  withRows,
+} from "./state.js";
 import { planWakes } from "./wakes.js";
 
 // Enough for a burst of edits. Families that are kept longer outlive the young heap, and then pile
 // up in the old one between collections.
 const CACHED_FAMILIES = 16;
-const CACHED_ROWS = 40_000;
+const CACHED_SIZE = 25_000;
+// Families larger than this take turns, so that memory holds one of them at work.
+const LARGE_SIZE = 6000;
 // Within a process a family's writes queue up, so only another process can make one stale.
 const MAX_ATTEMPTS = 20;
 
@@ -20,37 +34,54 @@ const MAX_ATTEMPTS = 20;
 export function createTransactions({ store, now, jobs, followUp, linksOf, onCommit }) {
   const states = new LRUCache({
     max: CACHED_FAMILIES,
-    maxSize: CACHED_ROWS,
-    sizeCalculation: countRows,
+    maxSize: CACHED_SIZE,
+    sizeCalculation: (state) => sizeOf(state, COLLECTIONS),
   });
   const lock = new AsyncLock({ maxPending: Infinity });
+  const largeLane = pLimit(1);
+  const thisStart = { era: randomBytes(6).toString("base64url"), start: store.start };
+
+  async function headOf(familyId) {
+    const head = await store.readHead(familyId);
+    if (!head) throw refusal("noFamily");
+    return head;
+  }
+
+  const inTurn = (familyId, work) =>
+    lock.acquire(familyId, async () => {
+      const head = await headOf(familyId);
+      return head.size > LARGE_SIZE ? largeLane(work, head) : work(head);
+    });
 
   async function extend(familyId, state, collections) {
     const missing = [...new Set(collections)].filter((name) => !isLoaded(state, name));
     if (missing.length === 0) return state;
-    return withRows(state, missing, await store.readRows(familyId, missing));
+    return withRows(state, missing, await store.readRows(familyId, missing, state.firstDay));
   }
 
-  async function load(familyId, reads) {
-    const head = await store.readHead(familyId);
-    if (!head) throw refusal("noFamily");
+  async function load(familyId, { rev }, reads) {
+    const firstDay = firstDayAt(now());
     const cached = states.get(familyId);
-    const known = cached?.rev === head.rev ? cached : emptyState(head.rev);
+    const isFresh = cached?.rev === rev && cached.firstDay === firstDay;
+    if (!isFresh) states.delete(familyId);
+    const known = isFresh ? cached : emptyState(rev, firstDay);
     const state = await extend(familyId, known, [...ALWAYS_LOADED, ...reads]);
     if (!state.data.family) throw refusal("noFamily");
     states.set(familyId, state);
     return state;
   }
 
-  async function commit(familyId, baseRev, draft, woken) {
+  async function commit(familyId, draft, woken) {
+    const { baseRev } = draft;
     if (draft.erased) return store.eraseFamily(familyId, baseRev);
     await followUp(draft);
-    const wakeAt = await planWakes(draft, jobs, woken);
+    await breathe();
+    noteEra(draft, thisStart);
+    const wakes = await planWakes(draft, jobs, woken);
     return store.commit({
       familyId,
       baseRev,
-      rev: draft.rev,
-      wakeAt,
+      head: { ...wakes, rev: draft.rev, size: sizeOf(draft, ALWAYS_LOADED) },
       rows: draft.changedRows,
       dropped: draft.dropped,
       receipts: draft.receipts,
@@ -58,30 +89,40 @@ export function createTransactions({ store, now, jobs, followUp, linksOf, onComm
     });
   }
 
-  async function transact(familyId, edit, options) {
-    const { reads = COLLECTIONS, isNew = false, woken = false, receiptIds = [] } = options;
-    for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt += 1) {
-      const state = isNew ? withRows(emptyState(0), COLLECTIONS, []) : await load(familyId, reads);
-      const receipts = receiptIds.length > 0 ? await store.findReceipts(familyId, receiptIds) : [];
-      const draft = new Draft(state, now(), (base, more) => extend(familyId, base, more));
-      const result = await edit(draft, receipts);
-      if (draft.rev === state.rev && !draft.erased && !woken) return result;
+  /** `{ result }`, or null if another process wrote first. */
+  async function attempt(familyId, state, edit, { woken = false, receiptIds = [] }) {
+    const receipts = receiptIds.length > 0 ? await store.findReceipts(familyId, receiptIds) : [];
+    const draft = new Draft(state, now(), {
+      extend: (base, collections) => extend(familyId, base, collections),
+      findRows: (keys) => store.findRows(familyId, keys),
+      listRows: (collection) => store.listRows(familyId, [collection]),
+      countRows: (collection) => store.countRows(familyId, collection),
+    });
+    const result = await edit(draft, receipts);
+    if (draft.rev === state.rev && !draft.erased && !woken) return { result };
 
-      const outcome = await commit(familyId, state.rev, draft, woken);
-      if (outcome === "taken") throw refusal("alreadyInFamily");
-      if (outcome === "saved") {
-        if (draft.erased) states.delete(familyId);
-        else states.set(familyId, draft.state);
-        onCommit(familyId, draft);
-        return result;
-      }
+    const outcome = await commit(familyId, draft, woken);
+    if (outcome === "taken") throw refusal("alreadyInFamily");
+    if (outcome === "stale") return null;
+    if (draft.erased || draft.holdsPast) states.delete(familyId);
+    else states.set(familyId, draft.state);
+    onCommit(familyId, draft);
+    return { result };
+  }
+
+  async function transact(familyId, firstHead, edit, { reads = COLLECTIONS, ...options }) {
+    for (let count = 0; count < MAX_ATTEMPTS; count += 1) {
+      const head = count === 0 ? firstHead : await headOf(familyId);
+      const done = await attempt(familyId, await load(familyId, head, reads), edit, options);
+      if (done) return done.result;
     }
     throw refusal("busy");
   }
 
   return {
-    /** The live records: all of them, or those of the usual collections and of `reads`. */
-    read: async (familyId, reads = COLLECTIONS) => (await load(familyId, reads)).data,
+    /** The live records but past days': all of them, or the usual collections' and those of `reads`. */
+    read: (familyId, reads = COLLECTIONS) =>
+      inTurn(familyId, async (head) => (await load(familyId, head, reads)).data),
 
     /**
      * The family's one transaction. `edit(draft, receipts)` only writes to the draft, since it runs
@@ -89,7 +130,10 @@ export function createTransactions({ store, now, jobs, followUp, linksOf, onComm
      * (all, without it), `isNew` makes the family, `receiptIds` are looked up for `edit`, and
      * `woken` is the scheduler's run.
      */
-    write: (familyId, edit, options = {}) =>
-      lock.acquire(familyId, () => transact(familyId, edit, options)),
+    async write(familyId, edit, { isNew = false, ...options } = {}) {
+      if (!isNew) return inTurn(familyId, (head) => transact(familyId, head, edit, options));
+      const nothing = withRows(emptyState(0, firstDayAt(now())), COLLECTIONS, []);
+      return (await attempt(familyId, nothing, edit, options)).result;
+    },
   };
 }

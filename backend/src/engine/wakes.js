@@ -8,7 +8,15 @@ const NEVER = Number.MAX_SAFE_INTEGER;
 // A job that is still due right after its run is waiting for something, such as the school service.
 export const RETRY_WAKE_MS = 5 * 60_000;
 
-const plannedFor = (draft, job) => draft.get(INTERNAL, WAKES_ID)?.[job.name];
+/** Times that were planned later than this come from a clock that was ahead, and count for nothing. */
+export const latestPlanningAt = (nowMs) => nowMs + 60_000;
+
+function standingPlan(draft) {
+  const plan = draft.get(INTERNAL, WAKES_ID);
+  return plan?.plannedAt <= latestPlanningAt(draft.now) ? plan : {};
+}
+
+const plannedFor = (draft, job) => standingPlan(draft)[job.name];
 
 export const isDue = (draft, job) => (plannedFor(draft, job) ?? 0) <= draft.now;
 
@@ -23,10 +31,12 @@ async function wakeOf(draft, job, woken) {
   return next > draft.now ? next : draft.now + (hasRun ? RETRY_WAKE_MS : 0);
 }
 
-/** Notes each job's next time in the draft, and gives the earliest. */
+/** Notes each job's next time in the draft, and gives the head's `{ wakeAt, plannedAt }`. */
 export async function planWakes(draft, jobs, woken) {
   const times = {};
   for (const job of jobs) times[job.name] = await wakeOf(draft, job, woken);
-  draft.put(INTERNAL, WAKES_ID, times);
-  return Math.min(...Object.values(times));
+  const isSame = jobs.every((job) => times[job.name] === plannedFor(draft, job));
+  const plannedAt = isSame ? standingPlan(draft).plannedAt : draft.now;
+  draft.put(INTERNAL, WAKES_ID, { ...times, plannedAt });
+  return { wakeAt: Math.min(...Object.values(times)), plannedAt };
 }

@@ -1,5 +1,5 @@
 // Morning briefings, evening radars, and tuition and exam reminders.
-import { DAY_MS, findRecord, nextNoticeAt, noticesDue } from "#core";
+import { DAY_MS, findRecord, koreanDate, nextNoticeAt, noticesDue } from "#core";
 import { INTERNAL, ROSTER } from "../engine/state.js";
 import { plannerFrom } from "../services/school/outline.js";
 
@@ -25,12 +25,15 @@ export default {
 
   async run(draft) {
     const due = unwritten(draft);
-    if (due.length === 0) return;
     // These were written while the clock was ahead, and are due again on their day.
     const early = writtenOf(draft).filter(({ at }) => at > draft.now);
+    if (due.length + early.length === 0) return;
     if (early.length > 0) await draft.load(["notifications"]);
     for (const { id } of early) draft.remove("notifications", id);
-    const planner = plannerFrom(draft, due.map(({ date }) => date).sort()[0]);
+    const planner = plannerFrom(
+      draft,
+      due.map(({ date }) => date).sort()[0] ?? koreanDate(draft.now),
+    );
     for (const { params, ...notice } of due) draft.notify({ ...notice, params: params(planner) });
     const written = [...writtenOf(draft), ...due.map(({ id, at }) => ({ id, at }))];
     draft.put(INTERNAL, WRITTEN_ID, {

@@ -1,3 +1,4 @@
+import { databaseIdOf } from "../db/epoch.js";
 import { refusal, toApiError } from "../utils/ApiError.js";
 
 export function handleUnknownRoute() {
@@ -6,7 +7,10 @@ export function handleUnknownRoute() {
 
 export function handleError(error, req, res, next) {
   if (res.headersSent) return next(error);
-  const { status, body } = toApiError(error, req.app.locals.context.log);
+  const { log, store } = req.app.locals.context;
+  const { status, body } = toApiError(error, log);
+  // A phone that never knew this database has not been signed out of its own.
+  const origin = status === 401 && { databaseId: databaseIdOf(store.epoch) };
   res.locals.errorCode = body.code;
-  res.status(status).json({ success: false, error: body });
+  res.status(status).json({ success: false, error: { ...body, ...origin } });
 }

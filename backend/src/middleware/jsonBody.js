@@ -4,7 +4,9 @@ import { refusal } from "../utils/ApiError.js";
 
 function requireObject(req, res, next) {
   req.body ??= {};
-  next(Array.isArray(req.body) ? refusal("badRequest") : undefined);
+  if (Array.isArray(req.body)) throw refusal("badRequest");
+  if (Object.keys(req.body).length > LIMITS.listEntries) throw refusal("listTooLong");
+  next();
 }
 
 /** After this, `req.body` is always an object. */

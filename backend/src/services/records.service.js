@@ -8,11 +8,10 @@ import { cleanFields } from "./sync/validation.js";
 
 const idSchema = z.object({ id: field.recordId });
 
-function write({ families }, { familyId, memberId, collection }, changeFor) {
+function write({ families }, { familyId, memberId, collection }, id, fieldsFor) {
   const edit = (draft) =>
-    editAs(draft, { memberId }, [{ collection }], (apply) => {
-      const { id, fields } = changeFor(draft);
-      apply({ collection, id, fields, baseRev: draft.rev, at: draft.now });
+    editAs(draft, { memberId }, [{ collection, id }], (apply) => {
+      apply({ collection, id, fields: fieldsFor(draft), baseRev: draft.rev, at: draft.now });
       return draft.row(collection, id)?.record ?? { id };
     });
   return families.write(familyId, edit, { reads: [] });
@@ -24,18 +23,18 @@ export function createRecord(context, target, { id: givenId, ...fields }) {
   const chosenId = givenId ?? derivedId(collection, cleanFields(collection, fields));
   const { id } = parseInput(idSchema, { id: chosenId ?? randomUUID() });
 
-  return write(context, target, (draft) => {
+  return write(context, target, id, (draft) => {
     const { id: sameId, deleted, ...old } = draft.row(collection, id)?.record ?? {};
     // What a deleted record held must not come back with a new one.
     const isCleared = collection === "exceptions" || Boolean(fields.seriesId);
     const cleared = deleted && !isCleared ? valuesOf({}, Object.keys(old)) : {};
-    return { id, fields: { ...cleared, ...fields, deleted: false } };
+    return { ...cleared, ...fields, deleted: false };
   });
 }
 
 export function updateRecord(context, target, id, fields) {
-  return write(context, target, (draft) => {
+  return write(context, target, id, (draft) => {
     if (!draft.get(target.collection, id)) throw refusal("notFound");
-    return { id, fields };
+    return fields;
   });
 }

@@ -1,4 +1,5 @@
 import { checkInput, REFUSALS } from "#core";
+import { overLongField } from "./longLists.js";
 
 /** An error meant for the caller. `details` may hold the `field` at fault and a `reason`. */
 export class ApiError extends Error {
@@ -17,6 +18,8 @@ export function refusal(reason, field) {
 
 /** The input as the zod schema cleans it, or a 400 that names the field. */
 export function parseInput(schema, input) {
+  const overLong = overLongField(input);
+  if (overLong) throw refusal("listTooLong", overLong);
   const { ok, fields, error } = checkInput(schema, input);
   if (!ok) throw new ApiError(400, error.code, error.message, error);
   return fields;

@@ -72,7 +72,8 @@ test("format 1 opens whole, with no network", async () => {
   assert.deepEqual([phone.stage(), family.name, session.language], ["ready", "민준이네", "ko"]);
   assert.equal(copy.cursor, JSON.parse(stored["planner/copy/head"]).cursor);
   for (const [collection, records] of Object.entries(lists)) {
-    assert.equal(records.length, collection === "members" ? 2 : 1, collection);
+    const wasStored = collection in JSON.parse(stored["planner/copy/head"]).parts;
+    assert.equal(records.length, collection === "members" ? 2 : Number(wasStored), collection);
   }
   assert.equal(copy.collections.events.old.record.deleted, true);
   assert.deepEqual(titles(phone), ["바이올린"]);

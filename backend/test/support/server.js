@@ -28,15 +28,23 @@ export async function startTestServer(t, { env, time = START_TIME } = {}) {
     log,
   });
   t?.after(server.close);
+  const { store } = server.context;
+  const { createSession } = store;
+  const sessionIds = [];
+  store.createSession = (session) => {
+    sessionIds.push(session.id);
+    return createSession(session);
+  };
 
   return {
     ...server,
     logs,
     errors,
     now,
-    /** Moves the clock, and runs the jobs that fall due. */
-    async setTime(instant) {
+    /** Moves the clock, and runs the jobs that fall due. Sessions count as used, unless `idle`. */
+    async setTime(instant, { idle = false } = {}) {
       nowMs = new Date(instant).getTime();
+      if (!idle) await Promise.all(sessionIds.map((id) => store.touchSession(id, nowMs)));
       await server.context.scheduler.tick();
     },
   };

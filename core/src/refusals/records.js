@@ -33,10 +33,25 @@ export default {
     en: `A family can have at most ${LIMITS.academies} academies.`,
     ko: `학원은 ${LIMITS.academies}곳까지 등록할 수 있어요.`,
   },
+  tooManyWeeklyEvents: {
+    status: 400,
+    en: `A family can have at most ${LIMITS.weeklyEvents} repeating events at a time. End some first.`,
+    ko: `반복 일정은 한 번에 ${LIMITS.weeklyEvents}개까지 둘 수 있어요. 끝난 일정을 먼저 종료해 주세요.`,
+  },
+  tooManyEventsOnDate: {
+    status: 400,
+    en: `A date can have at most ${LIMITS.eventsOnDate} one-off events.`,
+    ko: `한 번만 있는 일정은 하루에 ${LIMITS.eventsOnDate}개까지 넣을 수 있어요.`,
+  },
   tooManyRecords: {
     status: 400,
     en: `A family can keep at most ${recordLimit} records. Delete some old ones.`,
     ko: `기록은 ${recordLimit}개까지 저장할 수 있어요. 지난 일정을 삭제해 주세요.`,
+  },
+  tooManyMarks: {
+    status: 400,
+    en: "There is no room for more marks on single days. Delete rides that you no longer need.",
+    ko: "날짜별 표시를 더 저장할 수 없어요. 필요 없는 픽업 일정을 삭제해 주세요.",
   },
   parentsOnly: { status: 403, en: "Only a parent can do this.", ko: "부모만 할 수 있어요." },
   readOnly: { status: 403, en: "You cannot change this.", ko: "바꿀 수 없는 항목이에요." },

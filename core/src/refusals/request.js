@@ -16,6 +16,7 @@ export default {
     en: "Send at most 1 MB in one call.",
     ko: "한 번에 1MB까지 보낼 수 있어요.",
   },
+  listTooLong: { status: 400, en: "This list is too long.", ko: "항목이 너무 많아요." },
   tooManyRequests: {
     status: 429,
     en: "Too many tries. Wait a few minutes and try again.",
@@ -31,6 +32,11 @@ export default {
     status: 500,
     en: "The server could not do this. Try again later.",
     ko: "서버에서 처리하지 못했어요. 잠시 뒤에 다시 해 주세요.",
+  },
+  databaseDown: {
+    status: 503,
+    en: "The server cannot use its database. Its log says why.",
+    ko: "서버가 데이터베이스를 쓸 수 없어요. 서버 관리자에게 알려 주세요.",
   },
   busy: {
     status: 503,

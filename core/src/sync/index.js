@@ -1,4 +1,5 @@
 export * from "./access.js";
+export * from "./marks.js";
 export * from "./merge.js";
 export * from "./segments.js";
 export * from "./stranded.js";

@@ -11,7 +11,7 @@ const pool = new Piscina({
 
 /** The family's .ics file, in this member's language. */
 export async function exportCalendar({ families, now }, familyId, memberId) {
-  const data = await families.read(familyId, PLANNER_COLLECTIONS);
+  const data = await families.readWithPast(familyId, PLANNER_COLLECTIONS);
   const { language } = findRecord(data.settings, memberId) ?? DEFAULT_SETTINGS;
   return pool.run({ data: valuesOf(data, PLANNER_COLLECTIONS), nowMs: now(), language });
 }

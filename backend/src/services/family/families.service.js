@@ -1,6 +1,8 @@
 // What the transaction engine is told about families: who is in one, and what follows from an edit.
 import { LRUCache } from "lru-cache";
-import { emptyState, INTERNAL, ROSTER, withRows } from "../../engine/state.js";
+import { LINEAGE_ID } from "../../engine/lineage.js";
+import { createPastReader } from "../../engine/past.js";
+import { emptyState, FLOOR_ID, INTERNAL, ROSTER, withRows } from "../../engine/state.js";
 import { createTransactions } from "../../engine/transactions.js";
 import { writeFollowUpNotices } from "../notices/followUp.js";
 import { updateOutline } from "../school/outline.js";
@@ -21,7 +23,12 @@ async function followUp(draft) {
   await writeFollowUpNotices(draft);
 }
 
-const rosterOf = ({ rev, data: { family, members } }) => ({ rev, family, members });
+const CURSOR_NOTES = [LINEAGE_ID, FLOOR_ID].map((id) => ({ collection: INTERNAL, id }));
+
+function rosterOf({ rev, tables, data: { family, members } }) {
+  const [lineage, floor] = CURSOR_NOTES.map(({ id }) => tables[INTERNAL].get(id)?.record);
+  return { rev, family, members, lineage, floor: floor?.rev ?? 0 };
+}
 
 const toChange = ({ collection, id, record }) => ({ collection, id, fields: record });
 
@@ -42,15 +49,21 @@ export function createFamilies({ store, now, jobs }) {
     for (const listener of listeners) listener(familyId, changes, roster);
   }
 
-  return {
-    ...createTransactions({ store, now, jobs, followUp, linksOf, onCommit }),
+  const transactions = createTransactions({ store, now, jobs, followUp, linksOf, onCommit });
 
-    /** `{ family, members }` at `rev`: enough to authorise a request without loading the rest. */
+  return {
+    ...transactions,
+    ...createPastReader(store, transactions),
+
+    /** Enough of the family at `rev` to authorise a request and to check a cursor. */
     async roster(familyId, rev) {
       let roster = rosters.get(familyId);
       if (roster?.rev !== rev) {
-        const rows = await store.readRows(familyId, ROSTER);
-        roster = rosterOf(withRows(emptyState(rev), ROSTER, rows));
+        const rows = await Promise.all([
+          store.readRows(familyId, ROSTER),
+          store.findRows(familyId, CURSOR_NOTES),
+        ]);
+        roster = rosterOf(withRows(emptyState(rev), [...ROSTER, INTERNAL], rows.flat()));
         rosters.set(familyId, roster);
       }
       return roster;

@@ -2,9 +2,8 @@
 // validate, merge, store.
 import {
   COLLECTIONS,
-  FAMILY_COLLECTIONS,
-  LIMITS,
   DAY_MS,
+  field,
   isSameDevice,
   mergeChange,
   recordSchemas,
@@ -14,17 +13,12 @@ import {
 } from "#core";
 import { refusal } from "../../utils/ApiError.js";
 import { actingMember } from "../family/members.service.js";
-import { isLive } from "../../engine/state.js";
+import { DATED, isLive } from "../../engine/state.js";
 import { notifyLostEdits } from "../notices/lostEdits.js";
 import { checkPermission } from "./permissions.js";
+import { fitted } from "./room.js";
 import { reconcileSeries } from "./series.js";
-import {
-  checkInherited,
-  checkMerged,
-  checkReferences,
-  checkRoomFor,
-  cleanFields,
-} from "./validation.js";
+import { checkInherited, checkMerged, checkReferences, cleanFields } from "./validation.js";
 
 const LONGEST_BACKDATING_MS = 30 * DAY_MS;
 const EXCEPTION_ID = /^(.+):(\d{4}-\d\d-\d\d)$/;
@@ -50,14 +44,17 @@ function asExceptionFields(id, fields) {
 }
 
 /** Loads what these changes, not yet checked, can read. */
-const loadFor = (draft, changes) =>
-  draft.load(
-    COLLECTIONS.filter(
-      (name) =>
-        changes.some(({ collection }) => collection === name) ||
-        (draft.rev + changes.length * 2 >= LIMITS.records && FAMILY_COLLECTIONS.includes(name)),
-    ),
-  );
+async function loadFor(draft, changes) {
+  const changesTo = (name) => changes.filter(({ collection }) => collection === name);
+  await draft.load(COLLECTIONS.filter((name) => changesTo(name).length > 0));
+  for (const name of DATED) {
+    const ids = changesTo(name).map(({ id }) => id);
+    await draft.loadPast(
+      name,
+      ids.filter((id) => field.recordId.safeParse(id).success),
+    );
+  }
+}
 
 function applyChange(draft, member, change, applied) {
   const { collection, id } = change;
@@ -83,10 +80,11 @@ function applyChange(draft, member, change, applied) {
   const record = stamped(collection, stored?.record, checked, editedAt);
   checkInherited(draft, record);
   checkReferences(draft, fields);
-  if (!record.deleted && !isLive(row)) checkRoomFor(draft, collection);
   if (merged.applied) {
     const deletedAt = record.deleted ? (row.deletedAt ?? draft.now) : undefined;
-    draft.setRow({ collection, id, record, writes: merged.writes, deletedAt });
+    draft.setRow(
+      fitted(draft, member, { collection, id, record, writes: merged.writes, deletedAt }),
+    );
   }
   applied.push({ ...change, fields });
   return merged.losses.map((loss) => ({ ...loss, collection, id }));

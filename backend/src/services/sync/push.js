@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { correctedTime, field } from "#core";
 import { ApiError, parseInput } from "../../utils/ApiError.js";
+import { breathe } from "../../utils/breathe.js";
 import { editAs } from "./editor.js";
 
 const revision = z.int("range:0:9007199254740991").min(0, "range:0:9007199254740991").nullish();
@@ -40,21 +41,21 @@ export async function push({ families, now }, { familyId, memberId, call, positi
 
   async function applyAll(draft, receipts) {
     const known = new Map(receipts.map(({ id, result }) => [id, result]));
-    const results = await editAs(
-      draft,
-      { memberId, deviceId, seenRev: position?.rev },
-      changes,
-      (apply) =>
-        changes.map((change) => {
-          const receiptId = receiptIdOf(change);
-          if (!known.has(receiptId)) {
-            // A refusal is kept too: sent again, the change could overtake the ones behind it.
-            known.set(receiptId, resultOf(apply, change));
-            draft.keepReceipt(receiptId, known.get(receiptId));
-          }
-          return { changeId: change.changeId, ...known.get(receiptId) };
-        }),
-    );
+    const author = { memberId, deviceId, seenRev: position?.rev };
+    await editAs(draft, author, changes, async (apply) => {
+      for (const change of changes) {
+        const receiptId = receiptIdOf(change);
+        if (known.has(receiptId)) continue;
+        // A refusal is kept too: sent again, the change could overtake the ones behind it.
+        known.set(receiptId, resultOf(apply, change));
+        draft.keepReceipt(receiptId, known.get(receiptId));
+        await breathe();
+      }
+    });
+    const results = changes.map((change) => ({
+      changeId: change.changeId,
+      ...known.get(receiptIdOf(change)),
+    }));
     return { results, draft };
   }
 

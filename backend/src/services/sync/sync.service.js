@@ -7,7 +7,8 @@ export async function sync(context, { family, rev, member, call }) {
   const { cursor, changes, memberId } = call;
   // An outbox from an earlier membership must not land in the family that the user has joined since.
   if (memberId && memberId !== member.id) throw refusal("noFamily");
-  const position = cursor ? readCursor(context.store, member, cursor) : null;
+  const roster = await context.families.roster(family.id, rev);
+  const position = cursor ? readCursor(context.store, roster, member, cursor) : null;
   // Most calls have nothing to say and nothing to hear, and are answered without a further read.
   if (changes.length === 0 && position?.rev === rev) {
     return { results: [], records: [], cursor, more: false, reset: false };

@@ -1,7 +1,6 @@
 import { z } from "zod";
 import {
   derivedId,
-  FAMILY_COLLECTIONS,
   field,
   INHERIT,
   isInherit,
@@ -9,15 +8,12 @@ import {
   resolveSeries,
   schemaOf,
   seriesIdOf,
-  LIMITS,
   NONE,
   recordSchemas,
   REFERENCES,
   schoolChildId,
 } from "#core";
 import { parseInput, refusal } from "../../utils/ApiError.js";
-
-const COLLECTION_LIMITS = { children: "tooManyChildren", academies: "tooManyAcademies" };
 
 // A patch is cleaned field by field: the rules across fields apply to the merged record.
 const FIELD_SCHEMAS = new Map(
@@ -79,14 +75,4 @@ export function checkReferences(draft, fields) {
     const ids = typeof value === "string" ? [value] : Object.values(value);
     for (const id of ids) if (id) checkReference(draft, name, id);
   }
-}
-
-export function checkRoomFor(draft, collection) {
-  if (collection in COLLECTION_LIMITS && draft.countLive(collection) >= LIMITS[collection]) {
-    throw refusal(COLLECTION_LIMITS[collection]);
-  }
-  // Each record has taken a revision, so a young family need not be loaded and counted.
-  if (draft.rev < LIMITS.records) return;
-  const total = FAMILY_COLLECTIONS.reduce((sum, name) => sum + draft.countLive(name), 0);
-  if (total >= LIMITS.records) throw refusal("tooManyRecords");
 }

@@ -37,4 +37,5 @@ export default {
     travelMinutes driverMemberId tripId doneAt`),
   owners: ["eventId"],
   plans: "series",
+  dated: true,
 };

@@ -36,6 +36,7 @@ export { DEFAULT_SETTINGS } from "./settings.js";
  * @property {string[]} [owners] Id fields, of which the first that is set names what it is deleted with.
  * @property {"family" | "series"} [plans] A change may move any item, or those of one series.
  * @property {boolean} [bulky] Much of a family's bytes, which most edits never look at.
+ * @property {boolean} [dated] Its id ends in its date. Those of past days are loaded only by id.
  * @property {boolean} [shortLived] No phone can edit it back to life, so its tombstone can go.
  */
 
