@@ -13,7 +13,7 @@ const SLOW_MS = 3000;
 /** Renders nothing while all is stored and sent. */
 export default function SyncStatus() {
   const { t } = useText();
-  const { offline, storageFailed } = useSelector((state) => state.status);
+  const { offline, otherServer, storageFailed } = useSelector((state) => state.status);
   const unsent = useSelector((state) => state.outbox.pending.length);
   const slow = useIsSlow(unsent > 0, SLOW_MS);
   const parts = [offline && t("sync.offline"), unsent && t("sync.unsent", { unsent })];
@@ -37,6 +37,7 @@ export default function SyncStatus() {
           icon={offline ? "cloud-offline" : "cloud-upload"}
           testID="sync-status"
           title={parts.filter(Boolean).join(" · ")}
+          message={otherServer ? t("sync.otherServer") : undefined}
           action={t("account.retry")}
           onPress={syncNow}
         />

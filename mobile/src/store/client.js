@@ -42,6 +42,12 @@ export function createClient({ storage, transport, clock, randomUUID }) {
     return token === earlier.token && account?.memberId === earlier.account?.memberId;
   }
 
+  /** A server that has lost its data knows no token, and this phone may hold the only copy. */
+  function isOwnDatabase(databaseId) {
+    const { cursor } = getState().copy;
+    return !cursor || cursor.startsWith(databaseId);
+  }
+
   async function forget(sessionFields) {
     dispatch(familyForgotten(sessionFields));
     const told = [...signOutListeners].map(async (listener) => listener());
@@ -119,15 +125,11 @@ export function createClient({ storage, transport, clock, randomUUID }) {
   async function attempt() {
     await open();
     if (!getState().session.token) return true;
-    const reached = await syncMembership().then(
-      () => true,
-      (error) => {
-        if (!error.isAxiosError) console.error(error);
-        return false;
-      },
-    );
-    dispatch(statusChanged({ offline: !reached && Boolean(getState().session.token) }));
-    return reached;
+    const failure = await syncMembership().catch((error) => error);
+    if (failure && !failure.isAxiosError) console.error(failure);
+    const offline = Boolean(failure && getState().session.token);
+    dispatch(statusChanged({ offline, otherServer: offline && failure.response?.status === 401 }));
+    return !failure;
   }
 
   transport.interceptors.request.use((config) => {
@@ -140,7 +142,9 @@ export function createClient({ storage, transport, clock, randomUUID }) {
     const { status: httpStatus, data, config } = error.response ?? {};
     // A late refusal of an earlier token says nothing about this one.
     if (config?.headers.Authorization === bearer(getState().session.token)) {
-      if (httpStatus === 401) await suspend({ token: null, ended: "expired" });
+      if (httpStatus === 401 && isOwnDatabase(data?.error?.databaseId)) {
+        await suspend({ token: null, ended: "expired" });
+      }
       if (httpStatus === 402 && selectMe(getState(), now()).isParent) {
         dispatch(statusChanged({ planRefusal: data?.error }));
       }

@@ -2,6 +2,8 @@ export default {
   en: {
     offline: "Offline",
     unsent: "{{unsent}} unsent",
+    otherServer:
+      "The server does not have your family's data. It is kept on this phone. Tell whoever runs the server.",
     storageFailed: "Could not save on this phone",
     storageAdvice: "Free some storage. Unsent edits may be lost if the app closes.",
     refused: "Edits not saved: {{refused}}",
@@ -30,6 +32,8 @@ export default {
   ko: {
     offline: "오프라인",
     unsent: "{{unsent}}건 전송 대기",
+    otherServer:
+      "서버에 우리 가족 데이터가 없어요. 이 휴대폰에는 그대로 있어요. 서버 관리자에게 알려 주세요.",
     storageFailed: "휴대폰에 저장하지 못했어요",
     storageAdvice: "저장 공간을 비워 주세요. 앱을 닫으면 보내지 못한 내용이 사라질 수 있어요.",
     refused: "저장되지 않은 변경 {{refused}}건",

@@ -1,4 +1,4 @@
-import { FAMILY_COLLECTIONS } from "@family-planner/core";
+import { FAMILY_COLLECTIONS, forgettableMarks, koreanDate } from "@family-planner/core";
 import { createSlice, original } from "@reduxjs/toolkit";
 
 import { familyForgotten } from "./session.js";
@@ -6,7 +6,7 @@ import { familyForgotten } from "./session.js";
 /** The server's copy: `collections[collection][id] = { rev, record }`, deleted records too. */
 const initialState = { cursor: null, syncedAt: null, collections: {} };
 
-function withRecords(collections, records) {
+function withRecords(collections, records, today) {
   const changed = {};
   for (const { collection, id, rev, fields } of records) {
     changed[collection] ??= { ...collections[collection] };
@@ -14,6 +14,8 @@ function withRecords(collections, records) {
     if (fields.deleted && !FAMILY_COLLECTIONS.includes(collection)) delete changed[collection][id];
     else changed[collection][id] = { rev, record: { ...fields, id } };
   }
+  const exceptions = Object.values(changed.exceptions ?? {}).map(({ record }) => record);
+  for (const id of forgettableMarks(exceptions, today)) delete changed.exceptions[id];
   return { ...collections, ...changed };
 }
 
@@ -27,7 +29,8 @@ const slice = createSlice({
       state.cursor = cursor;
       state.syncedAt = syncedAt;
       if (reset || records.length > 0) {
-        state.collections = withRecords(reset ? {} : original(state.collections), records);
+        const kept = reset ? {} : original(state.collections);
+        state.collections = withRecords(kept, records, koreanDate(syncedAt));
       }
     },
   },

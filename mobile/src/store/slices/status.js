@@ -5,6 +5,8 @@ const slice = createSlice({
   initialState: {
     /** The last attempt to reach the server failed. */
     offline: false,
+    /** It was answered by a server that does not have the database this phone knows. */
+    otherServer: false,
     /** The last write to the phone's own storage failed. */
     storageFailed: false,
     /** The server's last plan refusal, until the plan offer has been opened. */
