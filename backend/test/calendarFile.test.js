@@ -4,6 +4,7 @@ import fc from "fast-check";
 import ICAL from "ical.js";
 import { addDays, instantOf, plannerFor, toClock } from "#core";
 import { calendarFile } from "../src/services/calendarExport/calendarFile.js";
+import { exportCalendar } from "../src/services/calendarExport/export.service.js";
 import { occurrencesIn, plannedOccurrences } from "./support/calendarOccurrences.js";
 
 // The file must not depend on the server's zone, least of all one with daylight saving.
@@ -28,9 +29,9 @@ const eventsIn = (file) =>
     .getAllSubcomponents("vevent")
     .map((one) => new ICAL.Event(one));
 
-function assertMatchesPlanner(data, from = "2027-02-01", to = "2028-03-10") {
+async function assertMatchesPlanner(data, from = "2027-02-01", to = "2028-03-10") {
   assert.deepEqual(
-    occurrencesIn(calendarFile(data, NOW, "ko"), from, to),
+    occurrencesIn(await calendarFile(data, NOW, "ko"), from, to),
     plannedOccurrences(data, plannerFor(data, NOW), from, to),
   );
 }
@@ -45,38 +46,60 @@ const anyTimes = fc
   .map(([slot, length]) => ({ start: toClock(slot * 30), end: toClock((slot + length) * 30) }));
 const unique = (records) => [...new Map(records.map((record) => [record.id, record])).values()];
 
-function anyEvent(id, fields) {
-  const pattern = { weekdays: anyWeekdays, startsOn: maybe(anyDate), endsOn: maybe(anyDate) };
-  const segment = fc.tuple(fc.record({ ...pattern, startsOn: anyDate }), anyTimes);
+const anyPattern = {
+  weekdays: anyWeekdays,
+  startsOn: maybe(anyDate),
+  endsOn: maybe(anyDate),
+  everyWeeks: maybe(fc.integer({ min: 1, max: 4 })),
+  timesByWeekday: maybe(fc.record({ 3: anyTimes })),
+};
+
+function anyEvent(id, fields, pattern = anyPattern) {
   const when = fc.oneof({ arbitrary: fc.record(pattern), weight: 5 }, fc.record({ date: anyDate }));
   const base = { ...LESSON, title: id, ...fields };
+  // A segment is whole, or holds only some fields and inherits the rest.
+  const segment = fc.tuple(
+    fc.constantFrom(base, {}),
+    fc.record(
+      { ...pattern, title: fc.constant(`${id}2`), startsOn: anyDate },
+      { requiredKeys: ["startsOn"] },
+    ),
+    maybe(anyTimes),
+  );
+  const asSegment = ([whole, days, hours]) => ({
+    ...{ ...whole, ...days, ...hours },
+    ...{ id: `${id}@${days.startsOn}`, seriesId: id },
+  });
   return fc
     .tuple(when, anyTimes, fc.array(segment, { maxLength: 2 }))
-    .map(([first, times, later]) => [
-      { ...base, id, ...first, ...times },
-      ...later.map(([days, hours]) => ({
-        ...base,
-        ...days,
-        ...hours,
-        id: `${id}@${days.startsOn}`,
-        seriesId: id,
-      })),
-    ]);
+    .map(([first, times, later]) => [{ ...base, id, ...first, ...times }, ...later.map(asSegment)]);
 }
 
-const ride = (forEventId) => ({ kind: "ride", forEventId, anchor: "end", offsetMinutes: 5 });
+const anyRide = (id, forEventId) =>
+  anyEvent(
+    id,
+    { kind: "ride", forEventId, anchor: "end", offsetMinutes: 5, driversByWeekday: { 1: "mom" } },
+    { weekdays: maybe(anyWeekdays), startsOn: maybe(anyDate), endsOn: maybe(anyDate) },
+  );
 const anyFamily = fc
   .record({
     events: fc
       .tuple(
-        anyEvent("a"),
-        anyEvent("b"),
-        anyEvent("ride-a", { ...ride("a"), driversByWeekday: { 1: "mom" } }),
-        anyEvent("ride-school", ride("school:kid")),
+        anyEvent("a", { academyId: "closes" }),
+        anyEvent("b", { kind: "school", startsAtDismissal: true }),
+        anyRide("ride-a", "a"),
+        anyRide("ride-school", "school:kid"),
       )
       .map((series) => unique(series.flat())),
+    academies: fc.constant([{ id: "closes", name: "Keys", closedOnHolidays: true }]),
     exceptions: few(
-      { eventId: anySeries, date: anyDate, cancelled: maybe(fc.boolean()), times: maybe(anyTimes) },
+      {
+        eventId: anySeries,
+        date: anyDate,
+        cancelled: maybe(fc.boolean()),
+        title: fc.constantFrom(null, null, "특강"),
+        times: maybe(anyTimes),
+      },
       40,
     ).map((list) => list.map(({ times, ...rest }) => ({ ...rest, ...times }))),
     breaks: few({ from: anyDate, to: anyDate, eventId: maybe(anySeries) }, 2),
@@ -88,20 +111,22 @@ const anyFamily = fc
   })
   .map(familyWith);
 
-test("for any family, the file expands to the planner's items that are on, for a year", () => {
-  fc.assert(
-    fc.property(anyFamily, (data) => {
-      assertMatchesPlanner(data);
-      const uids = eventsIn(calendarFile(data, NOW, "ko")).map(({ uid }) => uid);
+test("for any family, the file expands to the planner's items that are on, for a year", async () => {
+  await fc.assert(
+    fc.asyncProperty(anyFamily, async (data) => {
+      await assertMatchesPlanner(data);
+      // Past the days that are listed one by one, the rules alone must be right.
+      await assertMatchesPlanner(data, "2029-02-15", "2029-05-01");
+      const uids = eventsIn(await calendarFile(data, NOW, "ko")).map(({ uid }) => uid);
       assert.equal(new Set(uids).size, uids.length);
     }),
-    { seed: 2027, numRuns: 60 },
+    { seed: 2027, numRuns: 40 },
   );
 });
 
-test("a weekly class is one repeating entry, with its cancelled day left out", () => {
+test("a weekly class is one repeating entry, with its cancelled day left out", async () => {
   const exceptions = [{ eventId: "piano", date: "2027-03-15", cancelled: true }];
-  const file = calendarFile(familyWith({ events: [PIANO], exceptions }), NOW, "ko");
+  const file = await calendarFile(familyWith({ events: [PIANO], exceptions }), NOW, "ko");
   assert.equal(eventsIn(file).length, 1);
   assert.match(file, /DTSTART;TZID=Asia\/Seoul:20270303T160000\r\n/);
   assert.match(
@@ -110,16 +135,16 @@ test("a weekly class is one repeating entry, with its cancelled day left out", (
   );
 });
 
-test("repeats and one-off events far ahead keep their ranges", () => {
+test("repeats and one-off events far ahead keep their ranges", async () => {
   const events = [
     { ...PIANO, endsOn: "2031-06-30" },
     { ...PIANO, id: "later", title: "수영", startsOn: "2030-01-01" },
     { ...LESSON, id: "once", title: "발표회", date: "2031-02-03" },
   ];
-  assertMatchesPlanner(familyWith({ events }), "2029-01-01", "2032-01-01");
+  await assertMatchesPlanner(familyWith({ events }), "2029-01-01", "2032-01-01");
 });
 
-test("titles and places survive commas, semicolons, line breaks, emoji and long Hangul", () => {
+test("titles and places survive commas, semicolons, line breaks, emoji and long Hangul", async () => {
   const titles = [
     "수학, 영어; 국어\\사회",
     "첫 줄\n둘째 줄",
@@ -136,17 +161,70 @@ test("titles and places survive commas, semicolons, line breaks, emoji and long 
     { id: "a", name: "한빛; 학원", address: "대치동 1, 2층", lat: 37.5, lng: 127 },
   ];
   const data = familyWith({ events, academies });
-  assertMatchesPlanner(data);
-  const file = calendarFile(data, NOW, "ko");
+  await assertMatchesPlanner(data);
+  const file = await calendarFile(data, NOW, "ko");
   assert.equal(eventsIn(file)[0].location, "한빛; 학원\n대치동 1, 2층");
   assert.ok(
     file.split("\r\n").every((line) => Buffer.byteLength(line) <= 75 && line.isWellFormed()),
   );
 });
 
-test("UIDs stay the same after an edit and in a later export", () => {
-  const uidsOf = (event, now) =>
-    eventsIn(calendarFile(familyWith({ events: [event] }), now, "en")).map(({ uid }) => uid);
+test("UIDs stay the same after an edit and in a later export", async () => {
+  const uidsOf = async (event, now) =>
+    eventsIn(await calendarFile(familyWith({ events: [event] }), now, "en")).map(({ uid }) => uid);
   const edited = { ...PIANO, title: "Piano", start: "16:30", weekdays: [2, 4] };
-  assert.deepEqual(uidsOf(edited, instantOf("2027-09-01")), uidsOf(PIANO, NOW));
+  assert.deepEqual(await uidsOf(edited, instantOf("2027-09-01")), await uidsOf(PIANO, NOW));
+});
+
+test("a fortnightly class is one rule, and a holiday is left out where the academy closes", async () => {
+  const events = [
+    { ...PIANO, weekdays: [0, 3], everyWeeks: 2, academyId: "a", startsOn: "2027-04-19" },
+  ];
+  const academies = [{ id: "a", name: "Keys", closedOnHolidays: true }];
+  const file = await calendarFile(familyWith({ events, academies }), NOW, "ko");
+  assert.equal(eventsIn(file).length, 1);
+  assert.match(
+    file,
+    /FREQ=WEEKLY;INTERVAL=2;WKST=MO;BYDAY=SU,WE\r\nEXDATE;TZID=Asia\/Seoul:20270505/,
+  );
+});
+
+test("a make-up is labelled as one", async () => {
+  const events = [{ ...LESSON, id: "m", kind: "makeup", title: "피아노", date: TODAY }];
+  const [{ summary }] = eventsIn(await calendarFile(familyWith({ events }), NOW, "ko"));
+  assert.equal(summary, "서연 · 피아노 (보강)");
+});
+
+test("a file with no events still has a component, as RFC 5545 requires", async () => {
+  const calendar = new ICAL.Component(ICAL.parse(await calendarFile(familyWith({}), NOW, "ko")));
+  assert.deepEqual(
+    calendar.getAllSubcomponents().map(({ name }) => name),
+    ["vtimezone"],
+  );
+});
+
+test("a title cannot start a line of its own", async () => {
+  const events = [{ ...PIANO, title: "a\rEND:VEVENT\r\nb\u0000c" }];
+  const file = await calendarFile(familyWith({ events }), NOW, "ko");
+  assert.equal(eventsIn(file)[0].summary, "서연 · a\nEND:VEVENT\nb c");
+  assert.doesNotMatch(file, /\r(?!\n)/);
+});
+
+test("a huge export is refused, and a small one does not wait for it", async () => {
+  const daily = { ...PIANO, weekdays: [0, 1, 2, 3, 4, 5, 6], startsOn: "2000-01-01" };
+  const crowd = Array.from({ length: 60 }, (_, index) => ({ ...daily, id: `e${index}` }));
+  const settled = [];
+  const run = (id, events) => {
+    const data = familyWith({ family: { id, name: id }, events, settings: [] });
+    return exportCalendar(
+      { families: { readWithPast: async () => data }, now: () => NOW },
+      id,
+      "mom",
+    ).then(
+      () => settled.push(id),
+      ({ body }) => settled.push(body.code),
+    );
+  };
+  await Promise.all([run("huge", crowd), run("huge", crowd), run("small", [PIANO])]);
+  assert.deepEqual(settled, ["small", "tooMuchToExport", "tooMuchToExport"]);
 });

@@ -45,7 +45,9 @@ export function createPlanner(records, { keptDays = Infinity } = {}) {
   }
 
   const item = (eventId, date) => day(date).items.find((entry) => entry.eventId === eventId);
-  return { plus, day, item, busy };
+  // For a walk over years, which needs no problems and must not be remembered.
+  const items = (date) => itemsOn(index, factsOn(index, date));
+  return { plus, day, item, items, busy };
 }
 
 export const plannerFor = (data, nowMs, options) =>

@@ -15,5 +15,6 @@ export const LIMITS = {
   bytesPerCall: 1_000_000,
   photoBytes: 10_000_000,
   photoPixels: 40_000_000,
+  exportedOccurrences: 500_000,
   scansPerYear: 50,
 };

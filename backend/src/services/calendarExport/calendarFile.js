@@ -1,30 +1,48 @@
-import ical from "ical-generator";
-import { DateTime } from "luxon";
-import { findRecord, koreanDate, periodTimes, plannerFor } from "#core";
+// Entries are written as jCal (RFC 7265), which ical.js turns into escaped and folded text.
+import { setImmediate as nextTurn } from "node:timers/promises";
+import ICAL from "ical.js";
+import { findRecord, instantOf, periodTimes } from "#core";
 import { calendarEntries } from "./entries.js";
 
+// The space that begins a folded line counts towards the limit of 75 bytes.
+ICAL.foldLength = 74;
+
+const SLICE_MS = 10;
 const ZONE = "Asia/Seoul";
-const ZONE_DEFINITION = `BEGIN:VTIMEZONE
-TZID:${ZONE}
-BEGIN:STANDARD
-DTSTART:19700101T000000
-TZOFFSETFROM:+0900
-TZOFFSETTO:+0900
-TZNAME:KST
-END:STANDARD
-END:VTIMEZONE`;
+const ZONE_DEFINITION = [
+  "BEGIN:VTIMEZONE",
+  `TZID:${ZONE}`,
+  "BEGIN:STANDARD",
+  "DTSTART:19700101T000000",
+  "TZOFFSETFROM:+0900",
+  "TZOFFSETTO:+0900",
+  "TZNAME:KST",
+  "END:STANDARD",
+  "END:VTIMEZONE",
+];
 const DAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 const WORDS = {
-  en: { driver: "Driver", estimated: "Times are estimated.", sample: "Sample data" },
-  ko: { driver: "운전", estimated: "예상 시간이에요.", sample: "예시 데이터" },
+  en: {
+    driver: "Driver",
+    makeup: "Make-up",
+    estimated: "Times are estimated.",
+    sample: "Sample data",
+  },
+  ko: { driver: "운전", makeup: "보강", estimated: "예상 시간이에요.", sample: "예시 데이터" },
 };
 
-// ical-generator would write a plain Date in the server's own zone.
-const inKorea = (date, time) => DateTime.fromISO(`${date}T${time}`, { zone: ZONE });
+// Text may hold no control character but the line break.
+const plain = (value) => value.replace(/\r\n?/g, "\n").replace(/[^\n\P{Cc}]/gu, " ");
+const text = (name, value) => [name, {}, "text", plain(value)];
+const inUtc = (ms) => `${new Date(ms).toISOString().slice(0, 19)}Z`;
+const inKorea = (name, dates, time) => [
+  ...[name, { tzid: ZONE }, "date-time"],
+  ...dates.map((date) => `${date}T${time}:00`),
+];
 
 function descriptionOf(item, child, members, words) {
   const driver = findRecord(members, item.driverMemberId);
-  const periods = periodTimes(child, item.schoolDay?.periods ?? []);
+  const periods = item.schoolDay ? periodTimes(child, item.schoolDay.periods ?? []) : [];
   return [
     child.name,
     driver && `${words.driver}: ${driver.displayName}`,
@@ -36,42 +54,66 @@ function descriptionOf(item, child, members, words) {
     .join("\n");
 }
 
-function locationOf(item, academies) {
+function placeOf(item, academies) {
   const academy = findRecord(academies, item.academyId);
   const pin = item.event?.location ?? academy;
-  const geo = pin?.lat == null ? undefined : { lat: pin.lat, lon: pin.lng };
-  if (academy) return { title: academy.name, address: academy.address, geo };
-  return geo && { geo };
+  return [
+    academy && text("location", [academy.name, academy.address].filter(Boolean).join("\n")),
+    pin?.lat != null && ["geo", {}, "float", [pin.lat, pin.lng]],
+  ];
 }
 
-const ruleOf = ({ weekdays, until, skipped }, time) => ({
-  freq: "WEEKLY",
-  byDay: weekdays.map((weekday) => DAY_CODES[weekday]),
-  until: until && inKorea(until, time),
-  exclude: skipped.length ? skipped.map((date) => inKorea(date, time)) : undefined,
-});
+function ruleOf({ weekdays, everyWeeks, until, skipped }, time) {
+  const rule = {
+    freq: "WEEKLY",
+    ...(everyWeeks > 1 && { interval: everyWeeks, wkst: ICAL.Time.MONDAY }),
+    ...(until && { until: inUtc(instantOf(until, time)) }),
+    byday: weekdays.map((weekday) => DAY_CODES[weekday]),
+  };
+  return [["rrule", {}, "recur", rule], skipped.length > 0 && inKorea("exdate", skipped, time)];
+}
 
-/** A family's schedule as an iCalendar file. */
-export function calendarFile(data, nowMs, language) {
-  const calendar = ical({
-    name: data.family.name.replace(/\s+/g, " "),
-    prodId: { company: "Family Planner", product: "Family Planner", language },
-    timezone: { name: null, generator: () => ZONE_DEFINITION },
-  });
-  const entries = calendarEntries(data, plannerFor(data, nowMs), koreanDate(nowMs));
-  for (const { id, date, item, repeat } of entries) {
-    const child = findRecord(data.children, item.childId);
-    calendar.createEvent({
-      id: `${encodeURIComponent(id)}@${data.family.id}`,
-      stamp: new Date(nowMs),
-      timezone: ZONE,
-      start: inKorea(date, item.start),
-      end: inKorea(date, item.end),
-      repeating: repeat && ruleOf(repeat, item.start),
-      summary: `${child.name} · ${item.title}`,
-      description: descriptionOf(item, child, data.members, WORDS[language]),
-      location: locationOf(item, data.academies),
-    });
+function eventOf({ id, date, item, repeat }, data, nowMs, words) {
+  const child = findRecord(data.children, item.childId);
+  const isUnlabelled = item.kind === "makeup" && !item.title.includes(words.makeup);
+  const properties = [
+    text("uid", `${encodeURIComponent(id)}@${data.family.id}`),
+    ["dtstamp", {}, "date-time", inUtc(nowMs)],
+    inKorea("dtstart", [date], item.start),
+    inKorea("dtend", [date], item.end),
+    ...(repeat ? ruleOf(repeat, item.start) : []),
+    text("summary", `${child.name} · ${item.title}${isUnlabelled ? ` (${words.makeup})` : ""}`),
+    text("description", descriptionOf(item, child, data.members, words)),
+    ...placeOf(item, data.academies),
+  ];
+  return ["vevent", properties.filter(Boolean), []];
+}
+
+/** Each export gets a slice of its own in turn, so a small one is never behind a large one. */
+function createPause() {
+  let sliceStart = performance.now();
+  return async () => {
+    if (performance.now() - sliceStart < SLICE_MS) return;
+    await nextTurn();
+    sliceStart = performance.now();
+  };
+}
+
+/** A family's schedule as an iCalendar file. The zone makes it a valid one even with no events. */
+export async function calendarFile(data, nowMs, language) {
+  const pause = createPause();
+  const name = plain(data.family.name).replace(/\s+/g, " ");
+  const lines = [
+    "BEGIN:VCALENDAR",
+    "VERSION:2.0",
+    `PRODID:-//Family Planner//Family Planner//${language.toUpperCase()}`,
+    ICAL.stringify.property(["x-wr-calname", {}, "unknown", name], ICAL.design.icalendar),
+    ...ZONE_DEFINITION,
+  ];
+  for (const entry of await calendarEntries(data, nowMs, pause)) {
+    const event = eventOf(entry, data, nowMs, WORDS[language]);
+    lines.push(ICAL.stringify.component(event, ICAL.design.icalendar));
+    await pause();
   }
-  return `${calendar}\r\n`;
+  return [...lines, "END:VCALENDAR", ""].join("\r\n");
 }

@@ -1,17 +1,14 @@
-import { Piscina } from "piscina";
-import { DEFAULT_SETTINGS, findRecord, PLANNER_COLLECTIONS, valuesOf } from "#core";
+import AsyncLock from "async-lock";
+import { DEFAULT_SETTINGS, findRecord, PLANNER_COLLECTIONS } from "#core";
+import { calendarFile } from "./calendarFile.js";
 
-// Years of history take most of a second to write out, which no one else's edit should wait for.
-const pool = new Piscina({
-  filename: new URL("./export.worker.js", import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 60_000,
-});
+// A family's exports wait for each other, so it has one share of the server however many it asks for.
+const turns = new AsyncLock();
 
 /** The family's .ics file, in this member's language. */
-export async function exportCalendar({ families, now }, familyId, memberId) {
-  const data = await families.readWithPast(familyId, PLANNER_COLLECTIONS);
-  const { language } = findRecord(data.settings, memberId) ?? DEFAULT_SETTINGS;
-  return pool.run({ data: valuesOf(data, PLANNER_COLLECTIONS), nowMs: now(), language });
-}
+export const exportCalendar = ({ families, now }, familyId, memberId) =>
+  turns.acquire(familyId, async () => {
+    const data = await families.readWithPast(familyId, PLANNER_COLLECTIONS);
+    const { language } = findRecord(data.settings, memberId) ?? DEFAULT_SETTINGS;
+    return calendarFile(data, now(), language);
+  });
