@@ -1,10 +1,16 @@
-import { compareScan, eventsFromScan, findRecord, scanReviewSchema } from "@family-planner/core";
+import {
+  addClass,
+  compareScan,
+  eventsFromScan,
+  findRecord,
+  scanReviewSchema,
+} from "@family-planner/core";
 import { router } from "expo-router";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { Image, StyleSheet } from "react-native";
 import { ChoiceField, DateField, useCheckedForm, useLeaveGuard } from "@/components/form";
 import { Banner, Button, Screen } from "@/components/ui";
-import { usePlanner, useRecords } from "@/hooks/useFamily";
+import { useFamilyData, usePlanner } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { newId, saveWithUndo } from "@/services/edits.service";
@@ -17,8 +23,8 @@ const BLANK_EVENT = { title: "", weekdays: [], start: "", end: "" };
 export default function ScanReview({ subtitle, events, unread = [], photo }) {
   const { t } = useText();
   const today = useToday();
-  const children = useRecords("children");
-  const academies = useRecords("academies");
+  const data = useFamilyData();
+  const { children, academies } = data;
   const planner = usePlanner();
   const { control, formState, handleSubmit } = useCheckedForm(scanReviewSchema, {
     childId: children.length === 1 ? children[0].id : null,
@@ -37,8 +43,9 @@ export default function ScanReview({ subtitle, events, unread = [], photo }) {
   const leave = useLeaveGuard(true);
 
   const handleSave = handleSubmit((review) => {
-    const asChange = (fields) => ({ collection: "events", id: newId(), fields });
-    const changes = eventsFromScan(planner, review).map(asChange);
+    const changes = eventsFromScan(planner, review).flatMap((fields) =>
+      addClass(data, planner, { childIds: [review.childId], fields }, newId),
+    );
     saveWithUndo(changes, t("scan.saved", { total: changes.length }));
     leave(() => router.dismissTo("/"));
   });
