@@ -36,6 +36,13 @@ export function createScheduler(context, jobs) {
     refreshes.set(key, done);
   }
 
+  // For work that cannot wait for the next second's look.
+  families.onWritten((familyId, changes) => {
+    for (const job of jobs) {
+      if (job.refreshesAfter && changes.some(job.refreshesAfter)) queueRefresh(job, familyId);
+    }
+  });
+
   async function runDueJobs(draft) {
     const due = jobs.filter((job) => isDue(draft, job));
     await draft.load(due.flatMap((job) => job.reads ?? []));

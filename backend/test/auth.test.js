@@ -156,7 +156,7 @@ test("a socket whose session ended elsewhere is closed at its next heartbeat", a
   const { mom } = await createFamily(server);
   const socket = await openSocket(t, server, mom.token);
   const closed = once(socket, "disconnect");
-  await resetPassword({ store: server.context.store }, mom.email, "long enough");
+  await resetPassword({ ...server.context, sockets: undefined }, mom.email, "long enough");
   socket.io.engine.transport.send([{ type: "pong" }]);
   assert.deepEqual((await closed)[0], "io server disconnect");
 });

@@ -9,6 +9,8 @@ export const findChromium = () => process.env.CHROMIUM || CHROMIUM_NAMES.map(onP
 
 export const findMongod = () => process.env.MONGOD || onPath("mongod");
 
+export const findNtfy = () => process.env.NTFY || onPath("ntfy");
+
 /** Installs Debian's Chromium, and fonts for Korean, if there is no browser and we are root. */
 export async function requireChromium() {
   if (findChromium()) return;

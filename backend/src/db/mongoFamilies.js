@@ -109,6 +109,7 @@ export function familyMethods(connection, { Family, Record, Receipt }) {
       }),
 
     findFamilyIdByCode: async (code) => (await Family.exists({ codes: code }))?._id ?? null,
+    findFamilyIdByUser: async (userId) => (await Family.exists({ userIds: userId }))?._id ?? null,
 
     hasFamilies: async () => Boolean(await Family.exists({})),
 

@@ -124,6 +124,7 @@ export function familyMethods({ get, list, run, write }) {
       }),
 
     findFamilyIdByCode: async (code) => holderOf("code", code),
+    findFamilyIdByUser: async (userId) => holderOf("user", userId),
 
     hasFamilies: async () => Boolean(get("SELECT 1 FROM families LIMIT 1")),
 

@@ -68,4 +68,14 @@ export default {
     en: "The family plan has ended. Ask a parent to renew it.",
     ko: "패밀리 플랜이 끝났어요. 가족에게 갱신을 부탁해 주세요.",
   },
+  ntfyOff: {
+    status: 409,
+    en: "This server has no ntfy. Ask whoever runs it to set one up.",
+    ko: "이 서버에는 ntfy가 연결되어 있지 않아요. 서버 관리자에게 요청해 주세요.",
+  },
+  ntfyFailed: {
+    status: 502,
+    en: "The ntfy server did not take the message. Tell whoever runs your server.",
+    ko: "ntfy 서버가 알림을 받지 않았어요. 서버 관리자에게 알려 주세요.",
+  },
 };

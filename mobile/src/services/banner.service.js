@@ -39,7 +39,8 @@ async function newNotices() {
 async function show(notices) {
   for (const notice of notices) {
     const text = noticeText(notice, i18n.language);
-    if (isReady()) await showOnce({ id: notice.id, link: linkOf(notice), ...text });
+    if (isReady())
+      await showOnce({ id: notice.id, link: linkOf(notice), relayed: notice.relayed, ...text });
   }
 }
 

@@ -1,5 +1,6 @@
 // The NotificationService: local notifications only, since there is no push vendor.
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 
 import { i18n } from "@/i18n";
 import { openLink, showInApp } from "./notices/inApp";
@@ -9,22 +10,25 @@ import { isOnScreen, isReady } from "./wakeup.service";
 
 export { send } from "./notices/inApp";
 
-const CHANNEL_ID = "family";
+const LOUD = { id: "family", name: "notices.channel", importance: "HIGH" };
+const SILENT = { id: "relayed", name: "notices.silentChannel", importance: "LOW" };
 
-const createChannel = () =>
-  Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: i18n.t("notices.channel"),
-    importance: Notifications.AndroidImportance.HIGH,
+const createChannel = ({ id, name, importance }) =>
+  Notifications.setNotificationChannelAsync(id, {
+    name: i18n.t(name),
+    importance: Notifications.AndroidImportance[importance],
   });
 
-async function handToSystem({ id, title, body, link }, trigger) {
-  await createChannel();
+async function handToSystem({ id, title, body, link, relayed }, trigger) {
+  // ntfy has rung for a relayed notice, but gives no receipt, and does not reach an iPhone.
+  const channel = relayed && Platform.OS === "android" ? SILENT : LOUD;
+  await createChannel(channel);
   // A sign-out cancels everything, and must not be followed by a chore that was under way.
   if (!isReady()) return;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: link },
-    trigger: { ...trigger, channelId: CHANNEL_ID },
+    content: { title, body, sound: channel === LOUD, data: link },
+    trigger: { ...trigger, channelId: channel.id },
   });
 }
 
@@ -37,7 +41,7 @@ export const canNotify = async () => (await Notifications.getPermissionsAsync())
 
 export async function askToNotify() {
   // Android shows no prompt before there is a channel.
-  await createChannel();
+  await createChannel(LOUD);
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
@@ -64,7 +68,7 @@ export async function scheduledIds() {
   return ids.filter((id) => !(shownAt(id) <= Date.now()));
 }
 
-/** Shows `{ id, title, body, link }` now, unless it has been shown. Hidden and refused, it waits. */
+/** Shows `{ id, title, body, link, relayed }` now, once. Hidden and refused, it waits. */
 export async function showOnce(notice) {
   const [allowed, pending] = await Promise.all([canNotify(), pendingIds(), loadShown()]);
   const isPending = pending.includes(notice.id);

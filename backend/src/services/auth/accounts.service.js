@@ -3,6 +3,7 @@ import { accountSchemas } from "#core";
 import { parseInput, refusal } from "../../utils/ApiError.js";
 import { leaveFamily } from "../family/leaving.service.js";
 import { checkInvite, checkSignUpOpen, joinFamily } from "../family/members.service.js";
+import { replaceTopic } from "../ntfy/topics.service.js";
 import { hashPassword, isPasswordRight } from "./passwords.js";
 import { endSession, endSessions, openSession } from "./sessions.service.js";
 
@@ -47,6 +48,7 @@ async function confirmPassword(context, session, password) {
 async function setPassword(context, userId, password, keptSessionId) {
   await context.store.setPasswordHash(userId, await hashPassword(password));
   await endSessions(context, userId, keptSessionId);
+  await replaceTopic(context, userId);
 }
 
 /** Signs out every other device. */
@@ -55,7 +57,7 @@ export async function changePassword(context, session, { password, newPassword }
   await setPassword(context, session.userId, newPassword, session.id);
 }
 
-/** The operator's way in for a forgotten password. It needs only `context.store`. */
+/** The operator's way in for a forgotten password. It needs no running server. */
 export async function resetPassword(context, givenEmail, givenPassword) {
   const { email, password } = parseInput(accountSchemas.register.omit({ displayName: true }), {
     email: givenEmail,
@@ -72,4 +74,5 @@ export async function deleteAccount(context, session, { password }) {
   if (session.familyId) await leaveFamily(context, session, { eraseIfLast: true });
   await context.store.deleteUser(session.userId);
   await endSessions(context, session.userId);
+  await context.store.scrub();
 }

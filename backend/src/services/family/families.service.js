@@ -5,6 +5,7 @@ import { createPastReader } from "../../engine/past.js";
 import { emptyState, FLOOR_ID, INTERNAL, ROSTER, withRows } from "../../engine/state.js";
 import { createTransactions } from "../../engine/transactions.js";
 import { writeFollowUpNotices } from "../notices/followUp.js";
+import { queueForNtfy } from "../ntfy/queue.js";
 import { updateOutline } from "../school/outline.js";
 
 const CACHED_ROSTERS = 5000;
@@ -18,9 +19,10 @@ function linksOf(draft) {
   };
 }
 
-async function followUp(draft) {
+async function followUp(draft, config) {
   if (draft.touches(["schoolDays"])) updateOutline(draft);
   await writeFollowUpNotices(draft);
+  if (config?.ntfy) queueForNtfy(draft);
 }
 
 const CURSOR_NOTES = [LINEAGE_ID, FLOOR_ID].map((id) => ({ collection: INTERNAL, id }));
@@ -33,7 +35,7 @@ function rosterOf({ rev, tables, data: { family, members } }) {
 const toChange = ({ collection, id, record }) => ({ collection, id, fields: record });
 
 /** The engine's `read` and `write`, with each family's roster. */
-export function createFamilies({ store, now, jobs }) {
+export function createFamilies({ config, store, now, jobs }) {
   const rosters = new LRUCache({ max: CACHED_ROSTERS });
   const listeners = [];
 
@@ -49,7 +51,14 @@ export function createFamilies({ store, now, jobs }) {
     for (const listener of listeners) listener(familyId, changes, roster);
   }
 
-  const transactions = createTransactions({ store, now, jobs, followUp, linksOf, onCommit });
+  const transactions = createTransactions({
+    store,
+    now,
+    jobs,
+    followUp: (draft) => followUp(draft, config),
+    linksOf,
+    onCommit,
+  });
 
   return {
     ...transactions,

@@ -80,6 +80,9 @@ function paramsOf(draft, ridesByChange) {
     childNames: distinct(car.map(({ childId }) => childId)).map(childName),
     more: more.length,
     also: Object.fromEntries(others.map((name) => [name, carsOf(ridesByChange[name]).length])),
+    touchesToday: Object.values(ridesByChange).some(
+      ([first]) => first?.date === koreanDate(draft.now),
+    ),
     eventIds: distinct(rides.map(({ eventId }) => eventId)),
     rides: rides.slice(0, MOST_RIDES).map((ride) => [ride.eventId, ride.date]),
   };

@@ -1,6 +1,7 @@
 export default {
   en: {
     channel: "Family notices",
+    silentChannel: "Copies of ntfy alerts",
     view: "View",
     off: "Notifications are off",
     offHint: "Arrivals and briefings will show only inside the app.",
@@ -15,6 +16,7 @@ export default {
   },
   ko: {
     channel: "가족 알림",
+    silentChannel: "ntfy로도 보낸 알림",
     view: "보기",
     off: "알림이 꺼져 있어요",
     offHint: "도착 알림과 브리핑을 앱 안에서만 볼 수 있어요.",

@@ -17,6 +17,7 @@ const LOOKS = {
   exam: { icon: "school", color: colors.primary },
   ride: { icon: "car", color: colors.primary },
   joined: { icon: "person-add", color: colors.primary },
+  ntfyChanged: { icon: "key", color: colors.warning },
   lostEdit: { icon: "git-compare", color: colors.warning },
 };
 

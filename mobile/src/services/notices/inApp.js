@@ -21,6 +21,7 @@ const RECORD_ROUTES = {
 function targetOf({ type, params = {} }) {
   if (type === "overlap" || type === "uncovered") return { pair: params.key };
   if (type === "joined") return { route: "/members" };
+  if (type === "ntfyChanged") return { route: "/closed-phone" };
   if (type === "ride")
     return params.change === "taken" || params.more > 0 ? {} : { rideId: params.eventIds[0] };
   if (type !== "lostEdit") return { rideId: params.rideId };
