@@ -1,3 +1,4 @@
+import { signUp } from "../scripts/lib/client.js";
 import { ACCOUNTS } from "../scripts/sample/accounts.js";
 import { expect, test } from "./support/fixtures.js";
 
@@ -10,12 +11,16 @@ async function signIn(page, { email, password }) {
   await button(page, "Sign in").click();
 }
 
-async function register(page, { displayName, email, password }) {
+async function submitAccount(page, { displayName, email, password }) {
   await button(page, "New here? Create an account").click();
   await field(page, "Your name in the family").fill(displayName);
   await field(page, "Email").fill(email);
   await field(page, "Password").fill(password);
   await button(page, "Create account").click();
+}
+
+async function register(page, account) {
+  await submitAccount(page, account);
   await expect(page).toHaveURL("/family");
 }
 
@@ -244,5 +249,24 @@ test.describe(() => {
     mom.once("dialog", (dialog) => dialog.accept());
     await button(mom, "Renew the plan").click();
     await expect(mom.getByText(/^Until .* 2029/)).toBeVisible();
+  });
+});
+
+test.describe(() => {
+  test.use({ serverEnv: { SIGN_UP: "invite" } });
+
+  test("a closed server asks for the invite code with the account", async ({
+    backend,
+    openPhone,
+  }) => {
+    const { api } = await signUp(backend.url, ACCOUNTS.mom);
+    const { family } = await api.post("/families", { name: "민준이네" });
+    const dad = await openPhone(null);
+    await submitAccount(dad, ACCOUNTS.dad);
+    await expect(dad.getByRole("alert")).toContainText("only people with an invite code");
+    await field(dad, "Invite code").fill(family.inviteCode.toLowerCase());
+    await button(dad, "Create account").click();
+    await expect(dad).toHaveURL("/");
+    expect((await api.get("/family")).members).toHaveLength(2);
   });
 });

@@ -32,8 +32,13 @@ function takeOut(draft, member) {
   draft.put("family", draft.data.family.id, newCodes(draft.now));
 }
 
-async function seeOff({ sockets }, members) {
+/** Each keeps the name that they last went by, for the next family. */
+async function seeOff({ sockets, store }, members) {
   for (const { userId } of members) sockets.disconnectUser(userId);
+  await Promise.all(
+    members.map((member) => store.setDisplayName(member.userId, member.displayName)),
+  );
+  await store.scrub();
 }
 
 /** A parent removes someone else, which also signs that person out everywhere. */
