@@ -75,6 +75,20 @@ test("a page left open finds the new version, and loses no typing to it", async 
   await expect(page).toHaveTitle("version 2");
 });
 
+test("a page that no one has touched moves to the new version by itself", async ({
+  installed: { page, release },
+}) => {
+  await release("version 2");
+  const opened = await page.context().newPage();
+  await page.close();
+  // Looking into the page would count as a touch.
+  const isNew = async (response) =>
+    response.request().isNavigationRequest() &&
+    (await response.text().catch(() => "")).includes("version 2");
+  await Promise.all([opened.waitForResponse(isNew), opened.goto("/", { waitUntil: "commit" })]);
+  await expect(opened).toHaveTitle("version 2");
+});
+
 test("the manifest is one that a browser can install", async ({ mom }) => {
   const session = await mom.context().newCDPSession(mom);
   const { errors, data } = await session.send("Page.getAppManifest");

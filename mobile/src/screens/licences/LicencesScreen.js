@@ -22,7 +22,7 @@ const CREDITS = {
     ["sharp, libvips", "Apache-2.0, LGPL-3.0", npm("sharp")],
   ],
   app: [
-    ["Expo, React Native, React", "MIT", npm("expo")],
+    ["Expo, React Native, React, Workbox", "MIT", npm("expo")],
     ["Redux Toolkit, React Hook Form, Zod", "MIT", npm("@reduxjs/toolkit")],
     ["axios, Socket.IO, i18next, date-fns, geolib", "MIT", npm("socket.io")],
     ["d3-shape", "ISC", npm("d3-shape")],
