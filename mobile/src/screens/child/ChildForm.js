@@ -5,6 +5,7 @@ import {
   ChoiceField,
   ColorField,
   Field,
+  SwitchRow,
   TextField,
   useCheckedForm,
   useLeaveGuard,
@@ -12,7 +13,7 @@ import {
 import { AfterFirstPaint, Banner, Button, IconButton, Row, Screen } from "@/components/ui";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
-import { fieldsToSave, losesHours, schoolFields, topGrade } from "./childEdits";
+import { fieldsToSave, losesHours, needsPickupOf, schoolFields, topGrade } from "./childEdits";
 import SchoolBadges, { useSchoolStatus } from "./SchoolBadges";
 import SchoolSearch from "./SchoolSearch";
 
@@ -117,6 +118,12 @@ export default function ChildForm({ title, child, initialValues, onSave, renderE
       {child && losesHours(child, values) ? (
         <Banner tone="warning" title={t("child.form.losesHours")} />
       ) : null}
+      <SwitchRow
+        label={t("child.form.needsPickup")}
+        hint={t("child.form.needsPickupHint")}
+        value={needsPickupOf(child, values)}
+        onChange={(needs) => setValue("needsPickup", needs, { shouldDirty: true })}
+      />
       <ColorField control={control} name="color" label={t("child.form.color")} />
       <AfterFirstPaint>{renderExtras?.(leave)}</AfterFirstPaint>
     </Screen>

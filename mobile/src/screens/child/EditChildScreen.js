@@ -1,17 +1,16 @@
-import { deleteChild } from "@family-planner/core";
 import { router, useLocalSearchParams } from "expo-router";
-import { Button, confirm, GoneScreen, Row } from "@/components/ui";
-import { useFamilyData, useRecord } from "@/hooks/useFamily";
+import { GoneScreen, Row } from "@/components/ui";
+import { useRecord } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { saveWithUndo } from "@/services/edits.service";
 import { editedChildValues } from "./childEdits";
 import ChildForm from "./ChildForm";
+import DeleteChildButton from "./DeleteChildButton";
 
 export default function EditChildScreen() {
   const { t } = useText();
   const { id } = useLocalSearchParams();
-  const data = useFamilyData();
   const child = useRecord("children", id);
   const today = useToday();
   if (!child) return <GoneScreen title={t("child.edit")} />;
@@ -19,16 +18,6 @@ export default function EditChildScreen() {
   const handleSave = (fields, leave) => {
     saveWithUndo([{ collection: "children", id, fields }], t("common.saved"));
     leave();
-  };
-  const handleDelete = async (leave) => {
-    const confirmed = await confirm({
-      title: t("child.remove.title", { name: child.name }),
-      message: t("child.remove.message"),
-      action: t("common.delete"),
-    });
-    if (!confirmed) return;
-    leave();
-    saveWithUndo(deleteChild(data, id), t("child.remove.done", { name: child.name }));
   };
   const renderExtras = (leave) => (
     <>
@@ -40,11 +29,7 @@ export default function EditChildScreen() {
           onPress={() => router.push(`/child/bell?childId=${id}`)}
         />
       ) : null}
-      <Button
-        variant="danger"
-        title={t("child.remove.button")}
-        onPress={() => handleDelete(leave)}
-      />
+      <DeleteChildButton child={child} leave={leave} />
     </>
   );
 

@@ -1,11 +1,12 @@
 // What the child form starts with, and the changes that it saves.
 import {
   KINDS,
-  RECORD_COLORS,
+  nextColor,
   SPECIAL_SCHOOL,
   needsNewClass,
   schoolLevel,
   schoolYearOf,
+  usuallyNeedsPickup,
 } from "@family-planner/core";
 
 const [SCHOOL_FIELDS] = KINDS.children.groups;
@@ -24,12 +25,12 @@ export const schoolFields = (school) => ({
 });
 
 export function newChildValues(children) {
-  const color = RECORD_COLORS.find((free) => children.every((child) => child.color !== free));
   return {
     name: "",
-    color: color ?? RECORD_COLORS[0],
+    color: nextColor(children),
     grade: null,
     classNo: "",
+    needsPickup: null,
     ...schoolFields(),
   };
 }
@@ -47,16 +48,21 @@ export const losesHours = (child, values) =>
   Boolean(child.bell || child.dismissalByWeekday) &&
   (child.schoolCode !== values.schoolCode || child.grade !== values.grade);
 
+/** Until the switch is touched, a new child's follows their school and grade. */
+export const needsPickupOf = (child, values) =>
+  values.needsPickup ?? (child ? null : usuallyNeedsPickup(values));
+
 /** Only what differs is sent, so that the other parent's edit to another field survives. */
 export function fieldsToSave(child, values, today) {
   const next = {
     ...values,
     classNo: /^[1-9]\d?$/.test(values.classNo) ? Number(values.classNo) : values.classNo,
+    needsPickup: needsPickupOf(child, values),
     schoolYear: values.schoolCode ? schoolYearOf(today) : null,
   };
   const differs = (name) => (child?.[name] ?? null) !== (next[name] ?? null);
   const names = [
-    ...["name", "color"].filter(differs),
+    ...["name", "color", "needsPickup"].filter(differs),
     ...(SCHOOL_FIELDS.some(differs) ? SCHOOL_FIELDS : []),
   ];
   return {
