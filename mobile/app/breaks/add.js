@@ -1,1 +1,1 @@
-export { default } from "@/screens/breaks/BreakAddScreen";
+export { default } from "@/screens/breaks/BreakFormScreen";

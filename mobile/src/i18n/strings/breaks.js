@@ -2,6 +2,8 @@ export default {
   en: {
     title: "Breaks",
     add: "Add a break",
+    edit: "Edit break",
+    withSchoolEvents: "Also pause events at school",
     empty: "No breaks yet",
     about:
       "School and weekly events stop between these dates, rides included, and resume by themselves.",
@@ -17,6 +19,8 @@ export default {
   ko: {
     title: "쉬는 기간",
     add: "쉬는 기간 추가",
+    edit: "쉬는 기간 수정",
+    withSchoolEvents: "학교에서 하는 다른 일정도 쉬기",
     empty: "쉬는 기간이 없어요",
     about: "이 기간에는 학교와 매주 일정, 라이드가 멈췄다가 끝나면 저절로 이어져요.",
     from: "첫날",

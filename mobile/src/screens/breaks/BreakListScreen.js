@@ -1,16 +1,10 @@
-import {
-  findRecord,
-  formatDate,
-  removeRecord,
-  schoolChildId,
-  segmentOn,
-} from "@family-planner/core";
+import { findRecord, schoolChildId, segmentOn } from "@family-planner/core";
 import { router } from "expo-router";
+import { datesText } from "@/components/adults/adultText";
 import { EmptyState, IconButton, Row, Screen } from "@/components/ui";
 import { useFamilyData, useMe } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
-import { saveWithUndo } from "@/services/edits.service";
 import { colors } from "@/theme";
 
 const MOST_PAST_SHOWN = 20;
@@ -37,8 +31,6 @@ export default function BreakListScreen() {
   const past = inOrder.filter(({ to }) => to < today).reverse();
   const shown = [...inOrder.filter(({ to }) => to >= today), ...past.slice(0, MOST_PAST_SHOWN)];
   const handleAdd = () => router.push("/breaks/add");
-  const dates = ({ from, to }) =>
-    [...new Set([from, to])].map((date) => formatDate(date, language)).join(" – ");
 
   return (
     <Screen
@@ -58,26 +50,16 @@ export default function BreakListScreen() {
         />
       ) : null}
       {shown.map((pause) => {
-        const title =
-          [pause.title, describe(pause, data, t)].filter(Boolean).join(" · ") || t("breaks.title");
-        const handleDelete = () =>
-          saveWithUndo([removeRecord("breaks", pause.id)], t("event.deleted"));
+        const handleEdit = () =>
+          router.push({ pathname: "/breaks/edit", params: { id: pause.id } });
         return (
           <Row
             key={pause.id}
             icon="sunny"
             color={pause.to < today ? colors.textMuted : colors.primary}
-            title={title}
-            subtitle={dates(pause)}
-            right={
-              isParent ? (
-                <IconButton
-                  icon="trash-outline"
-                  label={`${t("common.delete")}: ${title}`}
-                  onPress={handleDelete}
-                />
-              ) : null
-            }
+            title={[pause.title, describe(pause, data, t)].filter(Boolean).join(" · ")}
+            subtitle={datesText(pause, language)}
+            onPress={isParent ? handleEdit : undefined}
           />
         );
       })}
