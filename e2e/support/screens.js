@@ -29,6 +29,7 @@ export const SCREENS = [
   ["academy/[id]", "/academy", button("소리샘 피아노")],
   ["breaks/index", "/more", button(/^Holidays/)],
   ["breaks/add", "/breaks", button("Add a break")],
+  ["classes", "/more", button(/^Weekly classes/)],
   ["exam/index", "/more", button(/^Exams/)],
   ["exam/add", "/exam", button("Add an exam")],
   ["exam/[id]", "/exam", button("중간고사")],

@@ -43,7 +43,7 @@ describe("while a form is open, another phone saves a different field", () => {
       bell: { firstPeriod: "09:10" },
       dismissalByWeekday: { 1: "13:00", 3: "12:40" },
     });
-    expect(unsent().map(({ fields }) => Object.keys(fields))).toEqual([["dismissalByWeekday"]]);
+    expect(unsent().map(({ fields }) => Object.keys(fields))).toEqual([["dismissalByWeekday:1"]]);
   });
 
   test("Edit child keeps their grade beside my class", async () => {

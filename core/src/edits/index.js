@@ -8,6 +8,7 @@ export * from "./dayEdits.js";
 export * from "./editEffects.js";
 export {
   changedFields,
+  classWeekdays,
   driverWeekdays,
   editScopes,
   editValues,

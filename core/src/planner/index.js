@@ -1,7 +1,7 @@
 export * from "./crowding.js";
 export { canBeAccepted } from "./accepted.js";
 export * from "./availability.js";
-export { busyTimeFallsOn, isWeeklyBusyTime } from "./busy.js";
+export { busySpanDuring, busyTimeFallsOn, isWeeklyBusyTime } from "./busy.js";
 export { breakCovers, takesTime } from "./item.js";
 export * from "./moment.js";
 export * from "./planner.js";

@@ -6,6 +6,7 @@ import { useText } from "@/i18n";
 const LINKS = {
   inbox: { href: "/inbox", icon: "notifications" },
   children: { href: "/child", icon: "happy" },
+  classes: { href: "/classes", icon: "book" },
   academies: { href: "/academy", icon: "business" },
   breaks: { href: "/breaks", icon: "airplane" },
   busy: { href: "/busy", icon: "briefcase" },

@@ -13,8 +13,8 @@ const toggled = (values, value) =>
   values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 
 /**
- * Chips for `options: [{ value, title, color }]`. With `multiple` the value is a list. `children`
- * are further chips, such as "Add"; `onChosen` hears each new value.
+ * Chips for `options: [{ value, title, color }]`. With `multiple` the value is a list, and with
+ * `scroll` the chips keep to one line. `onChosen` hears each new value.
  */
 export const ChoiceField = memo(function ChoiceField({
   control,
@@ -24,7 +24,7 @@ export const ChoiceField = memo(function ChoiceField({
   options,
   multiple,
   onChosen,
-  children,
+  scroll,
 }) {
   const { field, fieldState } = useController({ control, name });
   const chosen = multiple ? (field.value ?? []) : [field.value ?? null];
@@ -36,7 +36,7 @@ export const ChoiceField = memo(function ChoiceField({
   return (
     <Field label={label} hint={hint} error={fieldState.error}>
       <View role="group" aria-label={label}>
-        <Chips>
+        <Chips scroll={scroll}>
           {options.map(({ value, ...chip }) => (
             <Chip
               key={String(value)}
@@ -45,19 +45,20 @@ export const ChoiceField = memo(function ChoiceField({
               {...chip}
             />
           ))}
-          {children}
         </Chips>
       </View>
     </Field>
   );
 });
 
-export const WeekdaysField = memo(function WeekdaysField(props) {
+/** `among` limits the choice. */
+export const WeekdaysField = memo(function WeekdaysField({ among, ...props }) {
   const { language } = useText();
   const options = MONDAY_FIRST.map((value) => ({
     value,
     title: weekdayName(value, language),
     label: weekdayName(value, language, "long"),
+    disabled: Boolean(among) && !among.includes(value),
     style: styles.weekday,
   }));
   return <ChoiceField multiple options={options} {...props} />;

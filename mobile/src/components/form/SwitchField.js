@@ -28,9 +28,13 @@ export function SwitchRow({ label, hint, value, disabled, onChange }) {
   );
 }
 
-export default function SwitchField({ control, name, ...props }) {
+export default function SwitchField({ control, name, onChosen, ...props }) {
   const { field } = useController({ control, name });
-  return <SwitchRow value={field.value} onChange={field.onChange} {...props} />;
+  const handleChange = (value) => {
+    field.onChange(value);
+    onChosen?.(value);
+  };
+  return <SwitchRow value={field.value} onChange={handleChange} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -18,7 +18,7 @@ function Doubt({ why, offer, onAccept }) {
       <Text variant="caption" color={colors.warning} aria-live="polite">
         {t(`form.doubt.${why}`)}
       </Text>
-      <Chip title={t("form.useTime", { time: offer })} onPress={() => onAccept(offer)} />
+      <Chip quiet title={t("form.useTime", { time: offer })} onPress={() => onAccept(offer)} />
     </>
   );
 }

@@ -5,5 +5,5 @@ export { default as PickerButton } from "./PickerButton";
 export { default as SwitchField, SwitchRow } from "./SwitchField";
 export { default as TextField, Input } from "./TextField";
 export { default as TimeField } from "./TimeField";
-export { default as useCheckedForm } from "./useCheckedForm";
+export { changedSince, default as useCheckedForm } from "./useCheckedForm";
 export { default as useLeaveGuard } from "./useLeaveGuard";

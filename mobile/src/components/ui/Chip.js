@@ -20,19 +20,19 @@ export function Chips({ scroll, children }) {
   );
 }
 
-/** `color` adds a dot, as for a child. */
-export default function Chip({ title, selected = false, color, style, ...props }) {
+/** `color` adds a dot, as for a child. A `quiet` chip is a shortcut, never selected. */
+export default function Chip({ title, selected = false, quiet, color, style, ...props }) {
   return (
     <Touchable
-      {...{ [SELECTED_STATE]: selected }}
-      style={[styles.chip, selected && styles.selected, style]}
+      {...(!quiet && { [SELECTED_STATE]: selected })}
+      style={[styles.chip, selected && styles.selected, quiet && styles.quiet, style]}
       {...props}
     >
       {color ? <View style={[styles.dot, { backgroundColor: color }]} /> : null}
       <Text
         variant="label"
         numberOfLines={1}
-        color={selected ? colors.onSolid : colors.text}
+        color={selected ? colors.onSolid : quiet ? colors.primary : colors.text}
         style={styles.title}
       >
         {title}
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  quiet: { borderColor: colors.primaryTint, backgroundColor: colors.primaryTint },
   dot: { width: 12, height: 12, borderRadius: 6, borderWidth: 1.5, borderColor: colors.surface },
   title: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ export default {
     links: {
       inbox: "Inbox",
       children: "Children",
+      classes: "Weekly classes",
       academies: "Academies",
       breaks: "Holidays and breaks",
       busy: "Busy times",
@@ -28,6 +29,7 @@ export default {
     links: {
       inbox: "알림함",
       children: "아이",
+      classes: "매주 수업",
       academies: "학원",
       breaks: "방학과 쉬는 기간",
       busy: "바쁜 시간",

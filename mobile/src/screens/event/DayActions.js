@@ -9,12 +9,13 @@ import {
 } from "@family-planner/core";
 import { router } from "expo-router";
 import { useState } from "react";
-import { Button, goBack, Row, Section } from "@/components/ui";
+import { Button, goBack, ignoreSecondTap, Row, Section, Sheet } from "@/components/ui";
 import { useFamilyData, usePlanner } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import useSaveNamingMakeups from "../makeups/useSaveNamingMakeups";
 import DayTimesSheet from "./DayTimesSheet";
-import ScopeSheet from "./ScopeSheet";
+import MoveSheet from "./MoveSheet";
+import ScopeChoice from "./ScopeChoice";
 
 const ATTENDED_KINDS = ["school", "academy", "makeup"];
 
@@ -31,8 +32,11 @@ export default function DayActions({ item, date }) {
   const cancellation = cancelDay(data, item, date);
   const saving =
     (changes, message = "common.saved") =>
-    () =>
+    () => {
+      // The row under the finger turns into its opposite.
+      ignoreSecondTap();
       saveWithUndo(changes, t(message));
+    };
 
   const actions = [
     status === "absent" && {
@@ -41,19 +45,27 @@ export default function DayActions({ item, date }) {
       onPress: saving(attendAfterAll(data, item, date)),
     },
     cancelled &&
-      item.offBecause !== "class" && {
+      !["class", "dismissal"].includes(item.offBecause) && {
         name: "restore",
         icon: "arrow-undo",
         onPress: saving(putBackOn(data, planner, item, date)),
       },
     status !== "absent" &&
-      item.offBecause !== "closed" &&
+      !["closed", "moved"].includes(item.offBecause) &&
       ATTENDED_KINDS.includes(item.kind) && {
         name: cancelled ? "oweMakeup" : "absent",
         icon: "person-remove",
         onPress: saving([markAbsent(item, date)], "event.addedToMakeups"),
       },
     takesTime(item) && !event && { name: "hours", icon: "time", onPress: () => setSheet("hours") },
+    takesTime(item) &&
+      event &&
+      repeats &&
+      item.kind !== "ride" && {
+        name: "move",
+        icon: "swap-horizontal",
+        onPress: () => setSheet("move"),
+      },
     takesTime(item) && {
       name: "cancel",
       icon: "close-circle",
@@ -79,6 +91,7 @@ export default function DayActions({ item, date }) {
       all: deleteSeries(data, eventId),
     };
     setSheet(null);
+    ignoreSecondTap();
     goBack();
     saveWithUndo(changes[scope], t(scope === "day" ? "event.cancelledDay" : "event.deleted"));
   };
@@ -104,13 +117,12 @@ export default function DayActions({ item, date }) {
         />
       ) : null}
       {sheet === "delete" ? (
-        <ScopeSheet
-          title={t("event.deleteWhich")}
-          date={date}
-          scopes={["day", "from", "all"]}
-          onChoose={handleDelete}
-          onClose={() => setSheet(null)}
-        />
+        <Sheet title={t("event.deleteWhich")} onClose={() => setSheet(null)}>
+          <ScopeChoice date={date} scopes={["day", "from", "all"]} onChoose={handleDelete} />
+        </Sheet>
+      ) : null}
+      {sheet === "move" ? (
+        <MoveSheet item={item} date={date} onClose={() => setSheet(null)} />
       ) : null}
       {sheet === "hours" ? (
         <DayTimesSheet item={item} date={date} onClose={() => setSheet(null)} />

@@ -8,10 +8,13 @@ import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { newId, saveWithUndo } from "@/services/edits.service";
-import DraftOverlap from "./DraftOverlap";
-import EventFields from "./EventFields";
-import { blankValues, eventFormSchema, remember, rideValues } from "./formValues";
-import showFirstError from "./showFirstError";
+import { ridesOf } from "./form/classRides";
+import DraftProblem from "./form/DraftProblem";
+import EventFields from "./form/EventFields";
+import { eventFormSchema } from "./form/formValues";
+import showFirstError from "./form/showFirstError";
+import { blankValues, nextValues, remember, rideValues } from "./form/startingValues";
+import useFollowedClass from "./form/useFollowedClass";
 
 function NewEventForm({ initialValues, link, from, onAddAnother }) {
   const { t } = useText();
@@ -19,28 +22,23 @@ function NewEventForm({ initialValues, link, from, onAddAnother }) {
   const planner = usePlanner();
   const form = useCheckedForm(eventFormSchema, initialValues);
   const leave = useLeaveGuard(form.formState.isDirty);
+  const lesson = useFollowedClass(link?.lesson, link?.date);
 
-  const draftChanges = useCallback(
-    (fields, values) => {
-      let count = 0;
-      return addClass(
-        data,
-        planner,
-        { childIds: values.childId, fields, link },
-        () => `draft${count++}`,
-      );
+  const changesFor = useCallback(
+    (checked, values, makeId = draftIds()) => {
+      const { academyName, rides: _lengths, ...fields } = checked;
+      const rides = fields.kind === "ride" ? [] : ridesOf(values.rides, checked, t);
+      const entry = { childIds: values.childId, fields, academyName, rides, link };
+      return addClass(data, planner, entry, makeId);
     },
-    [data, planner, link],
+    [data, planner, link, t],
   );
   const saveThen = (next) =>
-    form.handleSubmit((fields) => {
+    form.handleSubmit((checked) => {
       const values = form.getValues();
-      saveWithUndo(
-        addClass(data, planner, { childIds: values.childId, fields, link }, newId),
-        t("event.saved", { title: fields.title }),
-      );
+      saveWithUndo(changesFor(checked, values, newId), t("event.saved", checked));
       if (!link) remember(values);
-      next({ ...values, title: "", academyId: null, location: null, start: fields.end, end: "" });
+      next(nextValues(values, checked));
     }, showFirstError);
 
   return (
@@ -49,16 +47,12 @@ function NewEventForm({ initialValues, link, from, onAddAnother }) {
       title={t(link ? `event.addRide.${link.anchor}` : "event.addTitle")}
       footer={
         <>
-          <DraftOverlap control={form.control} changesFor={draftChanges} from={from} />
-          <Button
-            title={t("common.save")}
-            busy={form.formState.isSubmitting}
-            onPress={saveThen(() => leave())}
-          />
+          <DraftProblem control={form.control} changesFor={changesFor} from={from} />
+          <Button title={t("common.save")} onPress={saveThen(() => leave())} />
         </>
       }
     >
-      <EventFields isNew form={form} followed={link && itemTitle(link.lesson, t)} />
+      <EventFields isNew form={form} lesson={lesson} from={from} />
       {link ? null : (
         <AfterFirstPaint>
           <Button
@@ -72,6 +66,11 @@ function NewEventForm({ initialValues, link, from, onAddAnother }) {
   );
 }
 
+function draftIds() {
+  let count = 0;
+  return () => `draft${count++}`;
+}
+
 export default function EventAddScreen() {
   const { t } = useText();
   const params = useLocalSearchParams();
@@ -83,19 +82,18 @@ export default function EventAddScreen() {
   const anchor = params.anchor === "start" ? "start" : "end";
   const link = useMemo(() => lesson && { lesson, anchor, date }, [lesson, anchor, date]);
 
-  const [round, setRound] = useState(() => ({
-    number: 0,
-    values: link
-      ? rideValues(
-          link,
-          t(`event.rideTitle.${anchor}`, { title: itemTitle(lesson, t) }),
-          { date, today },
-          member.id,
-        )
-      : blankValues(params, { date, today }, data),
-  }));
+  function firstValues() {
+    if (!link) return blankValues(params, { date, today }, data);
+    const title = itemTitle(lesson, t);
+    const ride = {
+      title: t(`event.rideTitle.${anchor}`, { title }),
+      driverMemberId: member.id,
+    };
+    return rideValues(data, link, ride, { date, today });
+  }
+  const [round, setRound] = useState(() => ({ number: 0, values: firstValues() }));
 
-  // The last event's Undo would cover this form's overlap warning.
+  // The last event's Undo would cover this form's warning.
   useEffect(dismissToast, []);
 
   // A new key gives a fresh form, scrolled to the top.

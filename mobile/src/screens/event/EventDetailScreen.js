@@ -1,5 +1,6 @@
-import { formatDate, takesTime } from "@family-planner/core";
+import { formatDate, holidayName, takesTime } from "@family-planner/core";
 import { router } from "expo-router";
+import AcceptedProblems from "@/components/adults/AcceptedProblems";
 import { ItemRow, ProblemBanner, problemsOf } from "@/components/day";
 import { Banner, Button, GoneScreen, Screen } from "@/components/ui";
 import { useMe, usePlanner } from "@/hooks/useFamily";
@@ -12,6 +13,8 @@ import EventFacts from "./EventFacts";
 import RideActions from "./RideActions";
 import SchoolFacts from "./SchoolFacts";
 import useLinkedItem from "./useLinkedItem";
+
+const EXPLAINED = ["class", "moved", "holiday", "dismissal"];
 
 export default function EventDetailScreen() {
   const { t, language } = useText();
@@ -39,7 +42,16 @@ export default function EventDetailScreen() {
       {problemsOf(item, problems, planner.day(date)).map((problem) => (
         <ProblemBanner key={problem.key} problem={problem} shownDate={date} />
       ))}
-      {item.offBecause === "class" ? <Banner tone="neutral" title={t("event.classIsOff")} /> : null}
+      <AcceptedProblems item={item} date={date} />
+      {EXPLAINED.includes(item.offBecause) ? (
+        <Banner
+          tone="neutral"
+          title={t(`event.offBecause.${item.offBecause}`, {
+            date: item.movedTo && formatDate(item.movedTo, language),
+            holiday: holidayName(date, language),
+          })}
+        />
+      ) : null}
       {item.status === "unknown" && isParent ? <SchoolQuestion item={item} date={date} /> : null}
       {item.event ? <EventFacts item={item} date={date} /> : <SchoolFacts item={item} />}
       {item.kind === "ride" && takesTime(item) ? <RideActions item={item} date={date} /> : null}

@@ -1,64 +1,76 @@
 import {
-  changedFields,
+  academyNamed,
+  earliestMakeupDate,
   editEvent,
-  editScopes,
-  formatDate,
   editValues,
+  field,
+  findRecord,
+  formatDate,
   segmentsOf,
 } from "@family-planner/core";
 import { useCallback, useMemo, useState } from "react";
-import { itemTitle } from "@/components/day";
-import { useCheckedForm, useLeaveGuard } from "@/components/form";
-import { Button, GoneScreen, Screen } from "@/components/ui";
+import { changedSince, useCheckedForm, useLeaveGuard } from "@/components/form";
+import { Button, GoneScreen, ignoreSecondTap, Screen } from "@/components/ui";
 import { useFamilyData, usePlanner } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
-import { saveWithUndo } from "@/services/edits.service";
-import DraftOverlap from "./DraftOverlap";
-import EventFields from "./EventFields";
-import { eventFormSchema, valuesOf } from "./formValues";
-import ScopeSheet from "./ScopeSheet";
-import showFirstError from "./showFirstError";
+import { newId, saveWithUndo } from "@/services/edits.service";
+import { nextQuestion, QuestionSheet } from "./EditQuestions";
+import DraftProblem from "./form/DraftProblem";
+import { editedFields } from "./form/editedFields";
+import EventFields from "./form/EventFields";
+import { eventFormSchema, ONCE, valuesOf } from "./form/formValues";
+import showFirstError from "./form/showFirstError";
+import useFollowedClass from "./form/useFollowedClass";
 import useLinkedItem from "./useLinkedItem";
+
+function schemaFor({ makeupOfAbsenceId, date: bookedOn }, { absences }, today) {
+  const absence = findRecord(absences, makeupOfAbsenceId);
+  if (!absence) return eventFormSchema;
+  const earliest = earliestMakeupDate(absence.date, today);
+  const isAllowed = ({ date }) => date === bookedOn || date >= earliest;
+  return eventFormSchema.check(field.rule("date", "beforeAbsence", isAllowed));
+}
 
 function EditEventForm({ item, date }) {
   const { t, language } = useText();
   const data = useFamilyData();
   const planner = usePlanner();
   const today = useToday();
-  const segments = segmentsOf(data, item.eventId);
-  const opened = useMemo(() => {
-    const values = valuesOf(editValues(data, item, date), { date, today });
-    return { values, fields: eventFormSchema.parse(values) };
-  }, [data, item, date, today]);
-  const form = useCheckedForm(eventFormSchema, opened.values);
+  const stored = useMemo(
+    () => valuesOf(editValues(data, item, date), { date, today }),
+    [data, item, date, today],
+  );
+  const form = useCheckedForm(schemaFor(item.event, data, today), stored);
   const leave = useLeaveGuard(form.formState.isDirty);
   const [asking, setAsking] = useState(null);
-  const lesson = item.forEventId && planner.item(item.forEventId, date);
+  const lesson = useFollowedClass(item.forEventId && planner.item(item.forEventId, date), date);
 
   const draftChanges = useCallback(
-    (fields) =>
-      editEvent(data, planner, {
-        item,
-        date,
-        scope: "all",
-        fields: changedFields(opened.fields, fields),
-      }),
-    [data, planner, item, date, opened],
+    (checked, values) => {
+      const changed = changedSince(eventFormSchema, stored, checked);
+      const fields = editedFields({ checked, changed, values }, date);
+      return editEvent(data, planner, { item, date, scope: "all", fields });
+    },
+    [data, planner, item, date, stored],
   );
-  const save = (scope, fields) => {
-    setAsking(null);
-    saveWithUndo(editEvent(data, planner, { item, date, scope, fields }), t("common.saved"));
+
+  /** Asks the next question, or saves. `added` makes a new academy, if one was named. */
+  function proceed(answers, added) {
+    const edit = { ...answers, item, date };
+    const question = nextQuestion(data, planner, edit);
+    ignoreSecondTap();
+    setAsking(question && { question, edit, added });
+    if (question) return;
+    saveWithUndo([...added, ...editEvent(data, planner, edit)], t("common.saved"));
     leave();
-  };
-  const handleSave = form.handleSubmit((entered) => {
-    const fields = changedFields(opened.fields, entered);
-    const scopes = editScopes(item.event, fields).filter((scope) =>
-      ["day", "from", "all"].includes(scope),
-    );
+  }
+  const handleSave = form.handleSubmit((checked, changed) => {
+    const fields = editedFields({ checked, changed, values: form.getValues() }, date);
+    const academy = checked.academyName && academyNamed(data, checked.academyName, newId);
+    if (academy) fields.academyId = academy.id;
     if (Object.keys(fields).length === 0) leave();
-    else if (item.event.date) save("all", fields);
-    else setAsking({ scopes, fields });
+    else proceed({ fields, scope: stored.repeat === ONCE ? "all" : null }, academy?.changes ?? []);
   }, showFirstError);
 
   return (
@@ -68,7 +80,7 @@ function EditEventForm({ item, date }) {
       subtitle={formatDate(date, language)}
       footer={
         <>
-          <DraftOverlap
+          <DraftProblem
             control={form.control}
             changesFor={draftChanges}
             eventId={item.eventId}
@@ -80,16 +92,15 @@ function EditEventForm({ item, date }) {
     >
       <EventFields
         form={form}
-        followed={lesson && itemTitle(lesson, t)}
-        fixedRepeat={!item.event.date || item.kind === "makeup"}
-        fixedStart={segments.length > 1}
+        lesson={lesson}
+        from={date}
+        hasFirstDay={segmentsOf(data, item.eventId).length === 1}
       />
       {asking ? (
-        <ScopeSheet
-          title={t("event.changeWhich")}
-          date={date}
-          scopes={asking.scopes}
-          onChoose={(scope) => save(scope, asking.fields)}
+        <QuestionSheet
+          question={asking.question}
+          edit={asking.edit}
+          onAnswer={(answer) => proceed({ ...asking.edit, ...answer }, asking.added)}
           onClose={() => setAsking(null)}
         />
       ) : null}

@@ -1,5 +1,5 @@
 import {
-  activeMembers,
+  availability,
   changeDay,
   markRideDone,
   NONE,
@@ -8,8 +8,8 @@ import {
 } from "@family-planner/core";
 import ArrivedButton from "@/components/arrivals/ArrivedButton";
 import { LeaveReminderOffer } from "@/components/arrivals/LeaveReminderSetting";
-import { Button, Chip, Chips, Section } from "@/components/ui";
-import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
+import { Button, Chip, Chips, ignoreSecondTap, Section } from "@/components/ui";
+import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { saveWithUndo } from "@/services/edits.service";
 
@@ -17,16 +17,22 @@ import { saveWithUndo } from "@/services/edits.service";
 export default function RideActions({ item, date }) {
   const { t } = useText();
   const planner = usePlanner();
-  const { isParent, plus } = useMe();
+  const { isParent } = useMe();
   const drivers = [
-    ...activeMembers(useRecords("members"), plus),
-    { id: null, displayName: t("event.nobody") },
+    ...availability(useFamilyData(), planner, item, date).map(({ member, reason }) => ({
+      id: member.id,
+      title: reason
+        ? t(`event.unavailable.${reason}`, { title: member.displayName })
+        : member.displayName,
+    })),
+    { id: null, title: t("event.nobody") },
   ];
 
   const handleSwap = (memberId) =>
     saveWithUndo(swapDriver(planner, item, date, memberId), t("event.driverChanged"));
   const handleDone = () => {
     const doneAt = item.doneAt ? null : new Date().toISOString();
+    ignoreSecondTap();
     saveWithUndo(markRideDone(planner, item, date, doneAt), t("common.saved"));
   };
   const handleSeparate = () =>
@@ -37,10 +43,10 @@ export default function RideActions({ item, date }) {
       {isParent ? (
         <Section title={t(item.mode === "car" ? "event.driverThisDay" : "event.escortThisDay")}>
           <Chips>
-            {drivers.map(({ id, displayName }) => (
+            {drivers.map(({ id, title }) => (
               <Chip
                 key={String(id)}
-                title={displayName}
+                title={title}
                 selected={id === item.driverMemberId}
                 onPress={() => id === item.driverMemberId || handleSwap(id)}
               />

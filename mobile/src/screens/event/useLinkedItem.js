@@ -11,8 +11,7 @@ export default function useLinkedItem() {
   const today = useToday();
   const wanted = isDate(linkedDate) ? linkedDate : today;
   const isOn = (date) => planner.item(id, date);
-  const date = isOn(wanted)
-    ? wanted
-    : datesToCheck(data, wanted < today ? wanted : today).find(isOn);
+  const nextFrom = (from) => datesToCheck(data, from).find(isOn);
+  const date = isOn(wanted) ? wanted : (nextFrom(wanted) ?? nextFrom(today));
   return { item: date && planner.item(id, date), date };
 }

@@ -22,6 +22,7 @@ function ParentSections() {
     <>
       <Section title={t("more.schedule")}>
         <LinkRow to="children" subtitle={listNames(children.map(({ name }) => name))} />
+        <LinkRow to="classes" />
         <LinkRow to="academies" subtitle={listNames(academies.map(({ name }) => name))} />
         <LinkRow to="breaks" />
         <LinkRow to="exams" />

@@ -2,10 +2,10 @@ import {
   applyChanges,
   createPlanner,
   formatDate,
-  overlapHeadline,
-  overlapParams,
+  problemHeadline,
+  problemParams,
   seriesIdOf,
-  upcomingOverlaps,
+  upcomingProblems,
 } from "@family-planner/core";
 import { useDeferredValue, useMemo } from "react";
 import { useWatch } from "react-hook-form";
@@ -14,43 +14,45 @@ import { useFamilyData, useMe } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { eventFormSchema } from "./formValues";
 
-function firstOverlap(data, plus, changes, eventId, from) {
+function firstProblem(data, plus, changes, eventId, from) {
   const draft = applyChanges(data, changes);
   const changedIds = changes.map(
     ({ id, fields }) => fields.eventId ?? seriesIdOf({ id, ...fields }),
   );
   const ids = [eventId, ...changedIds];
-  const overlap = upcomingOverlaps(draft, createPlanner({ ...draft, plus }), from).find(
+  const problem = upcomingProblems(draft, createPlanner({ ...draft, plus }), from).find(
     ({ items }) =>
       items.some((item) => ids.includes(item.eventId) || ids.includes(item.forEventId)),
   );
-  return overlap && overlapParams(draft, overlap);
+  return problem && { ...problemParams(draft, problem), estimated: problem.estimated };
 }
 
-/** Warns while the form is being filled. `changesFor(fields, values)` is what Save would do. */
-export default function DraftOverlap({ control, changesFor, eventId, from }) {
+/** Warns while the form is being filled. `changesFor(checked, values)` is what Save would do. */
+export default function DraftProblem({ control, changesFor, eventId, from }) {
   const { t, language } = useText();
   const data = useFamilyData();
   const { plus } = useMe();
   const values = useDeferredValue(useWatch({ control }), null);
 
-  const overlap = useMemo(() => {
+  const problem = useMemo(() => {
     if (!values) return null;
-    const title = values.title.trim() || t(`common.kind.${values.kind}`);
-    const { data: fields } = eventFormSchema.safeParse({ ...values, title });
+    const title =
+      values.title.trim() || values.academyName.trim() || t(`common.kind.${values.kind}`);
+    const { data: checked } = eventFormSchema.safeParse({ ...values, title });
     return (
-      fields && firstOverlap(data, plus, changesFor(fields, values), eventId, fields.date ?? from)
+      checked &&
+      firstProblem(data, plus, changesFor(checked, values), eventId, checked.date ?? from)
     );
   }, [values, data, plus, changesFor, eventId, from, t]);
 
-  if (!overlap) return null;
+  if (!problem) return null;
   return (
     <Banner
       testID="draft-overlap"
       aria-live="polite"
-      tone={overlap.kind === "estimated" ? "warning" : "danger"}
-      title={overlapHeadline(overlap, language)}
-      message={`${formatDate(overlap.date, language)} · ${t("event.canStillSave")}`}
+      tone={problem.estimated ? "warning" : "danger"}
+      title={problemHeadline(problem, language)}
+      message={`${formatDate(problem.date, language)} · ${t("event.canStillSave")}`}
     />
   );
 }

@@ -1,0 +1,95 @@
+import { expect, test } from "./support/fixtures.js";
+import { button, child, choose, ride, shown, textbox, weekly } from "./support/today.js";
+
+test.beforeEach(({ family }) => family.mom.api.save([child("ann", "Ann"), child("ben", "Ben")]));
+
+test("a new academy with two rides, and times that differ by weekday, takes at most 8 taps", async ({
+  family,
+  mom,
+}) => {
+  await mom.evaluate(() => {
+    globalThis.taps = 0;
+    globalThis.addEventListener("pointerdown", () => globalThis.taps++, true);
+  });
+  await button(mom, "Add event").click();
+  await choose(mom, "Child", "Ben");
+  await textbox(mom, "Academy name").fill("Taekwondo");
+  await button(mom, "Tue, Thu").click();
+  await textbox(mom, "Start").fill("430");
+  await textbox(mom, "End").fill("530");
+  await mom.getByRole("switch", { name: "Times differ by weekday" }).click();
+  await textbox(mom, "Thursday End").fill("6");
+  await choose(mom, "Getting there", "Shuttle");
+  await choose(mom, "Getting back", "아빠 drives");
+  await button(mom, "Save").click();
+  expect(await mom.evaluate(() => globalThis.taps)).toBeLessThanOrEqual(8);
+
+  await expect.poll(() => family.dad.api.get("/events")).toHaveLength(3);
+  await mom.goto("/?date=2027-03-11");
+  await expect(shown(mom, "day-list").getByRole("button")).toContainText([
+    /To Taekwondo\s*Ben · Shuttle\s*16:10/,
+    /Taekwondo.*16:30\s*–18:00/,
+    /From Taekwondo\s*Ben · 아빠 drives.*18:00/,
+  ]);
+});
+
+test("a double tap on Save neither picks a scope nor reaches the screen behind", async ({
+  family,
+  mom,
+}) => {
+  await family.mom.api.save([weekly("piano", "ann", "16:00-17:00")]);
+  await shown(mom, "item-piano").click();
+  await button(mom, "Edit").click();
+  await textbox(mom, "End").fill("17:30");
+  await button(mom, "Save").dblclick();
+  await expect(button(mom, /^All days/)).toBeVisible();
+  await button(mom, /^All days/).dblclick();
+  await expect(shown(mom, "item-piano")).toContainText("17:30");
+  await expect(mom.getByRole("dialog")).toHaveCount(0);
+  await expect(mom).toHaveURL(/event\/piano/);
+});
+
+test("offline, two parents change different fields from the same day, and both hold", async ({
+  family,
+  mom,
+  dad,
+}) => {
+  await family.mom.api.save([weekly("piano", "ann", "16:00-17:00")]);
+  const edits = [
+    [mom, "Title", "Violin"],
+    [dad, "End", "17:30"],
+  ];
+  for (const [page] of edits) {
+    await shown(page, "item-piano").click();
+    await page.context().setOffline(true);
+  }
+  for (const [page, label, text] of edits) {
+    await button(page, "Edit").click();
+    await textbox(page, label).fill(text);
+    await button(page, "Save").click();
+    await button(page, /^From this day/).click();
+  }
+  for (const [page] of edits) await page.context().setOffline(false);
+  for (const [page] of edits)
+    await expect(shown(page, "item-piano")).toContainText(/Violin.*17:30/);
+});
+
+test("Home sick today clears one child's day and collects the make-up", async ({
+  family,
+  mom,
+  dad,
+}) => {
+  await family.mom.api.save([
+    weekly("piano", "ann", "16:00-17:00"),
+    ride("home", "ann", "17:00-17:20", family.dad, { forEventId: "piano" }),
+    weekly("art", "ben", "16:00-17:00"),
+  ]);
+  await button(mom, "Ann").click();
+  await button(mom, "Home sick today").click();
+  await expect(button(mom, "Home sick today")).toHaveCount(0);
+  await expect(shown(dad, "item-piano")).toContainText("Absent");
+  await expect(shown(dad, "item-home")).toContainText("Cancelled");
+  await expect(shown(dad, "item-art")).not.toContainText("Absent");
+  await dad.getByRole("tab", { name: "Make-ups" }).click();
+  await expect(button(dad, /^Schedule/)).toHaveCount(1);
+});
