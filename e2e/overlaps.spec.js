@@ -40,17 +40,19 @@ test("Acceptance 4: two rides with one driver raise an alert in the Inbox and as
   }
 });
 
-test("the banner for a new overlap shows beside an Undo, and opens its fixes", async ({
+test("a new overlap pops up for the parent on another screen, and opens its fixes", async ({
   family,
   mom,
+  dad,
 }) => {
   await family.mom.api.save([ride("first", "ann", "15:00-15:30", family.mom)]);
+  await dad.getByRole("tab", { name: "More" }).click();
   await fillRide(mom, { name: "Ben", title: "Swim", start: "1520", end: "1550", driver: "엄마" });
   await button(mom, "Save").click();
-  await expect(mom.getByTestId("news")).toContainText("엄마 has two rides");
   await expect(mom.getByTestId("toast")).toContainText("Undo");
-  await mom.getByTestId("news").getByRole("button", { name: "View" }).click();
-  await expect(mom).toHaveURL(/\/overlap\?date=2027-03-10&pair=/);
+  await expect(dad.getByTestId("news")).toContainText("엄마 has two rides");
+  await dad.getByTestId("news").getByRole("button", { name: "View" }).click();
+  await expect(dad).toHaveURL(/\/overlap\?date=2027-03-10&pair=/);
 });
 
 test("Acceptance 5: travel time makes an overlap on the plan, and none on the free plan", async ({

@@ -1,4 +1,5 @@
-// Tells members of rides that someone else gave them or took away, and guardians of new times.
+// Tells members of rides that someone else gave them or took away, and of new times: a
+// guardian's on any day, and a parent's today, when they may not look at the clock again.
 import { daysBetween, findRecord, koreanDate, weekdayOf } from "#core";
 import { breathe } from "../../utils/breathe.js";
 import { plannerFrom } from "../school/outline.js";
@@ -23,7 +24,9 @@ const drivenRides = (planner, date) =>
 export function noteRideChanges(found, draft, [before, after], date) {
   function note(change, ride) {
     const driver = draft.get("members", ride.driverMemberId);
-    if (!driver || (change === "moved" && driver.role === "parent")) return;
+    const isRoutine =
+      change === "moved" && driver?.role === "parent" && date > koreanDate(draft.now);
+    if (!driver || isRoutine) return;
     if (!found.has(driver.id)) found.set(driver.id, { given: [], taken: [], moved: [] });
     const { eventId, childId, tripId, start, title } = ride;
     found
