@@ -23,15 +23,7 @@ import {
   useLeaveGuard,
 } from "@/components/form";
 import LocationField from "@/components/map/LocationField";
-import {
-  AfterFirstPaint,
-  Banner,
-  Button,
-  confirm,
-  GoneScreen,
-  Screen,
-  showToast,
-} from "@/components/ui";
+import { Banner, Button, confirm, GoneScreen, Screen, showToast } from "@/components/ui";
 import { useRecords } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
@@ -168,10 +160,10 @@ function AcademyForm({ academy, academies }) {
       />
       <ColorField control={control} name="color" label={t("academy.color")} />
       {academy ? (
-        <AfterFirstPaint>
+        <>
           <LeaveAcademy academy={academy} />
           <DeleteButton academy={academy} leave={leave} />
-        </AfterFirstPaint>
+        </>
       ) : null}
       {unsaved ? (
         <FeeChangeSheet

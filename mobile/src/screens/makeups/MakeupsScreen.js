@@ -32,7 +32,7 @@ export default function MakeupsScreen() {
   return (
     <Screen title={t("makeups.title")} onRefresh={refreshAll}>
       <SyncStatus />
-      {pending.length === 0 ? (
+      {withStatus("pending", "scheduled").length === 0 ? (
         <EmptyState
           icon="checkmark-done"
           title={t("makeups.empty.title")}

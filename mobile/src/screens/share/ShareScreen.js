@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import NoChildren from "@/components/NoChildren";
 import { Field, SwitchRow } from "@/components/form";
 import {
-  AfterFirstPaint,
   Button,
   Card,
   Chip,
@@ -149,11 +148,9 @@ export default function ShareScreen() {
       />
       <Section title={t("share.preview")}>
         {hasChild ? (
-          <AfterFirstPaint>
-            <Card style={styles.frame}>
-              <SchedulePicture ref={picture} schedule={schedule} />
-            </Card>
-          </AfterFirstPaint>
+          <Card style={styles.frame}>
+            <SchedulePicture ref={picture} schedule={schedule} />
+          </Card>
         ) : (
           <Text>{t("share.chooseChild")}</Text>
         )}
