@@ -25,8 +25,8 @@ test("bad input is explained at its field, and what was typed stays", async ({ m
   await choose(mom, "Weekdays", "Wednesday");
   await button(mom, "Save").click();
   await expect(mom.getByRole("alert")).toHaveText([
-    "The end must be after the start.",
     /Choose at least one weekday/,
+    "The end must be after the start.",
   ]);
   await expect(textbox(mom, "Start")).toHaveValue("09:30");
 
