@@ -103,6 +103,13 @@ test("a day past the stated size is refused, and a day without rides is empty", 
   assert.deepEqual(suggestDrivers(dayOf([]), MONDAY), { drivers: {} });
 });
 
+test("the largest family that can join is sorted out", () => {
+  const many = Array.from({ length: 12 }, (_, index) => ({ id: `m${index}`, role: "guardian" }));
+  const events = many.map(({ id }, index) => ride(id, `15:${10 + index}-16:00`));
+  const { drivers } = suggestDrivers(dayOf(events, { members: many }), MONDAY);
+  assert.deepEqual(Object.values(drivers).sort(), many.map(({ id }) => id).sort());
+});
+
 test("after sorting out, the only driver warnings left are the lines with nobody", () => {
   const property = fc.property(randomDay, fc.constantFrom(undefined, "dad"), (random, takerId) => {
     const events = random.events.filter(({ mode }) => mode !== "walk");

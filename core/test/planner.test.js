@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { createPlanner, overlapsOn, periodTimes, upcomingOverlaps } from "../src/index.js";
+import { createPlanner, problemsOn, periodTimes, upcomingProblems } from "../src/index.js";
 import { exception, family, lesson, linesOn, pupil, ride, schoolDay } from "./support/families.js";
 import { naiveDay } from "./support/naivePlanner.js";
 import { DATES, randomFamily } from "./support/randomFamily.js";
@@ -128,7 +128,7 @@ test("siblings in one car count once against a third ride", () => {
   ];
   const planner = createPlanner(family({ events }));
   assert.equal(planner.day(MONDAY).overlaps.length, 2);
-  assert.equal(overlapsOn(planner, MONDAY).length, 1);
+  assert.equal(problemsOn(planner, MONDAY).length, 1);
 });
 
 test("upcoming overlaps name each pair's next date, however far off", () => {
@@ -140,7 +140,7 @@ test("upcoming overlaps name each pair's next date, however far off", () => {
     ],
     exceptions: [exception("b", MONDAY, { driverMemberId: "dad" })],
   });
-  const found = upcomingOverlaps(data, createPlanner(data), MONDAY).map(({ key, date }) => [
+  const found = upcomingProblems(data, createPlanner(data), MONDAY).map(({ key, date }) => [
     key,
     date,
   ]);

@@ -5,14 +5,14 @@
 // last car back: the finish with everyone free is a floor for every other state at that car, and it
 // cuts off nearly all of the search.
 
-export const SEARCH_LIMITS = { cars: 60, adults: 8, steps: 200_000 };
+export const SEARCH_LIMITS = { cars: 60, steps: 200_000 };
+
+// More than any day costs, and small enough for twice it to stay a small integer.
+const NO_LIMIT = 2 ** 28;
 
 export class TooManyRides extends RangeError {
   constructor() {
-    const { cars, adults } = SEARCH_LIMITS;
-    super(
-      `The day is too large to sort out: over ${cars} cars or ${adults} adults, or too many at once.`,
-    );
+    super(`Too much to sort out: over ${SEARCH_LIMITS.cars} cars in a day, or too many at once.`);
   }
 }
 
@@ -32,11 +32,10 @@ function firstCarsAfter(cars) {
  * cheapest option first and NOBODY among them. Gives the adult of each car.
  */
 export function cheapestAdults(cars, adultCount) {
-  if (cars.length > SEARCH_LIMITS.cars || adultCount > SEARCH_LIMITS.adults) {
-    throw new TooManyRides();
-  }
+  if (cars.length > SEARCH_LIMITS.cars) throw new TooManyRides();
   const firstAfter = firstCarsAfter(cars);
-  const base = 1 + Math.max(...firstAfter.map((next, index) => next - index));
+  const base = Math.max(1, ...firstAfter.map((next, index) => next - index));
+  if (base ** adultCount > Number.MAX_SAFE_INTEGER) throw new TooManyRides();
   const freeFor = new Array(adultCount).fill(0);
   const floors = new Array(cars.length + 1).fill(0);
   // By state: twice the cost of the cheapest finish, plus 1 if it is only known to be no less.
@@ -69,7 +68,7 @@ export function cheapestAdults(cars, adultCount) {
     if (entry % 2 === 0 || floor >= limit) return floor;
     if (++steps > SEARCH_LIMITS.steps) throw new TooManyRides();
 
-    let best = 2 ** 28;
+    let best = NO_LIMIT;
     for (const { adult, cost } of cars[index].options) {
       const toBeat = Math.min(best, limit);
       if (cost + floors[index + 1] >= toBeat) {
@@ -84,7 +83,7 @@ export function cheapestAdults(cars, adultCount) {
     return best;
   }
 
-  for (let index = cars.length - 1; index >= 0; index--) floors[index] = finish(index, 2 ** 28);
+  for (let index = cars.length - 1; index >= 0; index--) floors[index] = finish(index, NO_LIMIT);
 
   let left = floors[0];
   return cars.map(({ options }, index) => {

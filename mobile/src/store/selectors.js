@@ -1,4 +1,5 @@
 import {
+  byJoining,
   checkRecord,
   COLLECTIONS,
   DEFAULT_SETTINGS,
@@ -37,12 +38,14 @@ export function replay(collection, entriesById = {}, changes) {
 }
 
 function createListSelector(collection) {
+  // The server makes members' ids, and those do not sort by age.
+  const inOrder = collection === "members" ? (a, b) => byJoining(a, b) || byId(a, b) : byId;
   const sameInputs = (a, b) => (Array.isArray(a) ? sameItems(a, b) : a === b);
   const list = lruMemoize(
     (entriesById, changes) =>
       [...replay(collection, entriesById, changes).values()]
         .filter((record) => !record.deleted)
-        .sort(byId),
+        .sort(inOrder),
     { equalityCheck: sameInputs, resultEqualityCheck: sameItems },
   );
   return (collections, pending) =>

@@ -43,7 +43,7 @@ export const busyWhen = (busyTime, { t, language }) =>
   [
     isWeeklyBusyTime(busyTime) && weekdaysText(busyTime.weekdays, language),
     datesText(busyTime, language),
-    busyHours(busyTime, t),
+    (busyTime.start || isWeeklyBusyTime(busyTime)) && busyHours(busyTime, t),
   ]
     .filter(Boolean)
     .join(" · ");

@@ -21,15 +21,15 @@ export default {
     cut: "The first {{days}} days. The rest come next.",
     nextDays: "Next days",
     tooLarge:
-      "Too much to work out: over {{cars}} cars or {{adults}} adults, or too many rides at once. Choose this day's drivers on each ride.",
+      "Too much to work out: over {{cars}} cars, or too many rides at once. Choose this day's drivers on each ride.",
   },
   ko: {
     title: "라이드 다시 짜기",
-    helpers: "도와줄 수 있는 보호자",
+    helpers: "도와줄 수 있는 보호자를 골라 주세요",
     covered: "모든 라이드에 맡을 사람이 있어요",
     left: "맡을 사람이 없는 라이드가 {{rides}}개 있어요",
     nobody: "없음",
-    was: "{{name}} 대신",
+    was: "원래 {{name}}",
     pinned: "고정",
     started: "진행 중",
     unchanged: "그대로인 라이드 {{rides}}개",
@@ -45,6 +45,6 @@ export default {
     cut: "처음 {{days}}일이에요. 나머지는 이어서 보여 드려요.",
     nextDays: "다음 날짜 보기",
     tooLarge:
-      "라이드 {{cars}}개나 어른 {{adults}}명을 넘거나, 한꺼번에 너무 많이 몰려 있어요. 이날은 라이드마다 직접 골라 주세요.",
+      "라이드가 {{cars}}개를 넘거나, 한꺼번에 너무 많이 몰려 있어요. 이날은 라이드마다 직접 골라 주세요.",
   },
 };

@@ -74,8 +74,8 @@ function BusyForm({ busyTime, params }) {
         label={t("busy.who")}
         options={members.map(({ id, displayName }) => ({ value: id, title: displayName }))}
       />
-      {busyTime ? <FreeDates control={control} busyTime={busyTime} date={date} /> : null}
       <When form={form} date={busyTime?.from > date ? busyTime.from : date} />
+      {busyTime ? <FreeDates control={control} busyTime={busyTime} date={date} /> : null}
       <TextField
         control={control}
         name="title"

@@ -51,11 +51,13 @@ export function Hours({ control }) {
 }
 
 export function AwayFields({ form, date }) {
-  const { t } = useText();
+  const { t, language } = useText();
   const { control } = form;
   return (
     <Card>
-      <Text variant="caption">{t("busy.tapDays")}</Text>
+      <Text variant="caption">
+        {t("busy.tapDays", { month: formatDate(date, language, "month") })}
+      </Text>
       <DayRange form={form} near={date} />
       <DateField control={control} name="from" label={t("busy.from")} />
       <DateField control={control} name="to" label={t("busy.to")} hint={t("busy.oneDay")} />

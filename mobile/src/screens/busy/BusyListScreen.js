@@ -1,4 +1,4 @@
-import { activeMembers, formatDate, isDate } from "@family-planner/core";
+import { activeMembers, formatDate, isDate, isWeeklyBusyTime } from "@family-planner/core";
 import { router, useLocalSearchParams } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { busyTitle, busyWhen } from "@/components/adults/adultText";
@@ -11,8 +11,8 @@ import { space } from "@/theme";
 const FIRST_SHOWN = 8;
 const KINDS = { weekly: "repeat", away: "airplane" };
 
-const orderOf = ({ weekdays, from, start }) => `${weekdays?.length ? 0 : 1}${from ?? ""}${start}`;
-const inOrder = (a, b) => orderOf(a).localeCompare(orderOf(b));
+const firstDay = (busyTime) => (isWeeklyBusyTime(busyTime) ? "" : (busyTime.from ?? ""));
+const inOrder = (a, b) => firstDay(a).localeCompare(firstDay(b));
 
 function BusyRow({ busyTime, date }) {
   const text = useText();
@@ -24,7 +24,7 @@ function BusyRow({ busyTime, date }) {
     router.push({ pathname: "/busy/[id]", params: { id: busyTime.id, date } });
   return (
     <Row
-      icon={busyTime.weekdays?.length ? KINDS.weekly : KINDS.away}
+      icon={isWeeklyBusyTime(busyTime) ? KINDS.weekly : KINDS.away}
       title={busyTitle(busyTime, t)}
       subtitle={busyWhen(busyTime, text)}
       onPress={isParent ? handleOpen : undefined}
@@ -65,9 +65,7 @@ export default function BusyListScreen() {
   const { isParent, plus } = useMe();
   const today = useToday();
   const date = isDate(params.date) && params.date > today ? params.date : today;
-  const members = activeMembers(useRecords("members"), plus).sort(
-    (a, b) => Date.parse(a.joinedAt) - Date.parse(b.joinedAt),
-  );
+  const members = activeMembers(useRecords("members"), plus);
   const ahead = useRecords("busyTimes")
     .filter(({ to }) => !to || to >= today)
     .sort(inOrder);
@@ -95,5 +93,5 @@ export default function BusyListScreen() {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  button: { flexGrow: 1, flexBasis: 140 },
+  button: { flexGrow: 1, paddingHorizontal: space.sm },
 });

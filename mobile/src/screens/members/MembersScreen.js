@@ -1,4 +1,4 @@
-import { byJoining, founderOf, LIMITS } from "@family-planner/core";
+import { founderOf, LIMITS } from "@family-planner/core";
 import { router } from "expo-router";
 import { useState } from "react";
 
@@ -88,7 +88,7 @@ function Invites({ members }) {
 export default function MembersScreen() {
   const { t } = useText();
   const { family, isParent } = useMe();
-  const members = [...useRecords("members")].sort(byJoining);
+  const members = useRecords("members");
   const request = useRequest();
 
   const handleRemove = async ({ id, displayName: name }) => {

@@ -39,6 +39,30 @@ function Headline({ problem }) {
   );
 }
 
+function OtherProblems({ date, shownKey }) {
+  const { t } = useText();
+  const data = useFamilyData();
+  const planner = usePlanner();
+  const { today, minutes } = useNow();
+  const others = useMemo(() => {
+    const sameDay = date > today ? problemsOn(planner, date) : [];
+    const later = upcomingProblems(data, planner, today, minutes).filter(
+      ({ key }) => !sameDay.some((other) => other.key === key),
+    );
+    return [...sameDay, ...later].filter(({ key }) => key !== shownKey).slice(0, MOST_LISTED);
+  }, [data, planner, today, minutes, date, shownKey]);
+  useShownProblems([shownKey, ...others.map(({ key }) => key)]);
+
+  if (others.length === 0) return null;
+  return (
+    <Section title={t("overlap.others")}>
+      {others.map((other) => (
+        <ProblemBanner key={other.key} problem={other} />
+      ))}
+    </Section>
+  );
+}
+
 /** One problem with its fixes, and then the others. */
 export default function OverlapScreen() {
   const { t, language } = useText();
@@ -47,63 +71,46 @@ export default function OverlapScreen() {
   const planner = usePlanner();
   const { isParent } = useMe();
   const { today, minutes } = useNow();
+  const date = isDate(params.date) ? params.date : null;
 
-  const { problem, others, repeats } = useMemo(() => {
-    const onDay = isDate(params.date) ? problemsOn(planner, params.date) : [];
-    const upcoming = upcomingProblems(data, planner, today, minutes);
+  const { problem, repeats } = useMemo(() => {
+    const onDay = date ? problemsOn(planner, date) : [];
     const shown = params.pair
       ? onDay.find(({ key }) => key === params.pair)
-      : (onDay[0] ?? upcoming[0]);
-    const sameDay = params.date > today ? onDay : [];
-    const later = upcoming.filter(({ key }) => !sameDay.some((other) => other.key === key));
-    return {
-      problem: shown,
-      others: [...sameDay, ...later].filter(({ key }) => key !== shown?.key).slice(0, MOST_LISTED),
-      repeats: shown && problemRepeats(data, planner, shown),
-    };
-  }, [data, planner, today, minutes, params.date, params.pair]);
-  useShownProblems([params.pair, ...others.map(({ key }) => key)]);
+      : (onDay[0] ?? upcomingProblems(data, planner, today, minutes)[0]);
+    return { problem: shown, repeats: shown && problemRepeats(data, planner, shown) };
+  }, [data, planner, today, minutes, date, params.pair]);
+  const others = <OtherProblems date={date} shownKey={problem?.key} />;
 
-  const when = problem && [formatDate(problem.date, language), repeats && t("overlap.repeats")];
-  const isOverlap = problem && !isUncovered(problem);
-  const otherProblems = others.length > 0 && (
-    <Section title={t("overlap.others")}>
-      {others.map((other) => (
-        <ProblemBanner key={other.key} problem={other} />
-      ))}
-    </Section>
-  );
+  if (!problem) {
+    return (
+      <Screen back title={t("overlap.goneTitle")}>
+        <EmptyState
+          icon="checkmark"
+          title={t("overlap.gone")}
+          action={t("common.close")}
+          onPress={goBack}
+        />
+        {others}
+      </Screen>
+    );
+  }
+  const when = [formatDate(problem.date, language), repeats && t("overlap.repeats")];
   return (
     <Screen
       back
-      title={t(isOverlap ? "overlap.title" : "overlap.uncoveredTitle")}
-      subtitle={when?.filter(Boolean).join(" · ")}
+      title={t(isUncovered(problem) ? "overlap.uncoveredTitle" : "overlap.title")}
+      subtitle={when.filter(Boolean).join(" · ")}
     >
-      {problem ? (
-        <>
-          <Headline problem={problem} />
-          {problem.items.map((item) => (
-            <ItemRow key={item.eventId} item={item} date={problem.date} />
-          ))}
-          {isParent ? <Fixes problem={problem} /> : null}
-          <AfterFirstPaint>
-            <Section title={t("overlap.whoIsWhere")}>
-              <WhoIsWhere problem={problem} />
-            </Section>
-            {otherProblems || null}
-          </AfterFirstPaint>
-        </>
-      ) : (
-        <>
-          <EmptyState
-            icon="checkmark"
-            title={t("overlap.gone")}
-            action={t("common.close")}
-            onPress={goBack}
-          />
-          {otherProblems || null}
-        </>
-      )}
+      <Headline problem={problem} />
+      {problem.items.map((item) => (
+        <ItemRow key={item.eventId} item={item} date={problem.date} />
+      ))}
+      {isParent ? <Fixes problem={problem} /> : null}
+      <Section title={t("overlap.whoIsWhere")}>
+        <WhoIsWhere problem={problem} />
+      </Section>
+      {isParent ? <AfterFirstPaint>{others}</AfterFirstPaint> : others}
     </Screen>
   );
 }

@@ -1,4 +1,10 @@
-import { activeMembers, addDays, formatDate, SORT_OUT_DAYS } from "@family-planner/core";
+import {
+  activeMembers,
+  addDays,
+  formatDate,
+  problemsOn,
+  SORT_OUT_DAYS,
+} from "@family-planner/core";
 import { router, useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 import { datesText, riderNames } from "@/components/adults/adultText";
@@ -13,7 +19,8 @@ import {
   ignoreSecondTap,
   Screen,
 } from "@/components/ui";
-import { useFamilyData, useMe } from "@/hooks/useFamily";
+import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
+import useShownProblems from "@/hooks/useShownProblems";
 import { useText } from "@/i18n";
 import { saveWithUndo } from "@/services/edits.service";
 import SortOutDay from "./SortOutDay";
@@ -74,6 +81,8 @@ export default function SortOutScreen() {
   const days = proposal.days.filter(({ lines, tooLarge }) => lines.length > 0 || tooLarge);
   const changed = days.flatMap(({ lines }) => lines).filter(({ changes }) => changes.length > 0);
   const guardians = activeMembers(members, plus).filter(({ role }) => role === "guardian");
+  const planner = usePlanner();
+  useShownProblems(days.flatMap(({ date }) => problemsOn(planner, date).map(({ key }) => key)));
 
   const handleApply = () => {
     ignoreSecondTap();
