@@ -92,6 +92,16 @@ test("an open app shows it once, and moving the time later does not repeat it", 
   expect(next.trigger.date).toBe(instantOf("2027-03-12", "08:00"));
 });
 
+test("an alarm that fires just as the server's copy arrives is one banner", async () => {
+  const { world } = await beginEvening();
+  const mom = await world.phoneOf(world.mom);
+  mom.notifications.firesLate = true;
+  await world.setTime("07:00", THURSDAY);
+  await mom.does((app) => app.syncNow());
+  expect(briefingsShown(mom)).toHaveLength(1);
+  expect(briefingsShown(mom)[0].body).toMatch(/Last synced/);
+});
+
 test("briefings lost to a force-stop are set again at the next opening, even offline", async () => {
   const { world } = await beginEvening();
   const mom = await world.phoneOf(world.mom);

@@ -68,12 +68,19 @@ export async function scheduledIds() {
   return ids.filter((id) => !(shownAt(id) <= Date.now()));
 }
 
+/** The server writes its copy at the very minute that the alarm is set for, so either may win. */
+async function cancelInTime(id) {
+  await Notifications.cancelScheduledNotificationAsync(id);
+  const presented = await Notifications.getPresentedNotificationsAsync();
+  return !presented.some(({ request }) => request.identifier === id);
+}
+
 /** Shows `{ id, title, body, link, relayed }` now, once. Hidden and refused, it waits. */
 export async function showOnce(notice) {
   const [allowed, pending] = await Promise.all([canNotify(), pendingIds(), loadShown()]);
   const isPending = pending.includes(notice.id);
   if ((shownAt(notice.id) && !isPending) || !(allowed || isOnScreen())) return;
-  if (isPending) await Notifications.cancelScheduledNotificationAsync(notice.id);
+  if (isPending && !(await cancelInTime(notice.id))) return;
   if (allowed) await handToSystem(notice);
   else showInApp(notice);
   await markShown(notice.id, Date.now());

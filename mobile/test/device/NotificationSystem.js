@@ -8,6 +8,8 @@ export default class NotificationSystem {
   allowed = false;
   /** What the person answers when asked. */
   answer = true;
+  /** Whether an alarm that is due fires only as the app is cancelling it. */
+  firesLate = false;
   /** By identifier: `{ identifier, content, trigger, armed }`. */
   pending = new Map();
   /** Every banner so far: `{ id, title, body, data, at }`. */
@@ -30,7 +32,8 @@ export default class NotificationSystem {
     this.shown.push({ id: identifier, ...content, at });
   }
 
-  fireDue() {
+  fireDue(isLastMoment = false) {
+    if (this.firesLate && !isLastMoment) return;
     for (const request of this.pending.values()) {
       if (!request.armed || request.trigger.date > Date.now()) continue;
       this.pending.delete(request.identifier);
@@ -81,7 +84,13 @@ export default class NotificationSystem {
       }),
       scheduleNotificationAsync: bridge((request) => this.#schedule(request)),
       getAllScheduledNotificationsAsync: bridge(() => [...this.pending.values()]),
-      cancelScheduledNotificationAsync: bridge((id) => this.pending.delete(id)),
+      cancelScheduledNotificationAsync: bridge((id) => {
+        this.fireDue(true);
+        this.pending.delete(id);
+      }),
+      getPresentedNotificationsAsync: bridge(() =>
+        this.shown.map(({ id }) => ({ request: { identifier: id } })),
+      ),
       cancelAllScheduledNotificationsAsync: bridge(() => this.pending.clear()),
       dismissAllNotificationsAsync: bridge(() => {}),
       getLastNotificationResponse: () => this.#lastTap,
