@@ -45,6 +45,9 @@ for (const [name, text, expected] of [
   ["김솔", "솔에게는 비밀, 솔과 솔맘", "Child 1에게는 비밀, Child 1과 Child 1맘"],
   ["김솔", "솔픽업", "Child 1픽업"],
   ["김민준", "준이한테 전달", "Child 1한테 전달"],
+  ["김솔", "솔과의 약속, 솔치과, 솔네집", "Child 1과의 약속, Child 1치과, Child 1네집"],
+  ["김민준", "민\u200b준 수학", "Child 1 수학"],
+  ["김민준", "한빛초등 앞", "School 앞"],
 ]) {
   test(`for ${name}, "${text}" is shared as "${expected}"`, () => {
     assert.equal(createMask([{ name, ...SCHOOL }], "en")(text), expected);
@@ -79,11 +82,45 @@ test("a school that is named like an activity does not hide the activity", () =>
   assert.equal(mask("수영초 끝나고 수영, 수영 돌봄"), "학교 끝나고 수영, 학교 돌봄");
 });
 
+for (const [schoolName, ...forms] of [
+  ["서울교육대학교부설초등학교", "교대부초", "서울교대부설초"],
+  ["경북대학교사범대학부설초등학교", "사대부초"],
+  ["대원외국어고등학교", "대원외고"],
+  ["대원국제중학교", "대원중"],
+  ["한국우진학교", "우진학교"],
+  ["한빛초등학교금산분교장", "한빛초", "금산분교"],
+]) {
+  test(`${schoolName} is also ${forms.join(" and ")}`, () => {
+    const mask = createMask([{ name: "김솔", schoolName }], "en");
+    for (const form of forms)
+      assert.equal(mask(`${form}에서 기초 수업 중`), "School에서 기초 수업 중");
+  });
+}
+
+test("an academy that is named like the school keeps its name, unless it is the school's", () => {
+  const academies = ["한빛 수학", "한빛 돌봄교실", "한빛초 앞 공부방"].map((name) => ({ name }));
+  const mask = createMask([{ name: "김솔", ...SCHOOL }], "en", { academies });
+  assert.deepEqual([...academies.map(({ name }) => name), "한빛수학 픽업", "한빛 픽업"].map(mask), [
+    "한빛 수학",
+    "School 돌봄교실",
+    "School 앞 공부방",
+    "한빛수학 픽업",
+    "School 픽업",
+  ]);
+});
+
 test("a kindergarten and its class are learnt from the family's events", () => {
-  const atSchool = (childId, title) => ({ id: title, kind: "school", childId, title });
+  const atSchool = (childId, title) =>
+    weekly(title, [1, 2, 3, 4, 5], "09:00", "14:00", { kind: "school", childId, title });
   const events = [atSchool("sol", "햇살유치원 달님반"), atSchool("sol", "리틀 베어")];
   events.push({ id: "later", seriesId: "리틀 베어", startsOn: TODAY, end: "15:00" });
+  events.push(
+    atSchool("sol", "아이사랑 어린이집 등원"),
+    { id: "sports", kind: "school", childId: "sol", title: "운동회", date: TODAY },
+    { id: "party", kind: "other", childId: "sol", title: "꽃잎반에서 부모동반 파티", date: TODAY },
+  );
   const mask = createMask([{ id: "sol", name: "김솔" }], "en", { events });
+  assert.equal(mask("아이사랑 꽃잎반 부모동반 운동회"), "Daycare 부모동반 운동회");
   assert.equal(mask("햇살 달님반 소풍"), "Kindergarten 소풍");
   assert.equal(mask("리틀베어 픽업"), "School 픽업");
 });

@@ -8,6 +8,9 @@ const LABELS = {
   ko: { child: "아이", school: "학교", kindergarten: "유치원", daycare: "어린이집" },
 };
 
+// Text pasted from a chat or a web page may have these inside a name.
+const INVISIBLE = /[\u00ad\u200b\u2060\ufeff]/g;
+
 export const maskedChildName = (position, language) => `${LABELS[language].child} ${position + 1}`;
 export const maskedSchoolName = (language) => LABELS[language].school;
 
@@ -31,6 +34,7 @@ export function createMask(children, language, { events = [], academies = [] } =
   return (text) =>
     text
       .normalize("NFKC")
+      .replace(INVISIBLE, "")
       .replace(anyClass, " ")
       .replace(anyForm, labelFor)
       .replace(/\(\s*\)|\[\s*\]|\s+(?=[),\]])|(?<=[([])\s+/g, "")

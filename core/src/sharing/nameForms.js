@@ -1,9 +1,9 @@
 // The ways that a family writes a child's name, each as `{ length, pattern }`.
-import { loosely, WORD_ENDS, WORD_STARTS } from "./koreanWords.js";
+import { BELONGING, loosely, WORD_ENDS, WORD_STARTS } from "./koreanWords.js";
 
 const SURNAMES =
   "[김이박최정강조윤장임한오서신권황안송전홍유고문양손배백허남심노하곽성차주우구민류나]";
-const NAME_ENDS = `(?:${WORD_ENDS}|(?=엄마|아빠|맘|친구|생일|[아야](?![가-힣])))`;
+const NAME_ENDS = `(?:${WORD_ENDS}|(?=${BELONGING}|[아야것](?![가-힣])))`;
 /** Words that only look like a one-syllable name with a particle. */
 const LOOKALIKES = "(?!결과|효과|치과|안과|별도|진도|온도|유도|지도|강의|주의|휴가|요가|유아)";
 /** More often a word of its own than the second half of a given name such as 지후. */
