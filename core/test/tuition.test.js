@@ -95,6 +95,7 @@ test("amounts are read as Koreans write them", () => {
     typed.map((amount) => core.paidAmountSchema.safeParse({ amount }).data?.amount),
     [155_000, 155_000, 155_000, 155_000, 155_500, 5000, undefined],
   );
+  assert.deepEqual(["\\150,000", "1,5만"].map(core.parseNumber), [150_000, "1,5만"]);
 });
 
 test("an academy is attended by the children who still have a class there", () => {

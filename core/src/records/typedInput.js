@@ -4,9 +4,11 @@ import { toClock } from "../time/dates.js";
 
 const TIME = /^(오전|오후)?(\d{1,2}?)(?:[:.시]?(\d\d)분?|시(\d)분|시(반)?)?(am|pm)?$/;
 const DATE = /^(\d{4})(?:[-./년](\d{1,2})[-./월](\d{1,2})[.일]?|(\d\d)(\d\d))$/;
-const NUMBER = /^₩?(\d{1,3}(?:,\d{3})+|\d+)(?:원|won|분|min|일|학년)?$/;
+// A Korean keyboard's won key types a backslash.
+const NUMBER = /^[₩\\]?(\d{1,3}(?:,\d{3})+|\d+)(?:원|won|분|min|일|학년)?$/;
 // "15만5" is refused: it may be 150,005 or, as it is spoken, 155,000.
-const IN_UNITS = /^₩?(?:([\d,]+(?:\.\d+)?)만)?(?:(\d{0,3})천)?(?:(\d?)백)?(\d,?\d{3}|\d{3})?원?$/;
+const IN_UNITS =
+  /^₩?(?:(\d+(?:,\d{3})*(?:\.\d+)?)만)?(?:(\d{0,3})천)?(?:(\d?)백)?(\d,?\d{3}|\d{3})?원?$/;
 
 const squeeze = (text) => text.normalize("NFKC").replace(/\s/g, "").toLowerCase();
 const forText = (parse) => (value) =>
