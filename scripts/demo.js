@@ -5,7 +5,7 @@ import { koreanDate } from "#core";
 import { startServer } from "../backend/src/server.js";
 import { ROOT } from "./lib/project.js";
 import { ACCOUNTS, addGuardian, createFamily, SAMPLE_PASSWORD } from "./sample/accounts.js";
-import { seedSample } from "./sample/records.js";
+import { seedDemo } from "./sample/demo.js";
 
 const DATA_DIR = path.join(ROOT, "data-demo");
 
@@ -15,8 +15,8 @@ const { url } = await startServer({
   env: { PORT: process.env.PORT, HOST: process.env.HOST, DATA_DIR },
 });
 const family = await createFamily(url, { plus: true });
-await addGuardian(url, family);
-await seedSample(family, { today: koreanDate(Date.now()) });
+const grandma = await addGuardian(url, family);
+await seedDemo({ ...family, grandma }, { today: koreanDate(Date.now()) });
 
 console.log(`The sample family is at ${url}
 Sign in with the password ${SAMPLE_PASSWORD} as

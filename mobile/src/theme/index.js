@@ -19,6 +19,7 @@ export const colors = {
   warning: "#92400E",
   warningTint: "#FEF3C7",
   caution: "#D97706",
+  holiday: "#C81E1E",
   otherRide: "#C9CED6",
   scrim: "rgba(17, 24, 39, 0.45)",
 };

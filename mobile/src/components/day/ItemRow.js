@@ -11,13 +11,13 @@ import { problemsOf, toneOf } from "./problemMarks";
 
 /** One planner item on `date`. It opens the item's detail, unless `linked` is false. */
 export default function ItemRow({ item, date, linked = true }) {
-  const { t } = useText();
+  const { t, language } = useText();
   const data = useFamilyData();
   const day = usePlanner().day(date);
   const child = findRecord(data.children, item.childId);
   const active = takesTime(item);
   const problems = problemsOf(item, useProblems(date), day);
-  const badges = itemBadges({ item, day, problems, date, data, t });
+  const badges = itemBadges({ item, day, problems, date, data, t, language });
   const outline = outlines[toneOf(problems)];
   const subjects = active
     ? item.schoolDay?.periods?.map(({ subject }) => subject).filter(Boolean)
@@ -44,6 +44,11 @@ export default function ItemRow({ item, date, linked = true }) {
       }
     >
       {subjects?.length ? <Text variant="caption">{subjects.join(" · ")}</Text> : null}
+      {item.memo && linked ? (
+        <Text variant="caption" color={colors.textSoft} numberOfLines={2}>
+          {item.memo}
+        </Text>
+      ) : null}
       {badges.length ? (
         <View style={styles.badges}>
           {badges.map((badge, index) => (

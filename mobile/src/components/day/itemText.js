@@ -1,10 +1,10 @@
 // How a planner item is named and flagged, the same in every list and on the clock.
-import { findRecord, koreanTime, tripOf } from "@family-planner/core";
+import { findRecord, formatDate, koreanTime, tripOf } from "@family-planner/core";
 import { problemBadges } from "./problemMarks";
 
 const KIND_ICONS = { school: "school", academy: "book", makeup: "refresh", other: "star" };
 const MODE_ICONS = { car: "car", walk: "walk", shuttle: "bus", other: "navigate" };
-const OFF_TEXTS = { closed: "closed", break: "onBreak" };
+const OFF_TEXTS = { closed: "closed", break: "onBreak", holiday: "holiday" };
 
 export const itemIcon = (item) => MODE_ICONS[item.mode] ?? KIND_ICONS[item.kind];
 
@@ -25,12 +25,14 @@ export function rideText(item, members, t) {
   return name ? `${mode} · ${t("common.item.goesWith", { name })}` : mode;
 }
 
-export function itemBadges({ item, day, problems, date, data, t }) {
+export function itemBadges({ item, day, problems, date, data, t, language }) {
   const badge = (key, tone, values) => ({ title: t(`common.item.${key}`, values), tone });
   if (item.status === "absent") return [badge("absent", "warning")];
+  if (item.movedTo) return [badge("movedTo", "info", { date: formatDate(item.movedTo, language) })];
   if (item.status === "cancelled") return [badge(OFF_TEXTS[item.offBecause] ?? "cancelled")];
 
   const driver = findRecord(data.members, item.driverMemberId);
+  const movedFrom = item.kind !== "ride" && item.event?.movedFromDate;
   const isShared = item.tripId && tripOf(day, item).length > 1;
   const arrivals = data.arrivals.filter(
     (arrival) => arrival.date === date && arrival.eventIds?.includes(item.eventId),
@@ -38,6 +40,7 @@ export function itemBadges({ item, day, problems, date, data, t }) {
   return [
     ...problemBadges(problems, t),
     item.kind === "makeup" && { title: t("common.kind.makeup"), tone: "info" },
+    movedFrom && badge("movedFrom", "info", { date: formatDate(movedFrom, language) }),
     item.status === "unknown" && item.schoolDay && badge("unknown", "warning"),
     driver?.unseenRideIds?.includes(item.eventId) && badge("notSeen", "warning"),
     isShared && badge(item.mode === "car" ? "sharedCar" : "together", "info"),
@@ -52,9 +55,3 @@ export function itemBadges({ item, day, problems, date, data, t }) {
     item.schoolDay?.sample && badge("sample"),
   ].filter(Boolean);
 }
-
-/** A day's items without the rides to a class that does not meet on that day at all. */
-export const listedItems = (day) =>
-  day.items.filter(
-    ({ forEventId }) => !forEventId || day.items.some(({ eventId }) => eventId === forEventId),
-  );

@@ -9,6 +9,8 @@ export default {
     schoolCalendar: "School calendar: {{items}}",
     fetched: "Fetched {{date}}",
     today: "Today",
+    break: "Break",
+    noHolidays: "Public holidays of {{year}} are not in the app, so they show as usual days",
   },
   ko: {
     title: "달력",
@@ -20,5 +22,7 @@ export default {
     schoolCalendar: "학사 일정: {{items}}",
     fetched: "{{date}}에 받은 정보",
     today: "오늘",
+    break: "쉬는 기간",
+    noHolidays: "{{year}}년 공휴일 정보가 없어서 공휴일도 평소처럼 보여요",
   },
 };

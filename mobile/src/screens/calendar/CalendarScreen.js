@@ -1,11 +1,11 @@
 import { addDays, addMonths, findRecord, formatDate, monthOf, weekOf } from "@family-planner/core";
-import { router, useFocusEffect } from "expo-router";
+import { router } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import NoChildren from "@/components/NoChildren";
 import { ChildChips } from "@/components/day";
 import SyncStatus from "@/components/SyncStatus";
-import { AfterFirstPaint, Chip, IconButton, Screen, Text } from "@/components/ui";
+import { Chip, IconButton, Screen, Text } from "@/components/ui";
 import { useMe, useRecords } from "@/hooks/useFamily";
 import { useNow } from "@/hooks/useNow";
 import { useText } from "@/i18n";
@@ -28,13 +28,6 @@ const VIEWS = {
       [0, 6].map((weekday) => formatDate(weekOf(date)[weekday], language, "day")).join(" – "),
   },
 };
-
-/** The tab renders ahead of its first visit, when a list that follows every edit would be waste. */
-function OnceVisited({ children }) {
-  const [visited, setVisited] = useState(false);
-  useFocusEffect(useCallback(() => setVisited(true), []));
-  return visited ? <AfterFirstPaint>{children}</AfterFirstPaint> : null;
-}
 
 export default function CalendarScreen() {
   const { t, language } = useText();
@@ -105,9 +98,7 @@ export default function CalendarScreen() {
         />
       </View>
       <Days selected={date} now={now} shown={shown} onSelect={handleSelect} />
-      <OnceVisited>
-        <DayAgenda date={date} shown={shown} onAdd={isParent ? handleAdd : undefined} />
-      </OnceVisited>
+      <DayAgenda date={date} shown={shown} onAdd={isParent ? handleAdd : undefined} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { formatDate, koreanDate } from "@family-planner/core";
-import { ItemRow, listedItems } from "@/components/day";
+import { DayNotes, ItemRow } from "@/components/day";
 import { Badge, IconButton, Row, Section, Text } from "@/components/ui";
 import { usePlanner, useRecords } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
@@ -28,7 +28,7 @@ function SchoolNews({ child, schoolDay }) {
 export default function DayAgenda({ date, shown, onAdd }) {
   const { t, language } = useText();
   const isShown = ({ childId }) => shown.some(({ id }) => id === childId);
-  const items = listedItems(usePlanner().day(date)).filter(isShown);
+  const items = usePlanner().day(date).items.filter(isShown);
   const schoolDays = useRecords("schoolDays").filter(
     (day) => day.date === date && day.meals.length + day.calendarItems.length > 0,
   );
@@ -44,6 +44,7 @@ export default function DayAgenda({ date, shown, onAdd }) {
         title={formatDate(date, language, "long")}
         right={onAdd && <IconButton icon="add" label={t("calendar.add")} onPress={onAdd} />}
       >
+        <DayNotes date={date} shown={shown} />
         {items.length === 0 ? <Text>{t("common.nothingOn")}</Text> : null}
         {items.map((item) => (
           <ItemRow key={item.eventId} item={item} date={date} />

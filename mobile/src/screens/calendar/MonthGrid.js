@@ -1,11 +1,12 @@
 import { formatDate, monthOf, weeksOf } from "@family-planner/core";
 import { memo, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import { dateColor } from "@/components/day";
 import { Text, Touchable } from "@/components/ui";
 import { usePlanner } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { colors, outlines, radius, space, TOUCH_SIZE } from "@/theme";
-import { dayButtonProps, dayMarks } from "./dayMarks";
+import { dayButtonProps, dayMarks, dayName } from "./dayMarks";
 
 // A hollow dot is a school day that the school service has not confirmed, and nothing else.
 const dotColors = ({ child, items }) =>
@@ -14,6 +15,7 @@ const dotColors = ({ child, items }) =>
     : { borderWidth: 1.5, borderColor: child.color };
 
 function DayCell({ date, marks, selected, isToday, inMonth, t, language, onSelect }) {
+  const name = dayName({ date, marks, t, language });
   return (
     <Touchable
       style={[styles.cell, selected && styles.selected, marks.tone && styles[marks.tone]]}
@@ -22,6 +24,7 @@ function DayCell({ date, marks, selected, isToday, inMonth, t, language, onSelec
     >
       <Text
         variant={inMonth ? "label" : "caption"}
+        color={dateColor(date)}
         maxFontSizeMultiplier={1.3}
         style={[styles.number, isToday && styles.today]}
       >
@@ -34,6 +37,15 @@ function DayCell({ date, marks, selected, isToday, inMonth, t, language, onSelec
             <View key={lane.child.id} style={[styles.dot, dotColors(lane)]} />
           ))}
       </View>
+      {name ? (
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={[styles.name, marks.day.holiday ? styles.holiday : styles.break]}
+        >
+          {name}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
@@ -55,8 +67,14 @@ export default function MonthGrid({ selected, now, shown, onSelect }) {
   return (
     <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
-        {weeks[0].map(({ date }) => (
-          <Text key={date} variant="caption" maxFontSizeMultiplier={1.3} style={styles.weekday}>
+        {weeks[0].map(({ date }, weekday) => (
+          <Text
+            key={date}
+            variant="caption"
+            color={weekday === 0 ? colors.holiday : undefined}
+            maxFontSizeMultiplier={1.3}
+            style={styles.weekday}
+          >
             {formatDate(date, language, "weekdayShort")}
           </Text>
         ))}
@@ -112,6 +130,9 @@ const styles = StyleSheet.create({
     borderRadius: 11,
     backgroundColor: colors.primary,
   },
+  name: { alignSelf: "stretch", fontSize: 10, lineHeight: 13, textAlign: "center" },
+  holiday: { color: colors.holiday },
+  break: { color: colors.success },
   dots: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 2 },
   dot: { width: 7, height: 7, borderRadius: 4 },
 });

@@ -1,11 +1,11 @@
 import { formatDate, weekOf } from "@family-planner/core";
 import { StyleSheet, View } from "react-native";
-import { problemsOf, toneOf } from "@/components/day";
+import { dateColor, problemsOf, toneOf } from "@/components/day";
 import { Card, Text, Touchable } from "@/components/ui";
 import { usePlanner } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { colors, outlines, radius, space, tint, TOUCH_SIZE } from "@/theme";
-import { dayButtonProps, dayMarks } from "./dayMarks";
+import { dayButtonProps, dayMarks, dayName } from "./dayMarks";
 
 const USUAL_HOURS = { from: 7 * 60, to: 22 * 60 };
 const MARKED_HOURS = [9, 12, 15, 18, 21];
@@ -33,6 +33,19 @@ function barStyle(item, child, { day, problems }, scale) {
     },
     outline && [styles.outlined, { borderColor: outline, backgroundColor: tint(child.color, 0.3) }],
   ];
+}
+
+function DayName({ date, marks }) {
+  const name = dayName({ date, marks, ...useText() });
+  return name ? (
+    <Text
+      variant="caption"
+      numberOfLines={1}
+      color={marks.day.holiday ? colors.holiday : colors.success}
+    >
+      {name}
+    </Text>
+  ) : null;
 }
 
 export default function WeekBars({ selected, now, shown, onSelect }) {
@@ -66,13 +79,14 @@ export default function WeekBars({ selected, now, shown, onSelect }) {
         >
           <Text
             variant="label"
-            color={date === now.today ? colors.primary : undefined}
+            color={date === now.today ? colors.primary : dateColor(date)}
             maxFontSizeMultiplier={1.3}
             style={styles.date}
           >
             {`${formatDate(date, language, "weekdayShort")}\n${Number(date.slice(8))}`}
           </Text>
           <View style={styles.lanes}>
+            <DayName date={date} marks={marks} />
             {marks.lanes.map(({ child, items }) => (
               <View key={child.id} style={styles.lane}>
                 {items.map((item) => (

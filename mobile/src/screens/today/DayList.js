@@ -1,7 +1,7 @@
 import { formatDuration, formatSpan, toMinutes } from "@family-planner/core";
 import { memo, useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ItemRow, listedItems } from "@/components/day";
+import { ItemRow } from "@/components/day";
 import { AfterFirstPaint, Card, Icon, Text } from "@/components/ui";
 import { useMe, usePlanner } from "@/hooks/useFamily";
 import { useMinuteOn } from "@/hooks/useNow";
@@ -41,7 +41,7 @@ const Rows = memo(function Rows({ rows, date, childId }) {
 });
 
 function rowsOf(day, childId) {
-  const items = listedItems(day).filter((item) => !childId || item.childId === childId);
+  const items = day.items.filter((item) => !childId || item.childId === childId);
   return [...items, ...(day.gaps[childId] ?? [])].sort(
     (a, b) => toMinutes(a.start) - toMinutes(b.start),
   );

@@ -2,25 +2,23 @@ import { daysBetween, findRecord, formatDate, KOREA_OFFSET_MINUTES } from "@fami
 import { router } from "expo-router";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { ChildChips } from "@/components/day";
+import { ChildChips, dateColor, DayNotes } from "@/components/day";
 import { PickerButton } from "@/components/form";
 import NoChildren from "@/components/NoChildren";
 import SyncStatus from "@/components/SyncStatus";
-import { IconButton, Screen } from "@/components/ui";
+import { IconButton, Screen, Text } from "@/components/ui";
 import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
 import { useUnreadCount } from "@/hooks/useInbox";
 import useProblems from "@/hooks/useProblems";
 import { useText } from "@/i18n";
 import { refreshAll } from "@/services/sync.service";
 import { colors, space } from "@/theme";
-import CachedSchoolData from "./CachedSchoolData";
 import ClockCard from "./ClockCard";
 import DayList from "./DayList";
 import FirstSteps from "./FirstSteps";
 import MyRides from "./MyRides";
-import NewSchoolYearBanner from "./NewSchoolYearBanner";
 import NextProblem from "./NextProblem";
-import SchoolQuestion from "./SchoolQuestion";
+import Questions from "./Questions";
 import useShownDay from "./useShownDay";
 
 const NEAR_DAYS = { "-1": "today.yesterday", 0: "today.title", 1: "today.tomorrow" };
@@ -31,9 +29,12 @@ function headerText(date, today, { t, language }) {
   const abroad = new Date().getTimezoneOffset() !== -KOREA_OFFSET_MINUTES;
   return {
     title: near ? t(near) : formatDate(date, language, "weekday"),
-    subtitle: [formatDate(date, language, near ? "short" : style), abroad && t("today.koreanTime")]
-      .filter(Boolean)
-      .join(" · "),
+    subtitle: (
+      <Text variant="caption" color={dateColor(date)} maxFontSizeMultiplier={1.4}>
+        {formatDate(date, language, near ? "short" : style)}
+        {abroad ? ` · ${t("today.koreanTime")}` : null}
+      </Text>
+    ),
   };
 }
 
@@ -100,6 +101,7 @@ export default function TodayScreen() {
             <ChildChips options={children} value={child?.id} onChange={setChildId} />
           ) : null}
           {isParent ? banner : null}
+          <DayNotes date={date} shown={shownChildren} />
           <ClockCard
             date={date}
             today={today}
@@ -110,13 +112,7 @@ export default function TodayScreen() {
           />
           {isParent ? <FirstSteps /> : null}
           {isParent && hasRides ? myRides : null}
-          <NewSchoolYearBanner />
-          <CachedSchoolData items={items} date={date} today={today} />
-          {items
-            .filter(({ status }) => status === "unknown" && isParent && date >= today)
-            .map((item) => (
-              <SchoolQuestion key={item.eventId} item={item} date={date} />
-            ))}
+          <Questions items={items} date={date} today={today} />
           <DayList date={date} childId={child?.id} />
         </View>
       )}

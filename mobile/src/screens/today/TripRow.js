@@ -8,6 +8,8 @@ import { useFamilyData } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { colors, space, TOUCH_SIZE } from "@/theme";
 
+const listOf = (texts) => [...new Set(texts)].filter(Boolean).join(", ");
+
 function placeOf(ride, day, data) {
   const lesson = day.items.find(({ eventId }) => eventId === ride.forEventId);
   if (lesson?.kind === "school") return findRecord(data.children, ride.childId).schoolName;
@@ -19,7 +21,7 @@ function detailOf({ rides, next }, { day, data, t }) {
   const [{ mode }] = rides;
   return [
     mode !== "car" && t(`today.rides.escort.${mode}`),
-    [...new Set(rides.map((ride) => placeOf(ride, day, data)))].filter(Boolean).join(", "),
+    listOf(rides.map((ride) => placeOf(ride, day, data))),
     next && t("today.rides.then", { time: next.start, title: itemTitle(next, t) }),
   ]
     .filter(Boolean)
@@ -44,6 +46,7 @@ export default function TripRow({ trip, day, problems, date, wait }) {
   const { t, language } = useText();
   const data = useFamilyData();
   const { rides } = trip;
+  const memo = listOf(rides.map((ride) => ride.memo));
   const detail = detailOf(trip, { day, data, t });
   return (
     <Touchable
@@ -75,6 +78,11 @@ export default function TripRow({ trip, day, problems, date, wait }) {
           ))}
         </View>
         {detail ? <Text variant="caption">{detail}</Text> : null}
+        {memo ? (
+          <Text variant="caption" color={colors.textSoft} numberOfLines={2}>
+            {memo}
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );
