@@ -6,7 +6,7 @@ import { colors, space, TOUCH_SIZE } from "@/theme";
 export default function FoldHeading({ title, fold, open, onToggle, style }) {
   return (
     <View style={[styles.line, style]}>
-      <Text variant="heading" role="heading" aria-level={2}>
+      <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
         {title}
       </Text>
       {fold ? (
@@ -23,13 +23,12 @@ export default function FoldHeading({ title, fold, open, onToggle, style }) {
 
 const styles = StyleSheet.create({
   line: {
-    minHeight: 36,
     flexDirection: "row",
     flexWrap: "wrap",
-    alignContent: "center",
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: space.sm,
   },
+  title: { paddingVertical: 6 },
   toggle: { minHeight: TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 2 },
 });
