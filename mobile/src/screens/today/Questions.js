@@ -1,5 +1,7 @@
+import PickupQuestion from "@/components/adults/PickupQuestion";
 import AlertsStoppedBanner from "@/components/arrivals/AlertsStoppedBanner";
 import { ExactAlarmQuestion } from "@/components/ExactAlarms";
+import HolidayQuestion from "@/components/schedule/HolidayQuestion";
 import { useMe } from "@/hooks/useFamily";
 import CachedSchoolData from "./CachedSchoolData";
 import NewSchoolYearBanner from "./NewSchoolYearBanner";
@@ -16,6 +18,8 @@ export default function Questions({ items, date, today }) {
       {unknown.map((item) => (
         <SchoolQuestion key={item.eventId} item={item} date={date} />
       ))}
+      <HolidayQuestion today={today} />
+      <PickupQuestion />
       <ExactAlarmQuestion />
       <CachedSchoolData items={items} date={date} today={today} />
     </>

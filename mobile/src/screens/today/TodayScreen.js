@@ -2,9 +2,11 @@ import { daysBetween, findRecord, formatDate, KOREA_OFFSET_MINUTES } from "@fami
 import { router } from "expo-router";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import AdultsRow from "@/components/adults/AdultsRow";
 import { ChildChips, dateColor, DayNotes } from "@/components/day";
 import { PickerButton } from "@/components/form";
 import NoChildren from "@/components/NoChildren";
+import HomeSick from "@/components/schedule/HomeSick";
 import SyncStatus from "@/components/SyncStatus";
 import { IconButton, Screen, Text } from "@/components/ui";
 import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
@@ -113,6 +115,8 @@ export default function TodayScreen() {
           {isParent ? <FirstSteps /> : null}
           {isParent && hasRides ? myRides : null}
           <Questions items={items} date={date} today={today} />
+          {hasRides ? <AdultsRow date={date} /> : null}
+          {child ? <HomeSick child={child} date={date} /> : null}
           <DayList date={date} childId={child?.id} />
         </View>
       )}
