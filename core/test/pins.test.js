@@ -15,6 +15,11 @@ test("a position is read in the forms that maps give it", () => {
     `37°29'40.56"N 127°03'47.88"E`,
     "37º29′40.56″N 127º03′47.88″E",
     "위도 37.4946 경도 127.0633",
+    "북 37.49460°, 동 127.06330°",
+    "북위 37도 29분 40.56초 동경 127도 3분 47.88초",
+    "\u200e37.4946, 127.0633\u200b",
+    "[37.4946, 127.0633].",
+    "google.co.kr/maps/place/Piano/@37.4990,127.0550,16z/data=!3d37.4946!4d127.0633",
     "https://maps.example/@37.4946,127.0633,17z",
     `${GOOGLE}/place/Piano/@37.4990,127.0550,16z/data=!3m1!4b1!4m6!8m2!3d37.4946!4d127.0633!16s`,
     `${GOOGLE}/search/?api=1&query=37.4946%2C127.0633`,
@@ -25,6 +30,15 @@ test("a position is read in the forms that maps give it", () => {
     "여기예요 geo:37.4946,127.0633",
   ]) {
     assert.deepEqual(parsePin(text), { pin: PLACE }, text);
+  }
+});
+
+test("a link's labelled position may have lost its trailing zeros", () => {
+  for (const text of [
+    "https://map.naver.com/?lng=127.06&lat=37.5",
+    `${GOOGLE}/place/Piano/@37.4990,127.0550,16z/data=!3d37.5!4d127.06`,
+  ]) {
+    assert.deepEqual(parsePin(text), { pin: { lat: 37.5, lng: 127.06 } }, text);
   }
 });
 

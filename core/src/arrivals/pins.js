@@ -8,17 +8,21 @@ const FAR_METRES = 20_000;
 const LONGEST_TEXT = 4000;
 
 const DEGREES = String.raw`[-+]?\d{1,3}(?:\.\d+)?`;
+const DECIMAL = String.raw`-?\d{1,3}\.\d+`;
+// With no label, only this many decimals tell a position from a zoom level or a size.
 const PRECISE = String.raw`-?\d{1,3}\.\d{3,}`;
-const TYPED_PAIR = new RegExp(String.raw`^\(?\s*(${DEGREES})°?\s*[,;/\s]\s*(${DEGREES})°?\s*\)?$`);
+const TYPED_PAIR = new RegExp(
+  String.raw`^[([]?\s*(${DEGREES})°?\s*[,;/\s]\s*(${DEGREES})°?\s*[)\]]?\.?$`,
+);
 // The library finds a position in almost any text, so it is given only what has nothing else in it.
 const SEXAGESIMAL = /^(?=.*[°NSEW])[\d\s.,°'"NSEW-]{5,80}$/i;
-const LINK = /\b(?:[a-z]+:\/\/|geo:|www\.)\S+/i;
+const LINK = /\b(?:[a-z]+:\/\/|geo:|www\.|[a-z]+\.[a-z]{2,3}\/)\S+/i;
 
 const labelled = (names) =>
-  new RegExp(String.raw`(?:^|[^a-z])(?:${names})\s*[=:]?\s*(${PRECISE})`, "gi");
+  new RegExp(String.raw`(?:^|[^a-z])(?:${names})\s*[=:]?\s*(${DECIMAL})`, "gi");
 const LATITUDE = labelled("m?lat|latitude|위도|북위");
 const LONGITUDE = labelled("lng|m?lon|longitude|경도|동경");
-const GOOGLE_PLACE = new RegExp(`!3d(${PRECISE})!4d(${PRECISE})`, "g");
+const GOOGLE_PLACE = new RegExp(`!3d(${DECIMAL})!4d(${DECIMAL})`, "g");
 const ANY_PAIR = new RegExp(String.raw`[^\d.-](${PRECISE})[,/][\s+]*(${PRECISE})`, "g");
 const VIEW = /(?:@|[?&](?:c|center|sll)=|#map=[\d.]+\/)[^&?!#a-z]*/gi;
 const SPAN = /[?&](?:s?spn|span)=[^&]*/gi;
@@ -70,7 +74,10 @@ function readLink(text) {
   return ABOUT_A_PLACE.test(link) ? { problem: "ambiguous" } : readOne(views);
 }
 
-function sexagesimalPins(text) {
+const KOREAN_MARKS = { 북: "N", 동: "E", 도: "°", 분: "'", 초: '"' };
+
+function sexagesimalPins(typed) {
+  const text = typed.replace(/북위?|동경?|[도분초]/g, ([first]) => KOREAN_MARKS[first]);
   if (!SEXAGESIMAL.test(text)) return [];
   try {
     const { decimalLatitude: lat, decimalLongitude: lng, verbatimCoordinates } = convert(text, 6);
@@ -88,6 +95,7 @@ const tidy = (text) =>
     .replace(/[′‘’]/g, "'")
     .replace(/[″“”]|''/g, '"')
     .normalize("NFKC")
+    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, "")
     .replace(/\s+/g, " ")
     .trim();
 
