@@ -1,4 +1,4 @@
-import { isSameValue } from "@family-planner/core";
+import { changedFields, isSameValue } from "@family-planner/core";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useRef } from "react";
 import { useForm } from "react-hook-form";
@@ -9,9 +9,7 @@ const KEEP_TYPING = { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: 
 /** Values that are not valid as they stand, such as a new record's, count as changed throughout. */
 export function changedSince(schema, stored, checked) {
   const { data: before } = schema.safeParse(stored);
-  return Object.fromEntries(
-    Object.entries(checked).filter(([name, value]) => !before || !isSameValue(before[name], value)),
-  );
+  return before ? changedFields(before, checked) : checked;
 }
 
 /**

@@ -41,12 +41,24 @@ function repeatsFor({ repeat, kind }, { isNew, lesson }) {
 /** `lesson` is the class that a ride follows, with the `weekdays` on which it meets. */
 export default function WhenCard({ form, isNew, lesson }) {
   const { t } = useText();
-  const { control, setValue, formState } = form;
+  const { control, getValues, setValue, formState } = form;
   const repeat = useWatch({ control, name: "repeat" });
   const repeats = repeatsFor(formState.defaultValues, { isNew, lesson }).map((value) => ({
     value,
     title: t(`event.repeats.${value === ONCE ? ONCE : Math.min(value, 3)}`, { weeks: value }),
   }));
+
+  // When one weekday replaces another, its row of times or its driver goes along.
+  const carryRows = (weekdays) => {
+    const before = formState.defaultValues.weekdays;
+    const removed = before.filter((weekday) => !weekdays.includes(weekday));
+    const added = weekdays.filter((weekday) => !before.includes(weekday));
+    if (isNew || removed.length !== 1 || added.length !== 1) return;
+    for (const rows of ["timesByWeekday", "driversByWeekday"]) {
+      setValue(`${rows}.${added[0]}`, getValues(`${rows}.${removed[0]}`), { shouldDirty: true });
+    }
+  };
+
   return (
     <Card>
       {repeats.length > 0 ? (
@@ -72,6 +84,7 @@ export default function WhenCard({ form, isNew, lesson }) {
           name="weekdays"
           label={t("event.weekdays")}
           among={lesson?.weekdays}
+          onChosen={carryRows}
         />
       )}
       {isNew && !lesson && repeat !== ONCE ? <UsualWeekdays setValue={setValue} /> : null}
