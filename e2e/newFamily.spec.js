@@ -91,7 +91,7 @@ test("two new parents enter a three-child week with nine academies, a vacation a
     await button(mom, /^하준 라이드를 아빠에게: 매주/).click();
     await dad.goto("/?date=2027-03-17");
     await expect(row(dad, "태권도 학원 데려오기")).toContainText("아빠 운전");
-    await expect(row(dad, "태권도 학원 데려다주기")).not.toContainText("운전");
+    await expect(row(dad, "태권도 학원 가는 길")).not.toContainText("운전");
   });
 
   await test.step("a vacation stops school, and the academies go on", async () => {

@@ -53,6 +53,27 @@ describe("weekdays", () => {
     expect(screen.getByText(/엄마: Tuesday/)).toHaveTextContent(/아빠: Mon/);
   });
 
+  test("a lone ride's weekday takes its own times and driver to the new one", async () => {
+    const own = {
+      timesByWeekday: { 4: { start: "18:00", end: "18:30" } },
+      driversByWeekday: { 4: "dad" },
+    };
+    const ride = weekly("run", "ann", "17:00-17:20", {
+      kind: "ride",
+      weekdays: [3, 4],
+      driverMemberId: "mom",
+      ...own,
+    });
+    await openWeek(edit("run", 10), [ride]);
+    await choose("Weekdays", "Thursday");
+    await choose("Weekdays", "Monday");
+    await saveFor("From this day");
+    expect([15, 17].map(march).map(dayOf)).toEqual([
+      ["run 18:00-18:30 dad"],
+      ["run 17:00-17:20 mom"],
+    ]);
+  });
+
   test("when two weekdays replace two, the parent pairs them", async () => {
     const lesson = piano({ weekdays: [1, 3] });
     const ride = pickup("home", lesson, "17:00-17:20", { driversByWeekday: { 3: "dad" } });
@@ -292,6 +313,13 @@ describe("rides", () => {
     expect(screen.queryByLabelText("Driver")).toBeNull();
     await saveFor("From this day");
     expect(dayOf(march(17))).toEqual([PIANO, home("shuttle")]);
+  });
+
+  test("in Korean, a pickup that becomes a walk is no longer worded as fetching", async () => {
+    await openWeek("/event/add?forEventId=piano&anchor=end", [piano()], { language: "ko" });
+    await choose("이동 방법", "도보");
+    await press("저장");
+    expect(dayOf(march(17))).toEqual([PIANO, "piano 오는 길 17:00-17:20 walk"]);
   });
 
   test("one class moves to another day with its ride and that day's driver", async () => {

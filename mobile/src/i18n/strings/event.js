@@ -66,7 +66,8 @@ export default {
     rides: "Rides",
     addRide: { start: "Add drop-off", end: "Add pickup" },
     rideTitle: { start: "To {{title}}", end: "From {{title}}" },
-    rideName: { start: "Drop-off", end: "Pickup" },
+    wayTitle: { start: "To {{title}}", end: "From {{title}}" },
+    wayBy: { start: "There: {{modes}}", end: "Back: {{modes}}" },
     question: {
       scope: "Change which days?",
       dates: "Between which dates?",
@@ -219,7 +220,8 @@ export default {
     rides: "라이드",
     addRide: { start: "데려다주기 추가", end: "데려오기 추가" },
     rideTitle: { start: "{{title}} 데려다주기", end: "{{title}} 데려오기" },
-    rideName: { start: "데려다주기", end: "데려오기" },
+    wayTitle: { start: "{{title}} 가는 길", end: "{{title}} 오는 길" },
+    wayBy: { start: "갈 때 {{modes}}", end: "올 때 {{modes}}" },
     question: {
       scope: "언제 일정을 바꿀까요?",
       dates: "언제부터 언제까지 바꿀까요?",

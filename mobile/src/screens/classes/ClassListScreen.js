@@ -16,9 +16,14 @@ function ClassRow({ lesson: { eventId, event, rides }, color, checked, onToggle 
   const text = useText();
   const { t, language } = text;
   const today = useToday();
-  const rideNotes = ["start", "end"]
-    .filter((anchor) => rides.some((ride) => ride.anchor === anchor))
-    .map((anchor) => t(`event.rideName.${anchor}`));
+  const rideNotes = ["start", "end"].map((anchor) => {
+    const names = rides
+      .filter((ride) => ride.anchor === anchor)
+      .map(({ mode }) => t(`common.mode.${mode ?? "car"}`));
+    return (
+      names.length > 0 && t(`event.wayBy.${anchor}`, { modes: [...new Set(names)].join(", ") })
+    );
+  });
   const notes = [
     ...rideNotes,
     event.startsOn > today && t("event.from", { date: formatDate(event.startsOn, language) }),

@@ -8,7 +8,7 @@ import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { newId, saveWithUndo } from "@/services/edits.service";
-import { ridesOf } from "./form/classRides";
+import { ridesOf, rideTitle } from "./form/classRides";
 import DraftProblem from "./form/DraftProblem";
 import EventFields from "./form/EventFields";
 import { eventFormSchema } from "./form/formValues";
@@ -86,7 +86,7 @@ export default function EventAddScreen() {
     if (!link) return blankValues(params, { date, today }, data);
     const title = itemTitle(lesson, t);
     const ride = {
-      title: t(`event.rideTitle.${anchor}`, { title }),
+      title: rideTitle({ anchor, mode: "car" }, title, t),
       driverMemberId: member.id,
     };
     return rideValues(data, link, ride, { date, today });

@@ -6,7 +6,10 @@ import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 
 /** One of the family's academies, or with `mayAdd` a new one by its name. */
-export default function AcademyFields({ form: { control, getValues, setValue }, mayAdd }) {
+export default function AcademyFields({
+  form: { control, getValues, setValue, formState },
+  mayAdd,
+}) {
   const { t } = useText();
   const today = useToday();
   const academies = useRecords("academies");
@@ -19,7 +22,9 @@ export default function AcademyFields({ form: { control, getValues, setValue }, 
     const name = findRecord(academies, academyId)?.name ?? "";
     setValue("title", name, { shouldDirty: true, shouldValidate: Boolean(name) });
   };
-  const options = academies
+  // The chips slide, so the event's own academy comes first.
+  const isOwn = ({ id }) => id === formState.defaultValues.academyId;
+  const options = [...academies.filter(isOwn), ...academies.filter((other) => !isOwn(other))]
     .filter(({ id, leftOn }) => id === chosenId || !(leftOn && leftOn <= today))
     .map(({ id, name }) => ({ value: id, title: name }));
 

@@ -95,7 +95,7 @@ export default memo(function EventFields({ form, isNew, lesson, from, hasFirstDa
     <>
       <WhatCard form={form} isNew={isNew} lesson={lesson} />
       <WhenCard form={form} isNew={isNew} lesson={lesson} />
-      {kind === "ride" ? <RideFields form={form} from={from} /> : null}
+      {kind === "ride" ? <RideFields form={form} lesson={lesson} from={from} /> : null}
       <AfterFirstPaint>
         {isNew && kind !== "ride"
           ? ANCHORS.map((anchor) => (

@@ -5,12 +5,17 @@ import { mondayFirst } from "@/components/schedule/scheduleText";
 import { Card } from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
+import { ANCHORS, rideTitle } from "./classRides";
 import { everyWeekday, ONCE } from "./formValues";
 import useDrivers from "./useDrivers";
 
 const TOUCHED = { shouldDirty: true };
 
-export default function RideFields({ form: { control, setValue, getValues, formState }, from }) {
+export default function RideFields({
+  form: { control, setValue, getValues, formState },
+  lesson,
+  from,
+}) {
   const { t, language } = useText();
   const { plus } = useMe();
   const driversOn = useDrivers(control, from);
@@ -28,6 +33,9 @@ export default function RideFields({ form: { control, setValue, getValues, formS
   // A shuttle or a walk needs no adult, so the driver does not become an escort unasked.
   const handleMode = (chosen) => {
     if (chosen === mode || ![chosen, mode].includes("car")) return;
+    const titleBy = (way, anchor) => lesson && rideTitle({ anchor, mode: way }, lesson.title, t);
+    const anchor = ANCHORS.find((end) => titleBy(mode, end) === getValues("title"));
+    if (anchor) setValue("title", titleBy(chosen, anchor), TOUCHED);
     const before = formState.defaultValues;
     const isBack = (chosen === "car") === (before.mode === "car");
     setValue("driverMemberId", isBack ? before.driverMemberId : null, TOUCHED);

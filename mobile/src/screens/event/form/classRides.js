@@ -10,6 +10,10 @@ const noRide = () => ({ by: null, differs: false, byWeekday: {}, minutes: String
 
 export const NO_RIDES = { start: noRide(), end: noRide() };
 
+/** Only a car ride is worded as someone taking the child. */
+export const rideTitle = ({ anchor, mode }, title, t) =>
+  t(`event.${mode === "car" ? "rideTitle" : "wayTitle"}.${anchor}`, { title });
+
 function read(answer) {
   const [mode, driverMemberId = null] = answer.split(" ");
   return { mode, driverMemberId };
@@ -38,6 +42,10 @@ export const ridesOf = (answers, checked, t) =>
     const { by, differs, byWeekday } = answers[anchor];
     const varies = differs && checked.weekdays?.length > 1;
     const rides = varies ? ridesByWeekday(byWeekday, checked.weekdays) : by ? [read(by)] : [];
-    const title = t(`event.rideTitle.${anchor}`, { title: checked.title });
-    return rides.map((ride) => ({ ...ride, anchor, title, ...checked.rides[anchor] }));
+    return rides.map((ride) => ({
+      ...ride,
+      ...checked.rides[anchor],
+      anchor,
+      title: rideTitle({ anchor, mode: ride.mode }, checked.title, t),
+    }));
   });
