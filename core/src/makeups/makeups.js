@@ -5,7 +5,7 @@ import { recordSchemas } from "../records/kinds/index.js";
 import { valuesOf } from "../sync/merge.js";
 import { toMinutes } from "../time/dates.js";
 
-const isMissed = (makeup, data) => {
+export const isMissed = (makeup, data) => {
   const isItsDay = ({ eventId, date }) => eventId === makeup.id && date === makeup.date;
   return (
     data.absences.some(isItsDay) || data.exceptions.some((day) => day.cancelled && isItsDay(day))

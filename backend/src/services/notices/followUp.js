@@ -2,6 +2,7 @@ import { datesToCheck, koreanDate, PLANNER_COLLECTIONS } from "#core";
 import { breathe } from "../../utils/breathe.js";
 import { notifyDoneRides } from "../doneRides.js";
 import { plannerFrom } from "../school/outline.js";
+import { settleMakeups } from "../sync/makeups.js";
 import { settleOrphans } from "../sync/orphans.js";
 import { notifyLostEdits } from "./lostEdits.js";
 import { withdrawOutdatedReminders } from "./outdatedReminders.js";
@@ -40,7 +41,7 @@ const mayBeRideNotice = ({ collection, record }) =>
 
 /** Writes the notices that a transaction's changes call for, whoever made them, as part of it. */
 export async function writeFollowUpNotices(draft) {
-  notifyLostEdits(draft, await settleOrphans(draft));
+  notifyLostEdits(draft, [...settleMakeups(draft), ...(await settleOrphans(draft))]);
   if (draft.touches(PLANNER_COLLECTIONS)) await writeScheduleNotices(draft);
   await withdrawOutdatedReminders(draft);
   await notifyDoneRides(draft);

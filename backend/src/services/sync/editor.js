@@ -15,6 +15,7 @@ import { refusal } from "../../utils/ApiError.js";
 import { actingMember } from "../family/members.service.js";
 import { DATED, isLive } from "../../engine/state.js";
 import { notifyLostEdits } from "../notices/lostEdits.js";
+import { checkMakeupDate } from "./makeups.js";
 import { checkPermission } from "./permissions.js";
 import { fitted } from "./room.js";
 import { reconcileSeries } from "./series.js";
@@ -80,6 +81,7 @@ function applyChange(draft, member, change, applied) {
   const record = stamped(collection, stored?.record, checked, editedAt);
   checkInherited(draft, record);
   checkReferences(draft, fields);
+  checkMakeupDate(draft, record, stored?.record, editedAt);
   if (merged.applied) {
     const deletedAt = record.deleted ? (row.deletedAt ?? draft.now) : undefined;
     draft.setRow(

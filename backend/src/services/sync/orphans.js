@@ -14,7 +14,7 @@ const OWNERS = ["children", "academies", "events", "members"];
 
 const deletionOf = (row) => lastWriteOf(row.writes ?? [], ["deleted"]);
 
-function setDeleted(draft, row, deleted, { deviceId = null, memberId = null } = {}) {
+export function setDeleted(draft, row, deleted, { deviceId = null, memberId = null } = {}) {
   const change = { fields: { deleted }, baseRev: row.rev, rev: draft.rev + 1, at: draft.now };
   const merged = mergeChange(row.collection, row, { ...change, deviceId, memberId });
   const writes = merged.writes.map((write) =>
