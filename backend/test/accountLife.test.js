@@ -101,7 +101,7 @@ test("a deleted account leaves nothing of the person, and the last one nothing o
   await rename("박철수");
   const arrivedAt = "2027-03-10T04:47:13.000Z";
   await dad.post("/arrivals", { id: "a1", academyId: academies.id, arrivedAt });
-  await rename("아빠");
+  await rename("철수 씨");
   const busy = { memberId: dad.member.id, weekdays: [1], start: "09:00", end: "10:00" };
   await dad.post("/busyTimes", { ...busy, title: "병원 진료" });
   await dad.delete(`/busyTimes/${(await dad.post("/busyTimes", { ...busy, title: "면접" })).id}`);
@@ -110,7 +110,15 @@ test("a deleted account leaves nothing of the person, and the last one nothing o
     const { passwordHash } = await server.context.store.findUserByEmail(email);
     return [email, passwordHash];
   };
-  const his = [...(await secretsOf(dad)), "아빠", "박철수", arrivedAt, "병원 진료", "면접"];
+  const his = [
+    ...(await secretsOf(dad)),
+    "아빠",
+    "박철수",
+    "철수 씨",
+    arrivedAt,
+    "병원 진료",
+    "면접",
+  ];
   const theirs = [...(await secretsOf(mom)), "엄마", "김민준", "민준이네", "한빛음악"];
   async function stillStored(texts) {
     const bytes = await storedBytes(server.context.config);

@@ -5,14 +5,18 @@ import { endSessions } from "../auth/sessions.service.js";
 import { newCodes } from "./invites.js";
 import { actingMember, parentsOf } from "./members.service.js";
 
-/** Others' notices that name the member, or that tell of an arrival under an earlier name. */
-function noticesAbout({ arrivals, notifications }, { id: memberId, displayName }) {
+/** Others' notices that name the member, under any name that they have gone by. */
+function noticesAbout(
+  { arrivals, notifications },
+  { id: memberId, displayName, formerNames = [] },
+) {
+  const names = [displayName, ...formerNames].map((name) => JSON.stringify(name));
   const prefixes = arrivals
     .filter((stop) => stop.memberId === memberId)
     .flatMap(({ entries }) => entries.map(({ id }) => `arrival:${id}:`));
   return notifications.filter(
     ({ id, params = {} }) =>
-      JSON.stringify(params).includes(JSON.stringify(displayName)) ||
+      names.some((name) => JSON.stringify(params).includes(name)) ||
       prefixes.some((prefix) => id.startsWith(prefix)),
   );
 }
