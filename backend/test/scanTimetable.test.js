@@ -117,6 +117,19 @@ test("opening hours are no class, and what was not understood is given back", ()
   ]);
 });
 
+for (const footer of [
+  "평일 13:00~22:00 운영",
+  "※ 차량운행 14:00~19:00",
+  "OPEN 13:00 ~ CLOSE 22:00",
+  "TEL 02-555-0142 (10:00~18:00)",
+  "기간 3.10~6.30",
+]) {
+  test(`the footer "${footer}" is no class`, () => {
+    const { events, unread } = readTimetable(linesOf([["수학 월 5~6시"], [footer]]));
+    assert.deepEqual([events.map(({ title }) => title), unread], [["수학"], [footer]]);
+  });
+}
+
 test("a footer under a grid takes no class with it", () => {
   const rows = [
     ["시간", "월", "화"],
@@ -133,7 +146,8 @@ test("a timetable that gives no event is refused for its real cause", () => {
     ["", "월", "화"],
     ["1", "국어", "수학"],
   ];
-  const pictures = [periods, [["1교시 국어"]], [["수영 목 5시"]], [["ㅁㄴ 뷁"]], []];
+  const withLunch = [["1교시 국어"], ["점심 12:10~13:00"], ["5교시 체육"]];
+  const pictures = [periods, withLunch, [["수영 목 5시"]], [["ㅁㄴ 뷁"]], []];
   assert.deepEqual(pictures.map(linesOf).map(whyNoEvents), [
     "noClockTimes",
     "noClockTimes",

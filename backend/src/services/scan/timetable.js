@@ -4,7 +4,7 @@ import { closeUp, findTimes, findWeekdays, plainText, titleFrom } from "./phrase
 
 const NOT_A_CLASS = /^(점심|중식|쉬는|휴식|lunch|break)\s?(시간|time)?$/i;
 const OFFICE_HOURS =
-  /(운영|영업|상담|접수|개방|이용|근무) ?(가능)? ?시간|문의|상담 ?(가능|전화)|(office|opening) hours/i;
+  /(운영|영업|상담|접수|개방|이용|근무) ?(가능)? ?시간|문의|상담 ?(가능|전화)|(운영|운행|기간)(?![가-힣])|^\W*(open|tel)\W*\d|(office|opening) hours/i;
 const COLUMN_HEADING =
   /^(과목|수업|강좌|프로그램|요일|시간|교시|구분|시작|종료|강사|subject|class|day|time)(명|이름)?$/i;
 const PERIOD = /교시|period/i;
@@ -69,7 +69,10 @@ export function whyNoEvents(found) {
   const officeHours = officeHoursIn(lines);
   const timed = lines.filter((line) => hasTime(line) && !officeHours.includes(line));
   const days = lines.filter(({ text }) => findWeekdays(text).weekdays.length > 0);
-  if (timed.length === 0 && (days.length > 1 || PERIOD.test(textOf(lines)))) return "noClockTimes";
+  // A class timetable may give the time of lunch, and of nothing else.
+  const periods = lines.filter(({ text }) => PERIOD.test(text));
+  if (timed.length < periods.length || (timed.length === 0 && days.length > 1))
+    return "noClockTimes";
   const lacksEnds = timed.length > 0 && timed.every(({ text }) => !findTimes(text).end);
   return lacksEnds && days.length > 0 ? "noEndTimes" : "unreadablePhoto";
 }
