@@ -1,5 +1,5 @@
 // Fictional schools with one fixed week, served when there is no key for the school service.
-import { datesBetween, weekdayOf } from "#core";
+import { datesBetween, holidayName, weekdayOf } from "#core";
 
 const sampleSchool = (schoolCode, schoolName, schoolKind, street) => ({
   regionCode: "X00",
@@ -57,10 +57,10 @@ const LUNCHES = [
 
 const dashed = (ymd) => ymd.replace(/(\d{4})(\d\d)(\d\d)/, "$1-$2-$3");
 
-function everyWeekday(week, from, to, rowsFor) {
+function everySchoolDay(week, from, to, rowsFor) {
   return datesBetween(dashed(from), dashed(to)).flatMap((date) => {
     const words = week[weekdayOf(date) - 1]?.split(" ");
-    return words ? rowsFor(date.replaceAll("-", ""), words) : [];
+    return words && !holidayName(date) ? rowsFor(date.replaceAll("-", ""), words) : [];
   });
 }
 
@@ -85,13 +85,13 @@ async function allRows(endpoint, params) {
   }
   if (!schools.length) return [];
   if (endpoint === "mealServiceDietInfo") {
-    return everyWeekday(LUNCHES, params.MLSV_FROM_YMD, params.MLSV_TO_YMD, (ymd, dishes) => [
+    return everySchoolDay(LUNCHES, params.MLSV_FROM_YMD, params.MLSV_TO_YMD, (ymd, dishes) => [
       { MLSV_YMD: ymd, MMEAL_SC_CODE: "2", MMEAL_SC_NM: "중식", DDISH_NM: dishes.join("<br/>") },
     ]);
   }
   const week = endpoint === "elsTimetable" && params.GRADE <= 2 ? LOWER_GRADES : WEEKS[endpoint];
   if (!week) return [];
-  return everyWeekday(week, params.TI_FROM_YMD, params.TI_TO_YMD, (ymd, subjects) =>
+  return everySchoolDay(week, params.TI_FROM_YMD, params.TI_TO_YMD, (ymd, subjects) =>
     subjects.map((subject, index) => ({
       ALL_TI_YMD: ymd,
       PERIO: String(index + 1),
