@@ -1,7 +1,6 @@
 // Serves the sample family from a data folder of its own, made afresh so that it is about today.
 import fs from "node:fs";
 import path from "node:path";
-import { koreanDate } from "#core";
 import { startServer } from "../backend/src/server.js";
 import { ROOT } from "./lib/project.js";
 import { ACCOUNTS, addGuardian, createFamily, SAMPLE_PASSWORD } from "./sample/accounts.js";
@@ -16,7 +15,7 @@ const { url } = await startServer({
 });
 const family = await createFamily(url, { plus: true });
 const grandma = await addGuardian(url, family);
-await seedDemo({ ...family, grandma }, { today: koreanDate(Date.now()) });
+await seedDemo({ ...family, grandma }, Date.now());
 
 console.log(`The sample family is at ${url}
 Sign in with the password ${SAMPLE_PASSWORD} as

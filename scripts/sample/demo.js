@@ -1,14 +1,26 @@
 // The demo's family: the sample week with its adults' time, covered but for one evening.
-import { addDays, datesBetween, holidayName, schoolEventId, weekdayOf } from "#core";
+import {
+  addDays,
+  datesBetween,
+  holidayName,
+  instantOf,
+  koreanDate,
+  schoolEventId,
+  weekdayOf,
+} from "#core";
 import { sampleChanges } from "./records.js";
 
 const WEEKDAYS = [1, 2, 3, 4, 5];
+const DINNER = ["19:00", "22:00"];
 
 const change = (collection, id, fields) => ({ collection, id, fields });
 
-function busyTimes({ mom, dad, grandma }, today) {
+function busyTimes({ mom, dad, grandma }, now) {
+  const today = koreanDate(now);
   const isWorkday = (date) => WEEKDAYS.includes(weekdayOf(date)) && !holidayName(date);
-  const dinner = datesBetween(today, addDays(today, 10)).find(isWorkday);
+  const dinner = datesBetween(today, addDays(today, 10)).find(
+    (date) => isWorkday(date) && now < instantOf(date, DINNER[0]),
+  );
   const busy = (id, memberId, title, [start, end], when) =>
     change("busyTimes", id, { memberId, title, start, end, ...when });
   return [
@@ -16,7 +28,7 @@ function busyTimes({ mom, dad, grandma }, today) {
     busy("dad-work", dad, "회사", ["08:00", "19:00"], { weekdays: WEEKDAYS }),
     busy("grandma-choir", grandma, "노래 교실", ["10:00", "12:00"], { weekdays: [2, 4] }),
     // The one problem: Dad fetches Minjun every evening.
-    busy("dad-dinner", dad, "회식", ["19:00", "22:00"], { from: dinner, to: dinner }),
+    busy("dad-dinner", dad, "회식", DINNER, { from: dinner, to: dinner }),
   ];
 }
 
@@ -51,8 +63,10 @@ function moreRides({ mom, grandma }, startsOn) {
 }
 
 /** Takes the member ids `mom`, `dad` and `grandma`. */
-export function demoChanges({ today, ...members }) {
-  const sample = sampleChanges({ today, ...members });
+function demoChanges(members, now) {
+  const sample = sampleChanges({ today: koreanDate(now), ...members }).filter(
+    ({ collection }) => collection !== "busyTimes",
+  );
   const { startsOn } = sample.find(({ collection }) => collection === "events").fields;
   const { mom, grandma } = members;
   const differences = {
@@ -68,13 +82,13 @@ export function demoChanges({ today, ...members }) {
       change(collection, id, { ...fields, ...differences[`${collection}/${id}`] }),
     ),
     ...moreRides(members, startsOn),
-    ...busyTimes(members, today),
+    ...busyTimes(members, now),
   ];
 }
 
 /** Fills a family made by createFamily, with its guardian as `grandma`. */
-export async function seedDemo({ mom, dad, grandma }, { today }) {
+export async function seedDemo({ mom, dad, grandma }, now) {
   const ids = { mom: mom.member.id, dad: dad.member.id, grandma: grandma.member.id };
-  await mom.api.save(demoChanges({ today, ...ids }));
+  await mom.api.save(demoChanges(ids, now));
   await mom.api.post("/school-days/refresh");
 }
