@@ -1,32 +1,24 @@
-import { useSyncExternalStore } from "react";
-
-import { Banner, ButtonPair, Row } from "@/components/ui";
+import { Row } from "@/components/ui";
 import { useRecords } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
-import { createMemberValue } from "@/services/background/memberValue";
 import { askForExactAlarms, needsExactAlarmGrant } from "@/services/exactAlarms";
+import createOneTimeQuestion from "./createOneTimeQuestion";
 
-const question = createMemberValue("notices/exactAlarms", { answered: false });
-
-async function answer(isYes) {
-  await question.load();
-  await question.update({ answered: true });
-  if (isYes) await askForExactAlarms();
-}
+const { Question, markAnswered } = createOneTimeQuestion("notices/exactAlarms");
 
 /** For Today: asks once, when the family has a schedule to be told about. */
 export function ExactAlarmQuestion() {
   const { t } = useText();
-  const { answered } = useSyncExternalStore(question.subscribe, question.get);
   const hasSchedule = useRecords("events").length > 0;
-  if (answered || !hasSchedule || !needsExactAlarmGrant()) return null;
+  if (!hasSchedule || !needsExactAlarmGrant()) return null;
   return (
-    <Banner icon="alarm" title={t("notices.exact.title")} message={t("notices.exact.message")}>
-      <ButtonPair
-        quiet={{ title: t("notices.exact.later"), onPress: () => answer(false) }}
-        main={{ title: t("notices.exact.allow"), onPress: () => answer(true) }}
-      />
-    </Banner>
+    <Question
+      icon="alarm"
+      title={t("notices.exact.title")}
+      message={t("notices.exact.message")}
+      no={{ title: t("notices.exact.later") }}
+      yes={{ title: t("notices.exact.allow"), onPress: askForExactAlarms }}
+    />
   );
 }
 
@@ -39,7 +31,7 @@ export function ExactAlarmRow() {
       icon="alarm"
       title={t("notices.exact.title")}
       subtitle={t("notices.exact.message")}
-      onPress={() => answer(true)}
+      onPress={() => markAnswered().then(askForExactAlarms)}
     />
   );
 }

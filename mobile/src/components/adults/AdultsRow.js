@@ -1,27 +1,37 @@
-import { activeMembers, needsSortingOut, problemsOn } from "@family-planner/core";
+import { activeMembers, needsSortingOut } from "@family-planner/core";
 import { router } from "expo-router";
 import { Button, Row } from "@/components/ui";
 import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
-import { useNow } from "@/hooks/useNow";
+import useProblems from "@/hooks/useProblems";
 import { useText } from "@/i18n";
 import { sortOutLink } from "@/screens/overlap/links";
 import { busyHours } from "./adultText";
 
+/** Work and then a dinner are one stretch to whoever needs a driver. */
+function inStretches(spans) {
+  const stretches = [];
+  for (const { busyTime } of spans.sort((a, b) => a.startMinute - b.startMinute)) {
+    const { start, end } = busyTime;
+    if (!start) return [busyTime];
+    const last = stretches.at(-1);
+    if (!last || last.end < start) stretches.push({ start, end });
+    else if (last.end < end) last.end = end;
+  }
+  return stretches;
+}
+
 /** Who cannot drive on the shown day, with the ways to busy times and to "Sort it out". */
 export default function AdultsRow({ date }) {
   const { t } = useText();
-  const { today, minutes } = useNow();
   const { isParent, plus } = useMe();
-  const planner = usePlanner();
-  const spans = planner.busy(date).sort((a, b) => a.startMinute - b.startMinute);
+  const spans = usePlanner().busy(date);
   const lines = activeMembers(useRecords("members"), plus).flatMap(({ id, displayName }) => {
-    const own = spans.filter(({ memberId }) => memberId === id);
-    const hours = own.map(({ busyTime }) => busyHours(busyTime, t));
-    if (hours.length === 0) return [];
-    const isAway = own.some(({ busyTime }) => !busyTime.start);
-    return `${displayName} ${isAway ? t("busy.allDay") : hours.join(", ")}`;
+    const own = inStretches(spans.filter(({ memberId }) => memberId === id));
+    const hours = own.map((stretch) => busyHours(stretch, t)).join(", ");
+    return hours ? `${displayName} ${hours}` : [];
   });
-  const problems = date < today ? [] : problemsOn(planner, date, date === today ? minutes : 0);
+  const isInUse = useRecords("busyTimes").length > 0;
+  const problems = useProblems(date);
   if (!isParent && lines.length === 0) return null;
 
   return (
@@ -30,7 +40,7 @@ export default function AdultsRow({ date }) {
         testID="adults-row"
         icon="briefcase"
         title={t("busy.title")}
-        subtitle={lines.join(" · ") || t("busy.nobody")}
+        subtitle={lines.join("\n") || t(isInUse ? "busy.nobody" : "busy.invitation")}
         onPress={() => router.push({ pathname: "/busy", params: { date } })}
       />
       {isParent && problems.some(needsSortingOut) ? (

@@ -1,8 +1,9 @@
-import { instantOf } from "@family-planner/core";
+import { instantOf, memberTrips } from "@family-planner/core";
 
+import createOneTimeQuestion from "@/components/createOneTimeQuestion";
 import { SwitchRow } from "@/components/form";
 import { Button, Card, Chip, Chips, ignoreSecondTap, Section, showToast } from "@/components/ui";
-import { useMe } from "@/hooks/useFamily";
+import { useMe, usePlanner } from "@/hooks/useFamily";
 import { useNow } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { saveMySettings } from "@/services/arrivals/fences";
@@ -17,6 +18,30 @@ async function turnOn() {
   if (await askToNotify()) runChores("data");
 }
 
+function acceptOffer(t) {
+  turnOn();
+  showToast(t("arrivals.leave.accepted", { minutes: USUAL_MINUTES }));
+}
+
+const { Question } = createOneTimeQuestion("notices/leaveReminders");
+
+/** For Today: asks once, on a day when the member has a ride. */
+export function LeaveReminderQuestion({ today }) {
+  const { t } = useText();
+  const { member, settings } = useMe();
+  const trips = memberTrips(usePlanner().day(today), member?.id);
+  if (trips.length === 0 || settings.leaveMinutes != null) return null;
+  return (
+    <Question
+      testID="leave-question"
+      icon="alarm"
+      title={t("arrivals.leave.question")}
+      no={{ title: t("arrivals.leave.no") }}
+      yes={{ title: t("arrivals.leave.yes"), onPress: () => acceptOffer(t) }}
+    />
+  );
+}
+
 /** On a member's own coming ride, while they get no reminders. */
 export function LeaveReminderOffer({ item, date }) {
   const { t } = useText();
@@ -27,8 +52,7 @@ export function LeaveReminderOffer({ item, date }) {
 
   function handlePress() {
     ignoreSecondTap();
-    turnOn();
-    showToast(t("arrivals.leave.accepted", { minutes: USUAL_MINUTES }));
+    acceptOffer(t);
   }
   return (
     <Button variant="plain" icon="alarm" title={t("arrivals.leave.offer")} onPress={handlePress} />

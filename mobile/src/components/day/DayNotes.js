@@ -7,7 +7,7 @@ import { space } from "@/theme";
 import { breakName, breaksFor } from "./dayNames";
 
 /** Names a date's public holiday and the `shown` children's breaks. Nothing on an ordinary day. */
-export default function DayNotes({ date, shown }) {
+export default function DayNotes({ date, shown, style }) {
   const { t, language } = useText();
   const data = useFamilyData();
   const holiday = holidayName(date, language);
@@ -25,7 +25,7 @@ export default function DayNotes({ date, shown }) {
   ].filter(Boolean);
   if (notes.length === 0) return null;
   return (
-    <View testID="day-notes" style={styles.notes}>
+    <View testID="day-notes" style={[styles.notes, style]}>
       {notes.map((note, index) => (
         <Badge key={index} {...note} />
       ))}

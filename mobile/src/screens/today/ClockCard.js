@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import DayClock from "@/components/clock/DayClock";
 import { lookOf, MOST_RINGS } from "@/components/clock/dialLayout";
 import Legend, { EXPLAINED_LOOKS } from "@/components/clock/Legend";
-import { itemLink } from "@/components/day";
+import { DayNotes, itemLink } from "@/components/day";
 import { Button, Card, Chip, Chips, IconButton } from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
@@ -87,6 +87,7 @@ export default function ClockCard({ date, today, day, problems, shownChildren, o
           onPress={() => onDateChange(today)}
         />
       )}
+      <DayNotes date={date} shown={shownChildren} style={styles.notes} />
       <Legend
         looks={EXPLAINED_LOOKS.filter((look) => look === "free" || looks.includes(look)).join()}
         color={page[0].color}
@@ -115,5 +116,6 @@ const styles = StyleSheet.create({
   left: { left: 0 },
   right: { right: 0 },
   backToToday: { position: "absolute", right: 0, paddingHorizontal: 10 },
+  notes: { justifyContent: "center", paddingHorizontal: space.sm, paddingVertical: 2 },
   pages: { alignItems: "center", paddingHorizontal: space.sm },
 });

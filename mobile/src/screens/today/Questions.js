@@ -1,5 +1,6 @@
 import PickupQuestion from "@/components/adults/PickupQuestion";
 import AlertsStoppedBanner from "@/components/arrivals/AlertsStoppedBanner";
+import { LeaveReminderQuestion } from "@/components/arrivals/LeaveReminderSetting";
 import { ExactAlarmQuestion } from "@/components/ExactAlarms";
 import HolidayQuestion from "@/components/schedule/HolidayQuestion";
 import { useMe } from "@/hooks/useFamily";
@@ -20,6 +21,7 @@ export default function Questions({ items, date, today }) {
       ))}
       <HolidayQuestion today={today} />
       <PickupQuestion />
+      <LeaveReminderQuestion today={today} />
       <ExactAlarmQuestion />
       <CachedSchoolData items={items} date={date} today={today} />
     </>

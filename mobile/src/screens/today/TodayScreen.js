@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import AdultsRow from "@/components/adults/AdultsRow";
-import { ChildChips, dateColor, DayNotes } from "@/components/day";
+import { ChildChips, dateColor } from "@/components/day";
 import { PickerButton } from "@/components/form";
 import NoChildren from "@/components/NoChildren";
 import HomeSick from "@/components/schedule/HomeSick";
@@ -103,7 +103,6 @@ export default function TodayScreen() {
             <ChildChips options={children} value={child?.id} onChange={setChildId} />
           ) : null}
           {isParent ? banner : null}
-          <DayNotes date={date} shown={shownChildren} />
           <ClockCard
             date={date}
             today={today}

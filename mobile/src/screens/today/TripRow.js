@@ -28,17 +28,19 @@ function detailOf({ rides, next }, { day, data, t }) {
     .join(" · ");
 }
 
-function badgesOf({ rides, done }, { day, problems, wait, t, language }) {
-  if (done) return [{ title: t("common.item.done"), tone: "success" }];
+/** A line has room for one badge, and a problem matters more than the countdown. */
+function badgeOf({ rides, done }, { day, problems, wait, t, language }) {
+  if (done) return { title: t("common.item.done"), tone: "success" };
   const [problem] = problemBadges(
     rides.flatMap((ride) => problemsOf(ride, problems, day)),
     t,
   );
-  const countdown =
+  if (problem || wait === null) return problem;
+  const title =
     wait > 0
       ? t("today.rides.in", { length: formatDuration(wait, language) })
       : t("today.rides.now");
-  return [wait !== null && { title: countdown, tone: "info" }, problem].filter(Boolean);
+  return { title, tone: "info" };
 }
 
 /** One car of My rides. `wait` is the minutes until it starts, for the one that comes next. */
@@ -48,6 +50,7 @@ export default function TripRow({ trip, day, problems, date, wait }) {
   const { rides } = trip;
   const memo = listOf(rides.map((ride) => ride.memo));
   const detail = detailOf(trip, { day, data, t });
+  const badge = badgeOf(trip, { day, problems, wait, t, language });
   return (
     <Touchable
       testID={`my-ride-${rides[0].eventId}`}
@@ -73,9 +76,7 @@ export default function TripRow({ trip, day, problems, date, wait }) {
               );
             })}
           </Text>
-          {badgesOf(trip, { day, problems, wait, t, language }).map((badge) => (
-            <Badge key={badge.title} {...badge} />
-          ))}
+          {badge ? <Badge {...badge} /> : null}
         </View>
         {detail ? <Text variant="caption">{detail}</Text> : null}
         {memo ? (
