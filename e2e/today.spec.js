@@ -112,20 +112,26 @@ test("a missing pickup is on the clock, in the banner with the others, and on th
   mom,
 }) => {
   await family.mom.api.save([
-    child("ann", "Ann", { needsPickup: true }),
+    child("ann", "Ann"),
+    child("ben", "Ben"),
+    weekly("judo", "ben", "17:00-18:00"),
     weekly("piano", "ann", "15:00-16:00"),
     ride("home", "ann", "18:00-18:20", null, { weekdays: [5] }),
   ]);
+  await button(mom, "Always fetch Ben").click();
+  await button(mom, "Warn me for these").click();
+  await expect(shown(mom, "pickup-question")).toHaveCount(0);
+  await expect(mom.getByTestId("tap-shield")).toHaveCount(0);
   await expect(banner(mom)).toHaveText(/Nobody fetches Ann at 16:00\s*1 more/);
   await expect(shown(mom, "item-piano")).toContainText("Needs a pickup");
   await mom.mouse.click(...(await clockPoint(mom, "16:08")));
   await expect(mom).toHaveURL(/overlap\?date=2027-03-10&pair=noPickup/);
 
   await mom.goto("/calendar");
-  await expect(button(mom, "Wednesday 10 March, Ann, Needs a pickup")).toBeVisible();
+  await expect(button(mom, "Wednesday 10 March, Ann, Ben, Needs a pickup")).toBeVisible();
   await expect(button(mom, "Friday 12 March, Ann, Needs a driver")).toBeVisible();
   // What is past can no longer be fixed.
-  await expect(button(mom, "Wednesday 3 March, Ann")).toBeVisible();
+  await expect(button(mom, "Wednesday 3 March, Ann, Ben")).toBeVisible();
 });
 
 test("a notice about one child's ride shows it while Today is on a sibling", async ({

@@ -35,6 +35,7 @@ export default function PickupQuestion() {
           <Chip
             key={child.id}
             title={child.name}
+            label={t("overlap.pickupQuestion.child", { name: child.name })}
             color={child.color}
             selected={answerFor(child)}
             onPress={() => setAnswers({ ...answers, [child.id]: !answerFor(child) })}

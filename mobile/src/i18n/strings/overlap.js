@@ -47,6 +47,7 @@ export default {
     pickupQuestion: {
       title: "Who must always be fetched?",
       message: "You will be warned when nobody is there for them.",
+      child: "Always fetch {{name}}",
       these: "Warn me for these",
       none: "None of them",
     },
@@ -111,6 +112,7 @@ export default {
     pickupQuestion: {
       title: "꼭 데리러 가야 하는 아이가 있나요?",
       message: "데리러 갈 사람이 없으면 알려 드려요.",
+      child: "꼭 데리러 갈 아이: {{name}}",
       these: "고른 아이만 알려 주세요",
       none: "없어요",
     },
