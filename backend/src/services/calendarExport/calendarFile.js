@@ -1,13 +1,12 @@
 // Entries are written as jCal (RFC 7265), which ical.js turns into escaped and folded text.
-import { setImmediate as nextTurn } from "node:timers/promises";
 import ICAL from "ical.js";
 import { findRecord, instantOf, periodTimes } from "#core";
+import { breathe } from "../../utils/breathe.js";
 import { calendarEntries } from "./entries.js";
 
 // The space that begins a folded line counts towards the limit of 75 bytes.
 ICAL.foldLength = 74;
 
-const SLICE_MS = 10;
 const ZONE = "Asia/Seoul";
 const ZONE_DEFINITION = [
   "BEGIN:VTIMEZONE",
@@ -89,19 +88,8 @@ function eventOf({ id, date, item, repeat }, data, nowMs, words) {
   return ["vevent", properties.filter(Boolean), []];
 }
 
-/** Each export gets a slice of its own in turn, so a small one is never behind a large one. */
-function createPause() {
-  let sliceStart = performance.now();
-  return async () => {
-    if (performance.now() - sliceStart < SLICE_MS) return;
-    await nextTurn();
-    sliceStart = performance.now();
-  };
-}
-
 /** A family's schedule as an iCalendar file. The zone makes it a valid one even with no events. */
 export async function calendarFile(data, nowMs, language) {
-  const pause = createPause();
   const name = plain(data.family.name).replace(/\s+/g, " ");
   const lines = [
     "BEGIN:VCALENDAR",
@@ -110,10 +98,10 @@ export async function calendarFile(data, nowMs, language) {
     ICAL.stringify.property(["x-wr-calname", {}, "unknown", name], ICAL.design.icalendar),
     ...ZONE_DEFINITION,
   ];
-  for (const entry of await calendarEntries(data, nowMs, pause)) {
+  for (const entry of await calendarEntries(data, nowMs)) {
     const event = eventOf(entry, data, nowMs, WORDS[language]);
     lines.push(ICAL.stringify.component(event, ICAL.design.icalendar));
-    await pause();
+    await breathe();
   }
   return [...lines, "END:VCALENDAR", ""].join("\r\n");
 }

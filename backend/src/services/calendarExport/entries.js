@@ -3,18 +3,23 @@
 import {
   addDays,
   datesBetween,
+  DAY_MS,
+  holidayName,
   LIMITS,
+  PLANNER_COLLECTIONS,
   plannerFor,
   resolvedEvents,
   koreanDate,
   weekdayOf,
 } from "#core";
 import { refusal } from "../../utils/ApiError.js";
+import { breathe } from "../../utils/breathe.js";
 import { looksAlike, repeatsOf } from "./repeats.js";
 
 // Cancelled and changed days are listed this far ahead; after that a repeat runs as it usually does.
 const DETAILED_DAYS = 2 * 365;
 const DAYS_TO_SETTLE = 26 * 7;
+const DATE_FIELDS = ["date", "startsOn", "endsOn", "movedFromDate", "from", "to"];
 
 /** From the first weekly event until the last one to begin has shown how it goes on. */
 function spanOf(events, today, defaultStart) {
@@ -34,43 +39,65 @@ function runFor(runs, event, lesson) {
   return runs.get(id);
 }
 
-function addTo(shapes, date, item) {
-  const shape = shapes.find((known) => looksAlike(known.item, item));
-  if (shape) shape.dates.push(date);
-  else shapes.push({ item, dates: [date] });
+function shapeFor(shapes, item) {
+  if (!shapes.some((known) => looksAlike(known.item, item))) shapes.push({ item, dates: [] });
+  return shapes.find((known) => looksAlike(known.item, item));
 }
 
 const singleEntry = (date, item) => ({ id: `${item.eventId}:${date}`, date, item });
 
-/** `pause` is awaited between steps. */
-export async function calendarEntries(data, nowMs, pause) {
+const datesIn = (records) =>
+  records.flatMap((record) => DATE_FIELDS.map((name) => record[name]).filter(Boolean));
+
+/**
+ * Between two `turns` every week is like the one before, holidays aside, so `read(date)` is asked
+ * once for each day of a cycle. Planning years day by day took a fresh process 200 ms.
+ */
+function oncePerCycle(read, turns, events) {
+  const rhythms = new Set(events.map(({ everyWeeks }) => everyWeeks ?? 1));
+  const cycleDays = [...rhythms].reduce((days, weeks) => days * weeks, 7);
+  let known = [];
+  return (date) => {
+    if (turns.has(date)) known = [];
+    if (turns.has(date) || holidayName(date)) return read(date);
+    return (known[(Date.parse(date) / DAY_MS) % cycleDays] ??= read(date));
+  };
+}
+
+export async function calendarEntries(data, nowMs) {
   const today = koreanDate(nowMs);
   const planner = plannerFor(data, nowMs);
   const events = resolvedEvents(data.events);
   // An event with no first day has always run; the file starts it in January of last year.
   const defaultStart = `${today.slice(0, 4) - 1}-01-01`;
   const { from, to } = spanOf(events, today, defaultStart);
-  const named = [...events, ...data.schoolDays, ...data.exceptions].flatMap(
-    ({ date }) => date ?? [],
-  );
+  const named = datesIn(PLANNER_COLLECTIONS.flatMap((name) => data[name] ?? []));
   const entries = [];
   const runs = new Map();
-  let occurrences = 0;
 
-  for (const date of [...new Set([...datesBetween(from, to), ...named])].sort()) {
+  /** Enters a day's single items, and gives the shapes of its weekly ones. */
+  function readDay(date) {
     const items = planner.items(date);
-    occurrences += items.length;
-    if (occurrences > LIMITS.exportedOccurrences) throw refusal("tooMuchToExport");
-    const weekday = weekdayOf(date);
     const eventsById = new Map(items.map(({ eventId, event }) => [eventId, event]));
+    const shapes = [];
     for (const item of items.filter(({ status }) => status === "on")) {
       const lesson = eventsById.get(item.forEventId);
       if (!item.event || item.event.date || lesson?.date) entries.push(singleEntry(date, item));
       else if ((item.event.startsOn ?? lesson?.startsOn ?? defaultStart) <= date && date <= to) {
-        addTo(runFor(runs, item.event, lesson).byWeekday[weekday], date, item);
+        shapes.push(shapeFor(runFor(runs, item.event, lesson).byWeekday[weekdayOf(date)], item));
       }
     }
-    await pause();
+    return { shapes, count: items.length };
+  }
+
+  const dayOn = oncePerCycle(readDay, new Set([...named, defaultStart]), events);
+  let occurrences = 0;
+  for (const date of [...new Set([...datesBetween(from, to), ...named])].sort()) {
+    const { shapes, count } = dayOn(date);
+    occurrences += count;
+    if (occurrences > LIMITS.exportedOccurrences) throw refusal("tooMuchToExport");
+    for (const { dates } of shapes) dates.push(date);
+    await breathe();
   }
 
   for (const run of runs.values()) {
@@ -79,7 +106,7 @@ export async function calendarEntries(data, nowMs, pause) {
     for (const { item, dates } of changed)
       for (const date of dates) entries.push(singleEntry(date, item));
     entries.push(...repeats);
-    await pause();
+    await breathe();
   }
   return entries;
 }
