@@ -38,21 +38,25 @@ export function familyMethods(connection, { Family, Record, Receipt }) {
     return matchedCount + upsertedCount > 0;
   }
 
+  async function writeInPages(rows, session, operationFor) {
+    for (let from = 0; from < rows.length; from += PAGE_SIZE) {
+      const operations = rows.slice(from, from + PAGE_SIZE).map(operationFor);
+      await Record.collection.bulkWrite(operations, { session });
+    }
+  }
+
   async function commit(write, session) {
     if (!(await swapHead(write, session))) return "stale";
     const { familyId, rows, dropped, receipts } = write;
     const filterFor = ({ collection, id }) => ({ familyId, kind: collection, key: id });
-    const operations = [
-      ...rows.map((row) => ({
-        updateOne: {
-          filter: filterFor(row),
-          update: { day: row.day ?? NO_DAY, rev: row.rev, body: JSON.stringify(row) },
-          upsert: true,
-        },
-      })),
-      ...dropped.map((row) => ({ deleteOne: { filter: filterFor(row) } })),
-    ];
-    await Record.bulkWrite(operations, { session });
+    await writeInPages(rows, session, (row) => ({
+      updateOne: {
+        filter: filterFor(row),
+        update: { $set: { day: row.day ?? NO_DAY, rev: row.rev, body: JSON.stringify(row) } },
+        upsert: true,
+      },
+    }));
+    await writeInPages(dropped, session, (key) => ({ deleteOne: { filter: filterFor(key) } }));
     await Receipt.insertMany(
       receipts.map(({ id, at, result }) => ({
         familyId,

@@ -9,6 +9,16 @@ const AT_KEY = "family_id = ? AND collection = ? AND day = ? AND id = ?";
 
 const keyOf = ({ collection, day = NO_DAY, id }) => [collection, day, id];
 
+/** The write with its rows as text, which passes between threads far quicker than objects do. */
+export async function packed(change) {
+  const rows = [];
+  for (const row of change.rows) {
+    rows.push([...keyOf(row), row.rev, JSON.stringify(row)]);
+    await breathe();
+  }
+  return { ...change, rows };
+}
+
 export function familyMethods({ get, list, run, write }) {
   const revOf = (familyId) => get("SELECT rev FROM families WHERE id = ?", familyId)?.rev ?? 0;
   const holderOf = (kind, key) =>
@@ -22,26 +32,26 @@ export function familyMethods({ get, list, run, write }) {
     return true;
   }
 
+  // Most writes leave the times as they were, and need not rewrite their indexes.
+  function saveHead(familyId, { rev, wakeAt, size, plannedAt }) {
+    const values = [familyId, rev, wakeAt, size, plannedAt];
+    const { changes } = run(
+      "UPDATE families SET rev = ?2, size = ?4 WHERE id = ?1 AND wake_at = ?3 AND planned_at = ?5",
+      ...values,
+    );
+    if (changes === 0) run("INSERT OR REPLACE INTO families VALUES (?, ?, ?, ?, ?)", ...values);
+  }
+
   function commit({ familyId, baseRev, head, rows, dropped, receipts, links }) {
     if (revOf(familyId) !== baseRev) return "stale";
     if (links && !replaceLinks(familyId, links)) return "taken";
-    const { rev, wakeAt, size, plannedAt } = head;
-    run(
-      "INSERT OR REPLACE INTO families VALUES (?, ?, ?, ?, ?)",
-      familyId,
-      rev,
-      wakeAt,
-      size,
-      plannedAt,
-    );
+    saveHead(familyId, head);
     for (const row of rows) {
       run(
         `INSERT INTO records VALUES (?, ?, ?, ?, ?, ?)
          ON CONFLICT DO UPDATE SET rev = excluded.rev, body = excluded.body`,
         familyId,
-        ...keyOf(row),
-        row.rev,
-        JSON.stringify(row),
+        ...row,
       );
     }
     for (const key of dropped) run(`DELETE FROM records WHERE ${AT_KEY}`, familyId, ...keyOf(key));
@@ -50,6 +60,8 @@ export function familyMethods({ get, list, run, write }) {
     }
     return "saved";
   }
+
+  const commitPacked = (change) => write(() => commit(change));
 
   async function* listRows(familyId, collections, fromDay = "", after = [fromDay, ""]) {
     const rows = list(
@@ -112,7 +124,8 @@ export function familyMethods({ get, list, run, write }) {
         JSON.stringify(ids),
       ),
 
-    commit: (change) => write(() => commit(change)),
+    commitPacked,
+    commit: (change) => packed(change).then(commitPacked),
 
     eraseFamily: (familyId, baseRev) =>
       write(() => {

@@ -2,9 +2,10 @@
 // connection of their own. Readers see a write only once it is committed.
 import { Piscina } from "piscina";
 import { requireDatabase } from "./dataFolder.js";
+import { packed } from "./sqliteFamilies.js";
 
 const WRITES = [
-  "commit",
+  "commitPacked",
   "eraseFamily",
   "createUser",
   "setPasswordHash",
@@ -32,10 +33,12 @@ export function withWriterThread(store, { dataDir }) {
     recordTiming: false,
   });
   const inThread = (method) => [method, (...args) => thread.run({ method, args })];
+  const writes = Object.fromEntries(WRITES.map(inThread));
 
   return {
     ...store,
-    ...Object.fromEntries(WRITES.map(inThread)),
+    ...writes,
+    commit: (change) => packed(change).then(writes.commitPacked),
     async check() {
       // Writes to a file that was deleted still succeed, and are gone at the next start.
       requireDatabase(dataDir);

@@ -17,10 +17,8 @@ import {
 } from "./state.js";
 import { planWakes } from "./wakes.js";
 
-// Enough for a burst of edits. Families that are kept longer outlive the young heap, and then pile
-// up in the old one between collections.
-const CACHED_FAMILIES = 16;
-const CACHED_SIZE = 25_000;
+// In ordinary rows: some hundreds of ordinary families, or one or two of the largest.
+const CACHED_SIZE = 30_000;
 // Families larger than this take turns, so that memory holds one of them at work.
 const LARGE_SIZE = 6000;
 // Within a process a family's writes queue up, so only another process can make one stale.
@@ -33,7 +31,6 @@ const MAX_ATTEMPTS = 20;
  */
 export function createTransactions({ store, now, jobs, followUp, linksOf, onCommit }) {
   const states = new LRUCache({
-    max: CACHED_FAMILIES,
     maxSize: CACHED_SIZE,
     sizeCalculation: (state) => sizeOf(state, COLLECTIONS),
   });
@@ -59,7 +56,7 @@ export function createTransactions({ store, now, jobs, followUp, linksOf, onComm
     return withRows(state, missing, await store.readRows(familyId, missing, state.firstDay));
   }
 
-  async function load(familyId, { rev }, reads) {
+  async function load(familyId, { rev }, reads, keep = true) {
     const firstDay = firstDayAt(now());
     const cached = states.get(familyId);
     const isFresh = cached?.rev === rev && cached.firstDay === firstDay;
@@ -67,7 +64,7 @@ export function createTransactions({ store, now, jobs, followUp, linksOf, onComm
     const known = isFresh ? cached : emptyState(rev, firstDay);
     const state = await extend(familyId, known, [...ALWAYS_LOADED, ...reads]);
     if (!state.data.family) throw refusal("noFamily");
-    states.set(familyId, state);
+    if (keep) states.set(familyId, state);
     return state;
   }
 
@@ -104,7 +101,7 @@ export function createTransactions({ store, now, jobs, followUp, linksOf, onComm
     const outcome = await commit(familyId, draft, woken);
     if (outcome === "taken") throw refusal("alreadyInFamily");
     if (outcome === "stale") return null;
-    if (draft.erased || draft.holdsPast) states.delete(familyId);
+    if (draft.erased || draft.holdsPast || woken) states.delete(familyId);
     else states.set(familyId, draft.state);
     onCommit(familyId, draft);
     return { result };
@@ -113,7 +110,9 @@ export function createTransactions({ store, now, jobs, followUp, linksOf, onComm
   async function transact(familyId, firstHead, edit, { reads = COLLECTIONS, ...options }) {
     for (let count = 0; count < MAX_ATTEMPTS; count += 1) {
       const head = count === 0 ? firstHead : await headOf(familyId);
-      const done = await attempt(familyId, await load(familyId, head, reads), edit, options);
+      // The scheduler passes through every family, which would push out those that are in use.
+      const state = await load(familyId, head, reads, !options.woken);
+      const done = await attempt(familyId, state, edit, options);
       if (done) return done.result;
     }
     throw refusal("busy");

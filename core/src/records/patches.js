@@ -19,12 +19,12 @@ export const keysOf = (name) => (isWeekdayMap(name) ? weekdayKeys(name) : [name]
 
 /** The same fields, with each whole map as its seven keys. */
 export function byKey(fields) {
-  const entries = Object.entries(fields).flatMap(([name, value]) =>
-    isWeekdayMap(name)
-      ? WEEKDAYS.map((day) => [weekdayKey(name, day), value?.[day] ?? null])
-      : [[name, value]],
-  );
-  return Object.fromEntries(entries);
+  const keyed = {};
+  for (const name of Object.keys(fields)) {
+    if (!isWeekdayMap(name)) keyed[name] = fields[name];
+    else for (const day of WEEKDAYS) keyed[weekdayKey(name, day)] = fields[name]?.[day] ?? null;
+  }
+  return keyed;
 }
 
 /** The reverse of `byKey`, with only the weekdays that are named. */
@@ -56,7 +56,7 @@ function withWeekday(map, weekday, value) {
 export function overlaid(record, fields) {
   const next = { ...record };
   for (const [key, value] of Object.entries(fields)) {
-    const [name, weekday] = key.split(":");
+    const [name, weekday] = key.includes(":") ? key.split(":") : [key];
     if (weekday) next[name] = withWeekday(next[name], weekday, value);
     else next[name] = isInherit(value) ? null : value;
   }

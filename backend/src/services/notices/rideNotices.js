@@ -113,9 +113,11 @@ async function withdrawOutdated(draft, memberIds) {
 /** One notice for each member in what `noteRideChanges` has found. */
 export async function announceRideChanges(draft, found) {
   const { author } = draft;
-  const memberIds = [...found.keys()].filter(
-    (id) => id !== author.id || author.unseenRideIds?.length > 0,
-  );
+  // New times leave every notice as true as it was.
+  const memberIds = [...found]
+    .filter(([, { given, taken }]) => given.length + taken.length > 0)
+    .map(([id]) => id)
+    .filter((id) => id !== author.id || author.unseenRideIds?.length > 0);
   if (memberIds.length > 0) await withdrawOutdated(draft, memberIds);
   for (const [memberId, ridesByChange] of found) {
     if (memberId === author.id) continue;

@@ -36,19 +36,23 @@ export function updateOutline(draft) {
   draft.put(INTERNAL, OUTLINE_ID, { children });
 }
 
+// An outline outlasts many edits, each of which plans from it twice.
+const unpacked = new WeakMap();
+
 /** These children's school days from a date on, giving the planner the stored ones' hours. */
 export function outlinedSchoolDays(data, childIds, from) {
-  if (childIds.length === 0) return [];
   const outline = findRecord(data[INTERNAL], OUTLINE_ID);
   if (!outline) return [];
-  return outline.children
-    .filter(({ id }) => childIds.includes(id))
-    .flatMap(({ id, days }) =>
-      days
+  if (unpacked.get(outline)?.from !== from) {
+    const days = outline.children.flatMap(({ id, days: lines }) =>
+      lines
         .split("\n")
         .filter((line) => line >= from)
         .map((line) => unpack(id, line)),
     );
+    unpacked.set(outline, { from, days });
+  }
+  return unpacked.get(outline).days.filter(({ childId }) => childIds.includes(childId));
 }
 
 /** A planner of the whole family for the dates from `from` on. */
