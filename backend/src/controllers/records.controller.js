@@ -7,7 +7,7 @@ import { reply, replyInPages } from "../utils/reply.js";
 /** Fields that a reply works out from other records, and how to `read` those. */
 const DERIVED = {
   absences: {
-    read: (families, familyId) => families.readWithPast(familyId, []),
+    read: (families, familyId) => families.readMakeups(familyId),
     fieldsOf: (absence, data, today) => ({
       status: absenceStatus(absence, data, today),
       makeupEventId: makeupFor(absence, data)?.id ?? null,

@@ -10,7 +10,6 @@ const TIDIED_ID = "tidied";
 const REVISIONS_BETWEEN = 4000;
 const DELETED_CONTENT_MS = 30 * DAY_MS;
 const NOTICE_MS = 60 * DAY_MS;
-const NOTICES_PER_MEMBER = 100;
 const MOST_ARRIVALS = 2000;
 const MOST_SHORT_LIVED_TOMBSTONES = 3000;
 
@@ -21,7 +20,7 @@ async function pruneNotices(draft) {
   for (const member of data.members) {
     inboxOf(data, member.id).forEach((notice, place) => {
       const isOld = Date.parse(notice.createdAt) < draft.now - NOTICE_MS;
-      if (isOld || place >= NOTICES_PER_MEMBER) draft.remove("notifications", notice.id);
+      if (isOld || place >= LIMITS.notices) draft.remove("notifications", notice.id);
     });
     await breathe();
   }

@@ -1,5 +1,6 @@
 // Tells the parents when someone else marks a ride done, and takes it back when they undo that.
 import { findRecord, koreanDate, MINUTE_MS } from "#core";
+import { breathe } from "../utils/breathe.js";
 import { withdrawNotice } from "./notices/inbox.service.js";
 import { plannerFrom } from "./school/outline.js";
 
@@ -20,9 +21,8 @@ function changedMarks(draft) {
 }
 
 /** Siblings in one car are marked together, and are one notice. */
-function tellOfCar(draft, marks) {
+function tellOfCar(draft, planner, marks) {
   const [{ date, doneAt }] = marks;
-  const planner = plannerFrom(draft, date);
   const rides = marks
     .map(({ eventId }) => planner.item(eventId, date))
     .filter((item) => item?.kind === "ride");
@@ -58,11 +58,13 @@ export async function notifyDoneRides(draft) {
   if (!draft.author) return;
   const { marked, unmarked } = changedMarks(draft);
   if (unmarked) await withdrawUndone(draft);
+  if (marked.length === 0) return;
+  await breathe();
+  const planner = plannerFrom(draft, marked.map(({ date }) => date).sort()[0], { keptDays: 1 });
   const keyOf = ({ date, doneAt }) => `${date} ${doneAt}`;
   for (const key of new Set(marked.map(keyOf))) {
-    tellOfCar(
-      draft,
-      marked.filter((mark) => keyOf(mark) === key),
-    );
+    await breathe();
+    const car = marked.filter((mark) => keyOf(mark) === key);
+    tellOfCar(draft, planner, car);
   }
 }

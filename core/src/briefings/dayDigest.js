@@ -36,6 +36,17 @@ function ridesOn(data, day) {
 
 // A notice has room for no more, and the clock shows them all.
 const MOST_WARNINGS = 20;
+// About 60 ordinary rides.
+const MOST_RIDE_CHARACTERS = 5000;
+
+function listed(rides) {
+  let characters = 0;
+  const first = rides.filter(
+    (ride) => (characters += JSON.stringify(ride).length) <= MOST_RIDE_CHARACTERS,
+  );
+  const moreRides = rides.length - first.length;
+  return moreRides > 0 ? { rides: first, moreRides } : { rides };
+}
 
 function warningOf(data, problem) {
   const { kind, who, start, end, minutes } = problemParams(data, problem);
@@ -57,7 +68,7 @@ export function radarParams(data, planner, date) {
   return {
     date,
     breaks: breaksOn(data, date),
-    rides: ridesOn(data, planner.day(date)),
+    ...listed(ridesOn(data, planner.day(date))),
     uncovered: warnings(isUncovered),
     overlaps: warnings((problem) => !isUncovered(problem)),
   };

@@ -12,6 +12,8 @@ const HOUR_MS = 60 * MINUTE_MS;
 const REMINDER_TIME = "09:00";
 const TUITION_DAYS_BEFORE = 3;
 const EXAM_DAYS_BEFORE = [7, 1];
+/** More reminders would push the briefing out of the inbox. */
+const MOST_EXAMS_A_DAY = 40;
 const DAYS_AHEAD = 14;
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 const MOST_PENDING = 60;
@@ -42,6 +44,8 @@ const examReminders = (data, day) =>
     const date = addDays(day, daysLeft);
     return data.exams
       .filter((exam) => exam.date === date)
+      .sort((a, b) => (a.id < b.id ? -1 : 1))
+      .slice(0, MOST_EXAMS_A_DAY)
       .flatMap(({ id, childId, title }) => {
         const child = findRecord(data.children, childId);
         if (!child) return [];

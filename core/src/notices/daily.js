@@ -12,6 +12,7 @@ const TEXTS = {
     nothingOn: "nothing planned",
     rides: "Rides",
     noRides: "No rides",
+    moreRides: (count) => `and ${count} more`,
     noOverlaps: "No overlaps",
     notes: { sample: "sample data", unconfirmed: "not confirmed", makeup: "make-up" },
     driverless: { car: "Needs a driver", walk: "Walk", shuttle: "Shuttle" },
@@ -25,6 +26,7 @@ const TEXTS = {
     nothingOn: "일정 없음",
     rides: "라이드",
     noRides: "라이드가 없어요",
+    moreRides: (count) => `외 ${count}건`,
     noOverlaps: "겹치는 일정이 없어요",
     notes: { sample: "예시 데이터", unconfirmed: "확인 필요", makeup: "보강" },
     driverless: { car: "운전자 필요", walk: "도보", shuttle: "셔틀" },
@@ -40,8 +42,11 @@ const childLine = ({ name, start, title, note }, texts) =>
 const rideLine = ({ start, names, title, driver, mode }, texts) =>
   withNote(`${start} ${names.join("·")} ${title}`, driver ?? texts.driverless[mode]);
 
-const rideLines = (rides, texts) =>
-  rides.length > 0 ? [texts.rides, ...rides.map((ride) => rideLine(ride, texts))] : [texts.noRides];
+function rideLines({ rides, moreRides }, texts) {
+  if (rides.length === 0) return [texts.noRides];
+  const lines = [texts.rides, ...rides.map((ride) => rideLine(ride, texts))];
+  return moreRides ? [...lines, texts.moreRides(moreRides)] : lines;
+}
 
 const warningLines = ({ uncovered = [], overlaps }, language) =>
   [...uncovered, ...overlaps].map((problem) => `⚠ ${problemHeadline(problem, language)}`);
@@ -65,7 +70,7 @@ export default {
       ...occasionLines(params, language),
       ...params.children.map((child) => childLine(child, texts)),
       ...warningLines(params, language),
-      ...rideLines(params.rides, texts),
+      ...rideLines(params, texts),
     ];
     return digest("briefing", params.date, lines, language);
   },
@@ -75,7 +80,7 @@ export default {
     const lines = [
       ...(warnings.length > 0 ? warnings : [texts.noOverlaps]),
       ...occasionLines(params, language),
-      ...rideLines(params.rides, texts),
+      ...rideLines(params, texts),
     ];
     return digest("radar", params.date, lines, language);
   },

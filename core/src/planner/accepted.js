@@ -24,7 +24,8 @@ export function setAcceptedAside(day, date, acceptedProblems) {
   for (const record of acceptedProblems) {
     if (record.date ? record.date !== date : !record.weekdays.includes(weekday)) continue;
     const signature = signatureOf(record);
-    bySignature.set(signature, [...(bySignature.get(signature) ?? []), record]);
+    if (!bySignature.has(signature)) bySignature.set(signature, []);
+    bySignature.get(signature).push(record);
   }
   if (bySignature.size === 0) return day;
 

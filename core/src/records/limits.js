@@ -4,11 +4,16 @@ export const LIMITS = {
   children: 12,
   academies: 100,
   weeklyEvents: 400,
+  weeklyEventsInYear: 1000,
   eventsOnDate: 100,
+  segments: 500,
   records: 10_000,
   // Exceptions of days more than two months back, which are not counted as records.
   pastDays: 120_000,
   guardianMarks: 2000,
+  notices: 100,
+  // Half an inbox, so that they never push out the ride notice of the edit that caused them.
+  problemNotices: 50,
   listEntries: 1200,
   text: 200,
   changesPerCall: 500,
@@ -16,5 +21,6 @@ export const LIMITS = {
   photoBytes: 10_000_000,
   photoPixels: 40_000_000,
   exportedOccurrences: 500_000,
+  exportedExceptions: 30_000,
   scansPerYear: 50,
 };

@@ -38,6 +38,16 @@ export default {
     en: `A family can have at most ${LIMITS.weeklyEvents} repeating events at a time. End some first.`,
     ko: `반복 일정은 한 번에 ${LIMITS.weeklyEvents}개까지 둘 수 있어요. 끝난 일정을 먼저 종료해 주세요.`,
   },
+  tooManyEventsInYear: {
+    status: 400,
+    en: `At most ${LIMITS.weeklyEventsInYear} events can repeat in one year, ended ones too. Delete some that have ended.`,
+    ko: `반복 일정은 끝난 것까지 한 해에 ${LIMITS.weeklyEventsInYear}개까지 둘 수 있어요. 끝난 일정을 삭제해 주세요.`,
+  },
+  tooManySegments: {
+    status: 400,
+    en: `A repeating event can change on at most ${LIMITS.segments} dates. End it, and add a new one.`,
+    ko: `반복 일정 하나는 날짜를 정해 ${LIMITS.segments}번까지 바꿀 수 있어요. 이 일정을 종료하고 새로 추가해 주세요.`,
+  },
   tooManyEventsOnDate: {
     status: 400,
     en: `A date can have at most ${LIMITS.eventsOnDate} one-off events.`,

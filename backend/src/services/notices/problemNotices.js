@@ -5,6 +5,7 @@ import {
   datesToCheck,
   isUncovered,
   koreanDate,
+  LIMITS,
   problemParams,
   problemsOn,
 } from "#core";
@@ -15,8 +16,8 @@ import { withdrawNotice } from "./inbox.service.js";
 
 const ANNOUNCED_ID = "overlaps";
 const TYPES = ["overlap", "uncovered"];
-// As many as an inbox keeps: the soonest. Later ones are announced as these are fixed or pass.
-const MOST_PROBLEMS = 100;
+// The soonest. Later ones are announced as these are fixed or pass.
+const MOST_PROBLEMS = LIMITS.problemNotices;
 
 const concerns = (member, problem) => member.role === "parent" || problem.memberId === member.id;
 

@@ -1,14 +1,25 @@
 // What a family may keep. Its state must fit in memory, while its past days only take disk.
-import { crowdingOf, FAMILY_COLLECTIONS, isSameValue, KINDS, koreanDate, LIMITS } from "#core";
+import {
+  crowdingAddedBy,
+  crowdingOf,
+  FAMILY_COLLECTIONS,
+  isSameValue,
+  KINDS,
+  koreanDate,
+  lastWriteOf,
+  LIMITS,
+} from "#core";
 import { isLive, keyOf } from "../../engine/state.js";
 import { refusal } from "../../utils/ApiError.js";
 
 const COUNTED = { children: "tooManyChildren", academies: "tooManyAcademies" };
-const CROWDS = [
-  ["weekly", LIMITS.weeklyEvents, "tooManyWeeklyEvents"],
-  ["onDate", LIMITS.eventsOnDate, "tooManyEventsOnDate"],
-];
-const PLACING_FIELDS = ["kind", "date", "weekdays", "startsOn", "endsOn", "forEventId"];
+const OWNERS = ["children", "events"];
+const CROWDS = {
+  weekly: [LIMITS.weeklyEvents, "tooManyWeeklyEvents"],
+  year: [LIMITS.weeklyEventsInYear, "tooManyEventsInYear"],
+  date: [LIMITS.eventsOnDate, "tooManyEventsOnDate"],
+};
+const PLACING_FIELDS = ["kind", "date", "weekdays", "startsOn", "endsOn", "forEventId", "deleted"];
 const SHARING_ROOM = FAMILY_COLLECTIONS.filter((name) => !KINDS[name].bulky);
 // With its edit history, in characters. A larger record counts as several.
 const ORDINARY_ROW = 2000;
@@ -17,6 +28,8 @@ const weightOf = (row) => (isLive(row) ? (row.weight ?? 1) : 0);
 
 // What each draft has used of each kind of room: counted once, and then kept up.
 const tallies = new WeakMap();
+const crowdings = new WeakMap();
+const undoneDeletions = new WeakMap();
 
 function take(draft, { collections, valueOf, most, reason }, growth) {
   if (!tallies.has(draft)) tallies.set(draft, new Map());
@@ -56,17 +69,55 @@ function checkPast(draft, member) {
   if (draft.datedRows >= most) throw refusal("tooManyMarks");
 }
 
-// Overlaps grow with the square of a day's events. A family already past a limit can still edit.
-function checkCrowding(draft, { record }, old) {
-  if (draft.tables.events.size < LIMITS.eventsOnDate) return;
-  const stays = (name) => isSameValue(record[name], old.record[name]);
-  if (isLive(old) && PLACING_FIELDS.every(stays)) return;
+function checkCrowd(key, count) {
+  const [most, reason] = CROWDS[key.split(" ")[0]];
+  if (count > most) throw refusal(reason);
+}
+
+/**
+ * Overlaps grow with the square of a day's events. A family already past a limit can still edit.
+ * Gives the counts that saving the record changes.
+ */
+function checkCrowding(draft, record, old) {
+  if (draft.tables.events.size < LIMITS.eventsOnDate) return [];
+  if (old && PLACING_FIELDS.every((name) => isSameValue(record[name], old.record[name]))) return [];
   const { events } = draft.data;
   const today = koreanDate(draft.now);
-  const after = crowdingOf([...events.filter(({ id }) => id !== record.id), record], today);
-  for (const [name, most, reason] of CROWDS) {
-    if (after[name] > most && after[name] > crowdingOf(events, today)[name]) throw refusal(reason);
+  if (!crowdings.has(draft)) crowdings.set(draft, crowdingOf(events, today));
+  return [...crowdingAddedBy(record, events, today)].map(([key, added]) => {
+    const count = (crowdings.get(draft).get(key) ?? 0) + added;
+    if (added > 0 && !record.deleted) checkCrowd(key, count);
+    return [key, count];
+  });
+}
+
+function checkCount({ data }, { collection, record: { seriesId } }) {
+  if (collection in COUNTED && data[collection].length >= LIMITS[collection]) {
+    throw refusal(COUNTED[collection]);
   }
+  const segments = seriesId ? data.events.filter((event) => event.seriesId === seriesId) : [];
+  if (segments.length >= LIMITS.segments) throw refusal("tooManySegments");
+}
+
+/** Undoing a deletion brings back what went with it, whose room may have been taken since. */
+function checkReturning(draft, { deletedAt }) {
+  const undone = new Set(undoneDeletions.get(draft));
+  if (undone.has(deletedAt)) return;
+  undone.add(deletedAt);
+  const gone = SHARING_ROOM.flatMap((name) =>
+    [...draft.tables[name].values()].filter((row) => undone.has(row.deletedAt) && row.writes),
+  );
+  if (gone.some((row) => lastWriteOf(row.writes, ["deleted"])?.withOwner)) {
+    const used = sumOver(draft, SHARING_ROOM, weightOf);
+    const needed = gone.reduce((sum, row) => sum + (row.weight ?? 1), 0);
+    if (used + needed > LIMITS.records) throw refusal("tooManyRecords");
+    const events = gone
+      .filter(({ collection }) => collection === "events")
+      .map(({ record }) => ({ ...record, deleted: false }));
+    const counts = crowdingOf([...draft.data.events, ...events], koreanDate(draft.now));
+    for (const [key, count] of counts) checkCrowd(key, count);
+  }
+  undoneDeletions.set(draft, undone);
 }
 
 /** The row with its `weight`, if there is room for it. A guardian's marks have room of their own. */
@@ -85,11 +136,13 @@ export function fitted(draft, member, row) {
 
   const weight = Math.ceil(JSON.stringify(row).length / ORDINARY_ROW);
   const weighed = weight === 1 ? row : { ...row, weight };
-  const isAdded = isLive(row) && !isLive(old);
-  if (isAdded && collection in COUNTED && draft.data[collection].length >= LIMITS[collection]) {
-    throw refusal(COUNTED[collection]);
+  if (isLive(row) && !isLive(old) && (collection in COUNTED || row.record.seriesId)) {
+    checkCount(draft, row);
   }
-  if (collection === "events" && isLive(row)) checkCrowding(draft, row, old);
+  if (isLive(row) && old?.writes && !isLive(old) && OWNERS.includes(collection))
+    checkReturning(draft, old);
+  const counts = collection === "events" ? checkCrowding(draft, row.record, old) : [];
   take(draft, parentsRoom(collection), weightOf(weighed) - weightOf(old));
+  for (const [key, count] of counts) crowdings.get(draft).set(key, count);
   return weighed;
 }
