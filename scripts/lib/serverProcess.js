@@ -1,15 +1,19 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
+import { ROOT } from "./project.js";
 
 const ENTRY = fileURLToPath(new URL("./serverProcess.child.js", import.meta.url));
 
 /**
  * Starts the backend in a process of its own, on loopback, with only the settings in `env`.
- * `wrapper` is a command to run it through.
+ * `wrapper` is a command to run it through, and `root` the checkout whose server it is.
  */
-export async function startServerProcess(env, { startTime = Date.now(), wrapper = [] } = {}) {
-  const [command, ...args] = [...wrapper, process.execPath, ENTRY, startTime - Date.now()];
+export async function startServerProcess(
+  env,
+  { startTime = Date.now(), wrapper = [], root = ROOT } = {},
+) {
+  const [command, ...args] = [...wrapper, process.execPath, ENTRY, startTime - Date.now(), root];
   const child = spawn(command, args, {
     env: { PATH: process.env.PATH, PORT: "0", RATE_LIMITS: "off", ...env },
     stdio: ["ignore", "inherit", "pipe", "ipc"],
@@ -37,6 +41,9 @@ export async function startServerProcess(env, { startTime = Date.now(), wrapper 
     errors: () => errors,
     setNow: (ms) => ask({ offset: ms - Date.now() }),
     peakMegabytes: async () => (await ask({})).peakMegabytes,
+    cpuMs: async () => (await ask({})).cpuMs,
+    /** How long the main thread was held at most since the last call. */
+    longestHoldMs: async () => (await ask({ watch: true })).longestHoldMs,
     async kill() {
       child.kill("SIGKILL");
       await exited;
