@@ -12,8 +12,8 @@ export const LIMITS = {
   pastDays: 120_000,
   guardianMarks: 2000,
   notices: 100,
-  // Half an inbox, so that they never push out the ride notice of the edit that caused them.
-  problemNotices: 50,
+  // The soonest overlaps that are announced at once, and as many uncovered rides.
+  problemNotices: 45,
   listEntries: 1200,
   text: 200,
   changesPerCall: 500,

@@ -6,7 +6,7 @@ import { settleMakeups } from "../sync/makeups.js";
 import { settleOrphans } from "../sync/orphans.js";
 import { notifyLostEdits } from "./lostEdits.js";
 import { withdrawOutdatedReminders } from "./outdatedReminders.js";
-import { announceProblems, noteProblems } from "./problemNotices.js";
+import { announceProblems, collectProblems } from "./problemNotices.js";
 import { announceRideChanges, noteRideChanges, updateUnseenRides } from "./rideNotices.js";
 
 /** The dates to check, and those that only the records' earlier versions named. */
@@ -23,17 +23,20 @@ function datesOf(draft, today) {
 async function writeScheduleNotices(draft) {
   const today = koreanDate(draft.now);
   const plan = (data) => plannerFrom({ data, now: draft.now }, today, { keptDays: 1 });
+  await breathe();
   const after = plan(draft.data);
   await breathe();
   const before = draft.author && plan(draft.before);
-  const [problems, rideChanges] = [new Map(), new Map()];
+  await breathe();
+  const problems = collectProblems(draft, after, before);
+  const rideChanges = new Map();
   for (const date of datesOf(draft, today)) {
     await breathe();
-    noteProblems(problems, after, date);
+    problems.note(date);
     if (before) noteRideChanges(rideChanges, draft, [before, after], date);
   }
   await announceRideChanges(draft, rideChanges);
-  await announceProblems(draft, problems, { plus: after.plus });
+  await announceProblems(draft, problems.found, { plus: after.plus });
 }
 
 const mayBeRideNotice = ({ collection, record }) =>
@@ -41,7 +44,7 @@ const mayBeRideNotice = ({ collection, record }) =>
 
 /** Writes the notices that a transaction's changes call for, whoever made them, as part of it. */
 export async function writeFollowUpNotices(draft) {
-  notifyLostEdits(draft, [...settleMakeups(draft), ...(await settleOrphans(draft))]);
+  notifyLostEdits(draft, [...(await settleMakeups(draft)), ...(await settleOrphans(draft))]);
   if (draft.touches(PLANNER_COLLECTIONS)) await writeScheduleNotices(draft);
   await withdrawOutdatedReminders(draft);
   await notifyDoneRides(draft);

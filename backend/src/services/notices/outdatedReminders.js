@@ -1,3 +1,4 @@
+import { breathe } from "../../utils/breathe.js";
 import { withdrawNotice } from "./inbox.service.js";
 
 /** How the ids of the reminders that this change ends go on, after their type and member. */
@@ -23,5 +24,6 @@ export async function withdrawOutdatedReminders(draft) {
   for (const { id, type, memberId, read } of draft.data.notifications) {
     const isEnded = (start) => id.startsWith(`${type}:${memberId}:${start}`);
     if (!read && ended.some(isEnded)) withdrawNotice(draft, id);
+    await breathe();
   }
 }

@@ -16,17 +16,42 @@ import { withdrawNotice } from "./inbox.service.js";
 
 const ANNOUNCED_ID = "overlaps";
 const TYPES = ["overlap", "uncovered"];
-// The soonest. Later ones are announced as these are fixed or pass.
-const MOST_PROBLEMS = LIMITS.problemNotices;
+// Of each type. Together they fit an inbox, with the ride notice of the edit that caused them.
+const MOST_SOONEST = LIMITS.problemNotices;
+const MOST_CAUSED = 4;
+const MOST_FOLLOWED = 200;
+
+const typeOf = (problem) => (isUncovered(problem) ? "uncovered" : "overlap");
 
 const concerns = (member, problem) => member.role === "parent" || problem.memberId === member.id;
 
-/** Adds a day's problems to `found`, which holds each one's first date by its key. */
-export function noteProblems(found, planner, date) {
-  if (found.size >= MOST_PROBLEMS) return;
-  for (const problem of problemsOn(planner, date)) {
-    if (problem.type !== "child" && !found.has(problem.key)) found.set(problem.key, problem);
+/**
+ * `note(date)` adds a day's problems to `found`, which holds each one's first date by its key. Of very
+ * many it takes the soonest, those already announced, and those that the plan `before` did not have.
+ * The others are announced as these are fixed or pass.
+ */
+export function collectProblems(draft, planner, before) {
+  const announced = draft.get(INTERNAL, ANNOUNCED_ID)?.dates ?? {};
+  const found = new Map();
+  const tallies = { overlap: { all: 0, caused: 0 }, uncovered: { all: 0, caused: 0 } };
+
+  function note(date) {
+    let oldKeys;
+    const isCaused = ({ key }) =>
+      before && !(oldKeys ??= new Set(problemsOn(before, date).map((old) => old.key))).has(key);
+    for (const problem of problemsOn(planner, date)) {
+      if (problem.type === "child" || found.has(problem.key)) continue;
+      const tally = tallies[typeOf(problem)];
+      if (tally.all >= (problem.key in announced ? MOST_FOLLOWED : MOST_SOONEST)) {
+        if (tally.caused >= MOST_CAUSED || !isCaused(problem)) continue;
+        tally.caused += 1;
+      }
+      tally.all += 1;
+      found.set(problem.key, problem);
+    }
   }
+
+  return { found, note };
 }
 
 const noticesAbout = (draft, tag) =>
@@ -36,7 +61,7 @@ const noticesAbout = (draft, tag) =>
   );
 
 function noticeOf(draft, memberId, problem) {
-  const type = isUncovered(problem) ? "uncovered" : "overlap";
+  const type = typeOf(problem);
   return { memberId, type, params: problemParams(draft.data, problem), date: problem.date };
 }
 
@@ -51,12 +76,12 @@ async function redate(draft, tag, notice, isSooner) {
   }
 }
 
-/** Squares the members' inboxes with what `noteProblems` has found. */
+/** Squares the members' inboxes with what `collectProblems` has found. */
 export async function announceProblems(draft, found, { plus, quiet = false }) {
   const today = koreanDate(draft.now);
   const note = draft.get(INTERNAL, ANNOUNCED_ID);
   const known = new Set(note?.announced);
-  const problems = [...found.values()].slice(0, MOST_PROBLEMS);
+  const problems = [...found.values()];
   const announced = [];
   const dates = {};
 
@@ -87,7 +112,10 @@ export async function announceProblems(draft, found, { plus, quiet = false }) {
   }
 
   if (known.size > 0) await draft.load(["notifications"]);
-  for (const tag of known) for (const { id } of noticesAbout(draft, tag)) withdrawNotice(draft, id);
+  for (const tag of known) {
+    for (const { id } of noticesAbout(draft, tag)) withdrawNotice(draft, id);
+    await breathe();
+  }
   if (note || announced.length > 0) {
     draft.put(INTERNAL, ANNOUNCED_ID, { announced: announced.sort(), dates });
   }
@@ -97,9 +125,9 @@ export async function announceProblems(draft, found, { plus, quiet = false }) {
 export async function checkProblems(draft, { quiet }) {
   const today = koreanDate(draft.now);
   const planner = plannerFrom(draft, today, { keptDays: 1 });
-  const found = new Map();
+  const { found, note } = collectProblems(draft, planner);
   for (const date of datesToCheck(draft.data, today)) {
-    noteProblems(found, planner, date);
+    note(date);
     await breathe();
   }
   await announceProblems(draft, found, { plus: planner.plus, quiet });

@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { earliestMakeupDate, isMissed, koreanDate, lastWriteOf } from "#core";
 import { parseInput } from "../../utils/ApiError.js";
+import { breathe } from "../../utils/breathe.js";
 import { setDeleted } from "./orphans.js";
 
 /** Refuses an edit that dates a make-up in the past and before its absence. */
@@ -35,17 +36,20 @@ function surplusOf(draft, absenceId) {
 }
 
 /** Leaves each absence one make-up at most. Returns the bookings that this loses. */
-export function settleMakeups(draft) {
+export async function settleMakeups(draft) {
   const rows = draft.changedRows.filter(({ collection }) =>
     ["events", "exceptions", "absences"].includes(collection),
   );
   const winner = { memberId: draft.author?.id };
-  return [...new Set(rows.flatMap((row) => absenceIdsOf(draft, row)))]
-    .flatMap((absenceId) => surplusOf(draft, absenceId))
-    .map(({ id, date, start, end }) => {
+  const losses = [];
+  for (const absenceId of new Set(rows.flatMap((row) => absenceIdsOf(draft, row)))) {
+    for (const { id, date, start, end } of surplusOf(draft, absenceId)) {
       const row = draft.row("events", id);
       setDeleted(draft, row, true, winner);
       const loser = lastWriteOf(row.writes, ["date"]);
-      return { collection: "events", id, loser, winner, fields: { date, start, end } };
-    });
+      losses.push({ collection: "events", id, loser, winner, fields: { date, start, end } });
+    }
+    await breathe();
+  }
+  return losses;
 }

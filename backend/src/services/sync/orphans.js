@@ -9,6 +9,7 @@ import {
   ownerOf,
 } from "#core";
 import { isLive } from "../../engine/state.js";
+import { breathe } from "../../utils/breathe.js";
 
 const OWNERS = ["children", "academies", "events", "members"];
 
@@ -51,12 +52,13 @@ function lossesOf(draft, row, owner) {
   }));
 }
 
-function settle(draft, rows) {
+async function settle(draft, rows) {
   const segments = draft.data.events.filter((event) => event.childId && event.seriesId);
   const losses = [];
   let moved = false;
   for (const row of rows) {
     if (!isLive(row) && !deletionOf(row)?.withOwner) continue;
+    await breathe();
     const link = ownerOf(row.collection, row.record, segments);
     const owner = link && draft.row(link.collection, link.id);
     if (!owner || (isLive(row) ? isLive(owner) : !isRestored(draft, owner))) continue;
@@ -78,11 +80,11 @@ export async function settleOrphans(draft) {
     OWNED_COLLECTIONS.filter((name) => hasAcademy || name !== "payments").flatMap((name) => [
       ...draft.tables[name].values(),
     ]);
-  let round = settle(draft, owners.length > 0 ? allRows() : edited);
+  let round = await settle(draft, owners.length > 0 ? allRows() : edited);
   const losses = [...round.losses];
   // A class that goes takes its rides, and those their marks.
   while (round.moved) {
-    round = settle(draft, allRows());
+    round = await settle(draft, allRows());
     losses.push(...round.losses);
   }
   return losses;
