@@ -2,7 +2,7 @@
 // `file` is the screen's route file in mobile/app.
 const button = (name) => (page) => page.getByRole("button", { name }).first();
 const tab = (name) => (page) => page.getByRole("tab", { name });
-const marked = (testId) => (page) => page.getByTestId(testId);
+const marked = (testId) => (page) => page.getByTestId(testId).filter({ visible: true });
 
 export const SCREENS = [
   ["(tabs)/index", "/more", tab("Today")],
