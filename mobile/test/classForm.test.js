@@ -96,3 +96,12 @@ test("a vacation course added inside a break is on", async () => {
   await press("Save");
   expect(dayOf(march(17))).toEqual(["Swim 16:00-17:00"]);
 });
+
+test("dates need no year: the first day may have passed, and the last is still to come", async () => {
+  await fillClass();
+  await type("First day", "0302");
+  await type("Last day (optional)", "2/28");
+  expect(screen.getByText("Mon 28 Feb 2028")).toBeTruthy();
+  await press("Save");
+  expect(stored().events).toMatchObject([{ startsOn: march(2), endsOn: "2028-02-28" }]);
+});

@@ -3,6 +3,7 @@ export * from "./colors.js";
 export * from "./errorText.js";
 export * as field from "./fields.js";
 export * from "./limits.js";
+export * from "./meantDate.js";
 export * from "./meantTime.js";
 export * from "./membership.js";
 export * from "./owners.js";

@@ -24,7 +24,7 @@ export default function Field({ label, aside, hint, error, children }) {
     <View style={styles.field}>
       {label ? (
         <View style={styles.head}>
-          <Text variant="label" style={styles.half}>
+          <Text variant="label" style={styles.label}>
             {label}
           </Text>
           {aside ? (
@@ -47,7 +47,8 @@ export default function Field({ label, aside, hint, error, children }) {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  head: { flexDirection: "row", gap: space.xs },
+  head: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
+  label: { flexGrow: 1, flexShrink: 1 },
   pair: { flexDirection: "row", gap: space.sm },
   half: { flex: 1, minWidth: 0 },
 });

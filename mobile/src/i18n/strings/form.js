@@ -1,6 +1,7 @@
 export default {
   en: {
     readAs: "= {{time}}",
+    dateExample: "e.g. 0722",
     useTime: "Use {{time}}",
     doubt: {
       dawn: "That is before dawn.",
@@ -10,6 +11,7 @@ export default {
   },
   ko: {
     readAs: "= {{time}}",
+    dateExample: "예: 0722",
     useTime: "{{time}} 입력",
     doubt: {
       dawn: "새벽 시간이에요.",

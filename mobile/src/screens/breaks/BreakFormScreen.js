@@ -1,7 +1,6 @@
 import {
   findRecord,
   isDate,
-  parseDate,
   removeRecord,
   saveBreak,
   schoolEventsIn,
@@ -36,8 +35,8 @@ function SchoolEventsOffer({ control, pupils }) {
   const { t } = useText();
   const data = useFamilyData();
   const values = useWatch({ control });
-  const from = parseDate(values.from);
-  const to = isDate(parseDate(values.to)) ? parseDate(values.to) : from;
+  const { from } = values;
+  const to = isDate(values.to) ? values.to : from;
   if (!isDate(from)) return null;
   const titles = targetsOf(values, { pupils })
     .flatMap(({ eventId }) => schoolEventsIn(data, { eventId, from, to }))

@@ -74,7 +74,9 @@ function MoreCard({ control, hasFirstDay }) {
       {repeats && hasFirstDay ? (
         <DateField control={control} name="startsOn" label={t("event.startsOn")} />
       ) : null}
-      {repeats ? <DateField control={control} name="endsOn" label={t("event.endsOn")} /> : null}
+      {repeats ? (
+        <DateField control={control} name="endsOn" upcoming label={t("event.endsOn")} />
+      ) : null}
       <LocationField
         label={t("event.location")}
         value={field.value}

@@ -3,7 +3,6 @@ import {
   addDays,
   busySpanDuring,
   isDate,
-  parseDate,
   toMinutes,
   weekdayOf,
 } from "@family-planner/core";
@@ -14,10 +13,10 @@ import { ONCE } from "./formValues";
 
 /** The event's next time on each of its weekdays, as far as the form has been filled. */
 function nextTimes(values, from) {
-  const first = [from, parseDate(values.startsOn)].filter(isDate).sort().pop();
+  const first = [from, values.startsOn].filter(isDate).sort().pop();
   const dates =
     values.repeat === ONCE
-      ? [parseDate(values.date)].filter(isDate)
+      ? [values.date].filter(isDate)
       : values.weekdays.map((weekday) => addDays(first, (weekday - weekdayOf(first) + 7) % 7));
   return dates.map((date) => {
     const byWeekday = values.timesDiffer && values.repeat !== ONCE;
