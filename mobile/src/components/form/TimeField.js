@@ -25,10 +25,19 @@ function Doubt({ why, offer, onAccept }) {
 
 /**
  * The box shows what is being typed, while the form already holds the time that it means, since
- * Save does not leave the field. An end names its start field in `after`. `literal` is for times
- * that are often early, such as an alarm.
+ * Save does not leave the field. An end names its start field in `after`. A `morning` time is
+ * not doubted for being one. `literal` is for times that may be before dawn, such as an alarm.
  */
-export default memo(function TimeField({ control, name, label, hint, after, literal, ...props }) {
+export default memo(function TimeField({
+  control,
+  name,
+  label,
+  hint,
+  after,
+  literal,
+  morning,
+  ...props
+}) {
   const { t } = useText();
   const { field, fieldState } = useController({ control, name });
   const { ref, onChange, onBlur } = field;
@@ -59,7 +68,8 @@ export default memo(function TimeField({ control, name, label, hint, after, lite
 
   const shown = entry?.typing ? typed : value;
   const doubt = doubtAbout(value, typed);
-  const isRaised = doubt?.why === "midnight" || (doubt && !literal && !after);
+  const isStart = !literal && !after;
+  const isRaised = { midnight: true, dawn: isStart, evening: isStart && !morning }[doubt?.why];
   return (
     <Field
       label={label}

@@ -109,7 +109,7 @@ function BellForm({ child }) {
         <TimeField
           control={control}
           name="bell.firstPeriod"
-          literal
+          morning
           label={t("child.bell.firstPeriod")}
         />
         <FieldPair>

@@ -20,7 +20,7 @@ export default function DayTimesSheet({ item: { eventId, start, end }, date, onC
   return (
     <Sheet title={t("event.school.changeHours")} onClose={onClose}>
       <FieldPair>
-        <TimeField control={control} name="start" literal label={t("event.start")} />
+        <TimeField control={control} name="start" morning label={t("event.start")} />
         <TimeField control={control} name="end" after="start" label={t("event.end")} />
       </FieldPair>
       <Button title={t("common.save")} onPress={handleSave} />
