@@ -3,6 +3,7 @@ import {
   chips,
   choose,
   dayOf,
+  go,
   march,
   openWeek,
   record,
@@ -16,8 +17,6 @@ import { field, press, stored, type } from "./support/forms";
 
 async function fillClass(records = [], options) {
   await openWeek("/event/add?childId=ann&start=16:00", records, options);
-  await choose("Kind", "Academy");
-  await choose("Repeat", "Every week");
   await type("Academy name", "Swim");
   await type("End", "5");
 }
@@ -104,4 +103,27 @@ test("dates need no year: the first day may have passed, and the last is still t
   expect(screen.getByText("Mon 28 Feb 2028")).toBeTruthy();
   await press("Save");
   expect(stored().events).toMatchObject([{ startsOn: march(2), endsOn: "2028-02-28" }]);
+});
+
+test("a course added on a day of a coming break starts then, and is on", async () => {
+  const vacation = record("breaks", "spring", { from: march(15), to: march(26) });
+  await openWeek(`/event/add?childId=ann&date=${march(15)}&start=10:00&end=11:00`, [vacation]);
+  await type("Academy name", "Swim");
+  await press("Mon–Fri");
+  await press("Save");
+  expect([12, 15, 26].map((day) => dayOf(march(day)).length)).toEqual([0, 1, 1]);
+});
+
+test("after one child's appointment, the next form is a weekly class for whoever is tapped", async () => {
+  await openWeek("/event/add?childId=ann&start=15:00&end=15:30", []);
+  await choose("Kind", "Other");
+  await choose("Repeat", "One day");
+  await type("Title", "Dentist");
+  await press("Save");
+  await go("/event/add?start=16:00&end=17:00");
+  await choose("Child", "Ben");
+  await type("Academy name", "Swim");
+  await press("Save");
+  const classes = stored().events.filter(({ title }) => title === "Swim");
+  expect(classes).toMatchObject([{ childId: "ben", weekdays: [3] }]);
 });

@@ -13,7 +13,7 @@ import DraftProblem from "./form/DraftProblem";
 import EventFields from "./form/EventFields";
 import { eventFormSchema } from "./form/formValues";
 import showFirstError from "./form/showFirstError";
-import { blankValues, nextValues, remember, rideValues } from "./form/startingValues";
+import { blankValues, nextValues, rideValues } from "./form/startingValues";
 import useFollowedClass from "./form/useFollowedClass";
 
 function NewEventForm({ initialValues, link, from, onAddAnother }) {
@@ -37,7 +37,6 @@ function NewEventForm({ initialValues, link, from, onAddAnother }) {
     form.handleSubmit((checked) => {
       const values = form.getValues();
       saveWithUndo(changesFor(checked, values, newId), t("event.saved", checked));
-      if (!link) remember(values);
       next(nextValues(values, checked));
     }, showFirstError);
 

@@ -33,7 +33,9 @@ function WhatCard({ form, isNew, lesson }) {
           control={control}
           name="childId"
           label={t("event.child")}
-          hint={kind === "ride" && childIds.length > 1 ? t("event.oneCar") : undefined}
+          hint={
+            childIds.length > 1 ? t(kind === "ride" ? "event.oneCar" : "event.forEach") : undefined
+          }
           options={children.map(({ id, name, color }) => ({ value: id, title: name, color }))}
           onChosen={keepOnlyLast}
         />

@@ -1,5 +1,6 @@
 // What the form for a new event starts with.
 import {
+  addDays,
   classWeekdays,
   LAST_MINUTE,
   RIDE_MINUTES,
@@ -10,25 +11,22 @@ import {
   weekdayOf,
 } from "@family-planner/core";
 import { NO_RIDES } from "./classRides";
-import { ONCE, valuesOf } from "./formValues";
+import { valuesOf } from "./formValues";
 
-const REMEMBERED = ["childId", "kind", "mode", "driverMemberId", "travelMinutes"];
-
-/** A week is entered in one sitting, so each new form starts from the last one saved. */
-let lastSaved = {};
-
-export function remember(values) {
-  lastSaved = Object.fromEntries(REMEMBERED.map((name) => [name, values[name]]));
-  if (values.repeat === ONCE) lastSaved.repeat = ONCE;
-}
-
-/** The last form's choices, under whatever the link gave. */
-export function blankValues({ childId, start, end }, days, { children, members }) {
-  const values = { ...valuesOf({ start, end }, days), ...lastSaved };
-  const wanted = childId ? [childId] : values.childId;
-  const known = children.filter(({ id }) => wanted.includes(id) || children.length === 1);
-  const driver = members.find(({ id }) => id === values.driverMemberId);
-  return { ...values, childId: known.map(({ id }) => id), driverMemberId: driver?.id ?? null };
+/**
+ * What the link gave. A class added on a day of the coming week is already running. One added
+ * further ahead, or inside a break, is a new term's or a vacation's, and starts on that day.
+ */
+export function blankValues({ childId, start, end }, days, { children, breaks }) {
+  const { date, today } = days;
+  const known = children.filter(({ id }) => id === childId || children.length === 1);
+  const startsThen =
+    date >= addDays(today, 7) || breaks.some(({ from, to }) => from <= date && date <= to);
+  return {
+    ...valuesOf({ start, end }, days),
+    ...(startsThen && { startsOn: date }),
+    childId: known.map(({ id }) => id),
+  };
 }
 
 /** The next event of the same days, which starts as the saved one ends. */
