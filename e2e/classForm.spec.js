@@ -3,35 +3,42 @@ import { button, child, choose, ride, shown, textbox, weekly } from "./support/t
 
 test.beforeEach(({ family }) => family.mom.api.save([child("ann", "Ann"), child("ben", "Ben")]));
 
-test("a new academy with two rides, and times that differ by weekday, takes at most 8 taps", async ({
-  family,
-  mom,
-}) => {
-  await mom.evaluate(() => {
-    globalThis.taps = 0;
-    globalThis.addEventListener("pointerdown", () => globalThis.taps++, true);
-  });
-  await button(mom, "Add event").click();
-  await choose(mom, "Child", "Ben");
-  await textbox(mom, "Academy name").fill("Taekwondo");
-  await button(mom, "Tue, Thu").click();
-  await textbox(mom, "Start").fill("430");
-  await textbox(mom, "End").fill("530");
-  await mom.getByRole("switch", { name: "Times differ by weekday" }).click();
-  await textbox(mom, "Thursday End").fill("6");
-  await choose(mom, "Getting there", "Shuttle");
-  await choose(mom, "Getting back", "아빠 drives");
-  await button(mom, "Save").click();
-  expect(await mom.evaluate(() => globalThis.taps)).toBeLessThanOrEqual(8);
+// The weekday chips to tap (Wednesday starts chosen), and Thursday's own end if it has one.
+for (const [days, chips, ownEnd] of [
+  ["Thursday and Saturday", ["Wednesday", "Thursday", "Saturday"]],
+  ["Monday and Thursday, at different times", ["Mon, Thu"], "18:00"],
+  ["Tuesday, Thursday and Saturday, at different times", ["Tue, Thu", "Saturday"], "18:00"],
+]) {
+  test(`a new academy with two rides takes at most 8 taps: ${days}`, async ({ family, mom }) => {
+    await mom.evaluate(() => {
+      globalThis.taps = 0;
+      globalThis.addEventListener("pointerdown", () => globalThis.taps++, true);
+    });
+    await button(mom, "Add event").click();
+    await choose(mom, "Child", "Ben");
+    await textbox(mom, "Academy name").fill("Taekwondo");
+    for (const chip of chips) await button(mom, chip).click();
+    await textbox(mom, "Start").fill("430");
+    await textbox(mom, "End").fill("530");
+    if (ownEnd) {
+      await mom.getByRole("switch", { name: "Times differ by weekday" }).click();
+      await textbox(mom, "Thursday End").fill(ownEnd);
+    }
+    await choose(mom, "Getting there", "Shuttle");
+    await choose(mom, "Getting back", "아빠 drives");
+    await textbox(mom, "Memo (optional)").fill("Back gate");
+    await button(mom, "Save").click();
+    expect(await mom.evaluate(() => globalThis.taps)).toBeLessThanOrEqual(8);
 
-  await expect.poll(() => family.dad.api.get("/events")).toHaveLength(3);
-  await mom.goto("/?date=2027-03-11");
-  await expect(shown(mom, "day-list").getByRole("button")).toContainText([
-    /To Taekwondo\s*Ben · Shuttle\s*16:10/,
-    /Taekwondo.*16:30\s*–18:00/,
-    /From Taekwondo\s*Ben · 아빠 drives.*18:00/,
-  ]);
-});
+    await expect.poll(() => family.dad.api.get("/events")).toHaveLength(3);
+    await mom.goto("/?date=2027-03-11");
+    await expect(shown(mom, "day-list").getByRole("button")).toContainText([
+      /To Taekwondo\s*Ben · Shuttle.*16:10/,
+      /Taekwondo.*Back gate.*16:30/,
+      new RegExp(`From Taekwondo\\s*Ben · 아빠 drives.*${ownEnd ?? "17:30"}`),
+    ]);
+  });
+}
 
 test("a double tap on Save neither picks a scope nor reaches the screen behind", async ({
   family,

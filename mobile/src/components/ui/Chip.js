@@ -11,6 +11,7 @@ export function Chips({ scroll, children }) {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.line}

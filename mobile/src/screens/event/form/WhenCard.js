@@ -11,12 +11,15 @@ const USUAL_WEEKDAYS = [
   [1, 3, 5],
   [2, 4],
   [1, 2, 3, 4, 5],
+  [1, 3],
+  [1, 4],
+  [2, 5],
 ];
 
 function UsualWeekdays({ setValue }) {
   const { language } = useText();
   return (
-    <Chips>
+    <Chips scroll>
       {USUAL_WEEKDAYS.map((weekdays) => (
         <Chip
           key={weekdays.join()}
