@@ -51,6 +51,7 @@ describe("breaks", () => {
 test("several classes are ended at one date, with their rides", async () => {
   const others = [weekly("art", "ben", "16:00-17:00"), weekly("judo", "ben", "18:00-19:00")];
   await openWeek("/classes", [...WEEK, ...others]);
+  expect(screen.getByText("Back: 엄마")).toBeTruthy();
   await press("Choose classes to end");
   for (const name of [/^piano/, /^judo/]) {
     await act(async () => fireEvent.press(screen.getByRole("checkbox", { name })));

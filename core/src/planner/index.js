@@ -11,6 +11,7 @@ export {
   firstClassOf,
   isOnWeek,
   recordsOf,
+  driverOn,
   resolvedEvents,
   resolveSeries,
   segmentOn,

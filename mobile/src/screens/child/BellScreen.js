@@ -151,6 +151,6 @@ export default function BellScreen() {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexDirection: "row", flexWrap: "wrap", rowGap: space.sm },
+  preview: { flexDirection: "row", flexWrap: "wrap", rowGap: space.sm, columnGap: 0 },
   period: { width: "50%" },
 });

@@ -1,9 +1,10 @@
-import { formatDate, weeklyClasses } from "@family-planner/core";
+import { driverOn, formatDate, rideWeekdays, weeklyClasses } from "@family-planner/core";
 import { router } from "expo-router";
 import { useState } from "react";
+import { memberName } from "@/components/adults/adultText";
 import { itemIcon } from "@/components/day/itemText";
 import NoChildren from "@/components/NoChildren";
-import { scheduleText } from "@/components/schedule/scheduleText";
+import { mondayFirst, scheduleText } from "@/components/schedule/scheduleText";
 import { Button, Icon, IconButton, Row, Screen, Section, Text } from "@/components/ui";
 import { useFamilyData, useMe } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
@@ -16,13 +17,17 @@ function ClassRow({ lesson: { eventId, event, rides }, color, checked, onToggle 
   const text = useText();
   const { t, language } = text;
   const today = useToday();
-  const rideNotes = ["start", "end"].map((anchor) => {
-    const names = rides
-      .filter((ride) => ride.anchor === anchor)
-      .map(({ mode }) => t(`common.mode.${mode ?? "car"}`));
-    return (
-      names.length > 0 && t(`event.wayBy.${anchor}`, { modes: [...new Set(names)].join(", ") })
+  const data = useFamilyData();
+  const waysOf = (ride) => {
+    const mode = ride.mode ?? "car";
+    if (mode !== "car") return [t(`common.mode.${mode}`)];
+    return mondayFirst(rideWeekdays(data, ride, today)).map(
+      (weekday) => memberName(data.members, driverOn(ride, weekday)) ?? t("event.driverUndecided"),
     );
+  };
+  const rideNotes = ["start", "end"].map((anchor) => {
+    const ways = new Set(rides.filter((ride) => ride.anchor === anchor).flatMap(waysOf));
+    return ways.size > 0 && t(`event.wayBy.${anchor}`, { modes: [...ways].join(", ") });
   });
   const notes = [
     ...rideNotes,

@@ -18,9 +18,9 @@ function WhatCard({ form, isNew, lesson }) {
   const { t } = useText();
   const { control, setValue } = form;
   const children = useRecords("children");
-  const [kind, childIds, academyName] = useWatch({
+  const [kind, childIds, academyId] = useWatch({
     control,
-    name: ["kind", "childId", "academyName"],
+    name: ["kind", "childId", "academyId"],
   });
   const keepOnlyLast = (ids) =>
     isNew || setValue("childId", ids.length ? ids.slice(-1) : childIds, { shouldDirty: true });
@@ -55,7 +55,9 @@ function WhatCard({ form, isNew, lesson }) {
         control={control}
         name="title"
         label={t("event.title")}
-        placeholder={(kind === "academy" && academyName.trim()) || t(`event.example.${kind}`)}
+        placeholder={t(
+          kind === "academy" && !academyId ? "event.titleAsAcademy" : `event.example.${kind}`,
+        )}
       />
     </Card>
   );
