@@ -56,31 +56,6 @@ test("a double tap on Save neither picks a scope nor reaches the screen behind",
   await expect(mom).toHaveURL(/event\/piano/);
 });
 
-test("offline, two parents change different fields from the same day, and both hold", async ({
-  family,
-  mom,
-  dad,
-}) => {
-  await family.mom.api.save([weekly("piano", "ann", "16:00-17:00")]);
-  const edits = [
-    [mom, "Title", "Violin"],
-    [dad, "End", "17:30"],
-  ];
-  for (const [page] of edits) {
-    await shown(page, "item-piano").click();
-    await page.context().setOffline(true);
-  }
-  for (const [page, label, text] of edits) {
-    await button(page, "Edit").click();
-    await textbox(page, label).fill(text);
-    await button(page, "Save").click();
-    await button(page, /^From this day/).click();
-  }
-  for (const [page] of edits) await page.context().setOffline(false);
-  for (const [page] of edits)
-    await expect(shown(page, "item-piano")).toContainText(/Violin.*17:30/);
-});
-
 test("Home sick today clears one child's day and collects the make-up", async ({
   family,
   mom,

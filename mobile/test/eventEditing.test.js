@@ -216,6 +216,29 @@ describe("scopes", () => {
     expect(held()).toEqual([3, 10, 31]);
   });
 
+  test.each([
+    ["End", { end: "17:30" }, ["piano 15:00-17:30"], ["piano 16:00-17:30"]],
+    ["Friday", { weekdays: [1, 3, 5] }, ["piano 15:00-17:00"], ["piano 16:00-17:00"]],
+  ])("the other parent's new %s holds beside my row for Monday", async (_name, theirs, ...days) => {
+    await openWeek(edit("piano", 10), [piano({ weekdays: [1, 3] })]);
+    await toggle("Times differ by weekday");
+    await type("Monday Start", "3");
+    await otherPhoneSaves("events", "piano", theirs);
+    await saveFor("All days");
+    expect([15, 17].map(march).map(dayOf)).toEqual(days);
+    expect(stored().events[0].weekdays).toEqual(theirs.weekdays ?? [1, 3]);
+  });
+
+  test("my weekdays and child outlast the other parent's save", async () => {
+    await openWeek(edit("piano", 10), [piano({ weekdays: [1, 3, 5] })]);
+    await choose("Weekdays", "Friday");
+    await choose("Child", "Ben");
+    await otherPhoneSaves("events", "piano", { memo: "Books" });
+    await otherPhoneSaves("events", "piano", { memo: "Scores" });
+    await saveFor("All days");
+    expect(stored().events).toMatchObject([{ weekdays: [1, 3], childId: "ben", memo: "Scores" }]);
+  });
+
   test("the other parent's new title shows in the open form, and stays", async () => {
     await openWeek(edit("piano", 10), [piano()]);
     await type("End", "17:30");

@@ -63,6 +63,34 @@ describe("while a form is open, another phone saves a different field", () => {
     await press("Save");
     expect(unsent().map(({ fields }) => fields)).toEqual([{ briefingTime: "06:30" }]);
   });
+
+  const SPRING = { title: "봄", from: "2027-03-22", to: "2027-03-26" };
+  test.each([
+    ["academies", "piano", "/academy/piano", ["Name", "name"], "dueDay", [7, 9]],
+    ["events", "piano", "/event/edit?id=piano", ["Title", "title"], "end", ["16:45", "17:05"]],
+    [
+      "breaks",
+      "spring",
+      "/breaks/edit?id=spring",
+      ["Name (optional)", "title"],
+      "to",
+      ["2027-03-27", "2027-03-28"],
+    ],
+  ])(
+    "%s: twice over, and mine is all that is sent",
+    async (collection, id, url, [label, mine], theirs, values) => {
+      await renderApp(url, { records: [{ collection: "breaks", id: "spring", fields: SPRING }] });
+      await type(label, "Mine");
+      for (const value of values) {
+        await otherPhoneSaves(collection, id, { [theirs]: value });
+        expect(screen.getByDisplayValue(String(value))).toBeTruthy();
+      }
+      await press("Save");
+      if (collection === "events") await press(/^All days/);
+      const sent = unsent().filter((change) => change.id === id);
+      expect(sent.map(({ fields }) => fields)).toEqual([{ [mine]: "Mine" }]);
+    },
+  );
 });
 
 test("a second tap on Save adds nothing, and cannot reach the next screen", async () => {
