@@ -66,7 +66,7 @@ test("Home sick today clears one child's day and collects the make-up", async ({
     ride("home", "ann", "17:00-17:20", family.dad, { forEventId: "piano" }),
     weekly("art", "ben", "16:00-17:00"),
   ]);
-  await button(mom, "Ann").click();
+  await button(mom, "Ann").first().click();
   await button(mom, "Home sick today").click();
   await expect(button(mom, "Home sick today")).toHaveCount(0);
   await expect(shown(dad, "item-piano")).toContainText("Absent");

@@ -95,19 +95,23 @@ test("two new parents enter a three-child week with nine academies, a vacation a
   });
 
   await test.step("a vacation stops school, and the academies go on", async () => {
-    await mom.goto("/breaks/add");
-    await textbox(mom, "첫날").fill("2027.3.22");
-    await textbox(mom, "마지막 날").fill("20270326");
+    await mom.goto("/more");
+    await button(mom, /^방학/).click();
+    await button(mom, "쉬는 기간 추가").first().click();
+    await textbox(mom, "첫날").fill("3월 22일");
+    await textbox(mom, "마지막 날").fill("0326");
     await choose(mom, "쉬는 일정", "학교");
     await textbox(mom, "이름 (선택)").fill("봄 방학");
     await button(mom, "저장").click();
     await dad.goto(`/?date=${VACATION_DAY}`);
+    await expect(dad.getByText(/봄 방학/).first()).toBeVisible();
     await expect(row(dad, "학교").filter({ hasText: "쉬는 기간" })).toHaveCount(3);
     await expect(row(dad, "학교 데려오기")).toContainText("취소");
     await expect(row(dad, "피아노 학원 데려오기")).not.toContainText("취소");
   });
 
   await test.step("before a holiday, one card asks about its academies", async () => {
+    await mom.goto("/");
     await setTime("2027-05-03T08:00:00+09:00");
     await shown(mom, "holiday-question").click();
     await button(mom, "모두 쉬어요").click();
@@ -115,6 +119,7 @@ test("two new parents enter a three-child week with nine academies, a vacation a
     await button(mom, "이번만").click();
     await expect(shown(mom, "holiday-question")).toHaveCount(0);
     await dad.goto(`/?date=${CHILDRENS_DAY}`);
+    await expect(dad.getByText(/어린이날/).first()).toBeVisible();
     await expect(row(dad, "피아노 학원 데려오기")).toContainText("취소");
     await expect(row(dad, "수학 학원 데려오기")).not.toContainText("취소");
     await dad.goto(`/?date=${WEEK_AFTER}`);

@@ -1,11 +1,10 @@
 import { SAMPLE_SCHOOLS } from "../backend/src/services/school/sampleSchools.js";
 import { expect, test } from "./support/fixtures.js";
+import { button, shown, textbox } from "./support/today.js";
 
 const [SCHOOL] = SAMPLE_SCHOOLS;
 const CHILD = { name: "서연", grade: 3, classNo: 2, schoolYear: 2027, ...SCHOOL };
 
-const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
-const textbox = (page, name) => page.getByRole("textbox", { name, exact: true });
 const childrenOf = (family) => () => family.mom.api.get("/children");
 
 test("Acceptance 1: a new family adds a child with a school, and Today shows its periods", async ({
@@ -31,7 +30,7 @@ test("Acceptance 1: a new family adds a child with a school, and Today shows its
   await button(page, "Save").click();
 
   await expect(page.getByRole("tab", { name: "Today" })).toBeVisible();
-  await expect(page.getByText(/국어.*과학.*수학.*음악.*창체/)).toBeVisible();
+  await expect(shown(page, "day-list")).toContainText(/국어.*과학.*수학.*음악.*창체/);
   await expect(page.getByText("Sample data").first()).toBeVisible();
 });
 
@@ -85,10 +84,10 @@ test("bell times are corrected and confirmed", async ({ mom, family }) => {
   await mom.goto(`/child/bell?childId=${id}`);
   await textbox(mom, "First period starts").fill("850");
   await expect(mom.getByText("08:50–09:30")).toBeVisible();
-  await textbox(mom, "Wednesday").fill("1:30");
+  await textbox(mom, "Wednesday").fill("8:30");
   await button(mom, "Confirm these times").click();
   await expect(mom.getByText("The end must be after the start.")).toBeVisible();
-  await textbox(mom, "Wednesday").fill("1330");
+  await textbox(mom, "Wednesday").fill("1:30");
   await button(mom, "Confirm these times").click();
   await expect
     .poll(childrenOf(family))

@@ -67,7 +67,14 @@ describe("while a form is open, another phone saves a different field", () => {
   const SPRING = { title: "봄", from: "2027-03-22", to: "2027-03-26" };
   test.each([
     ["academies", "piano", "/academy/piano", ["Name", "name"], "dueDay", [7, 9]],
-    ["events", "piano", "/event/edit?id=piano", ["Title", "title"], "end", ["16:45", "17:05"]],
+    [
+      "events",
+      "piano",
+      "/event/edit?id=piano",
+      ["Memo (optional)", "memo"],
+      "end",
+      ["16:45", "17:05"],
+    ],
     [
       "breaks",
       "spring",
