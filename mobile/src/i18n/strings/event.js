@@ -95,7 +95,6 @@ export default {
       sameDay: "Choose another day. To change only the time, use Edit.",
       confirm: "Move",
       done: "Moved, with its rides",
-      from: "Moved from {{date}}",
     },
     deleteWhich: "Delete which days?",
     scope: {
@@ -126,7 +125,6 @@ export default {
     rideSeparately: "Ride separately this day",
     offBecause: {
       class: "This ride is off because its class is not on.",
-      moved: "Moved to {{date}}",
       holiday: "Off for {{holiday}}",
       dismissal: "School ends later than this does.",
     },
@@ -252,7 +250,6 @@ export default {
       sameDay: "다른 날을 골라 주세요. 시간만 바꾸려면 수정을 눌러 주세요.",
       confirm: "옮기기",
       done: "라이드와 함께 옮겼어요",
-      from: "{{date}}에서 옮겨 온 일정",
     },
     deleteWhich: "어느 날의 일정을 지울까요?",
     scope: {
@@ -283,7 +280,6 @@ export default {
     rideSeparately: "이날은 따로 가기",
     offBecause: {
       class: "수업이 없어서 이 라이드도 쉬어요.",
-      moved: "{{date}} 일정으로 옮겼어요",
       holiday: "공휴일이라 쉬어요 ({{holiday}})",
       dismissal: "이날은 학교가 이 일정보다 늦게 끝나요.",
     },

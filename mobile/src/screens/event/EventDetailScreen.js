@@ -14,7 +14,7 @@ import RideActions from "./RideActions";
 import SchoolFacts from "./SchoolFacts";
 import useLinkedItem from "./useLinkedItem";
 
-const EXPLAINED = ["class", "moved", "holiday", "dismissal"];
+const EXPLAINED = ["class", "holiday", "dismissal"];
 
 export default function EventDetailScreen() {
   const { t, language } = useText();
@@ -47,7 +47,6 @@ export default function EventDetailScreen() {
         <Banner
           tone="neutral"
           title={t(`event.offBecause.${item.offBecause}`, {
-            date: item.movedTo && formatDate(item.movedTo, language),
             holiday: holidayName(date, language),
           })}
         />

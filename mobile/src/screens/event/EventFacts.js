@@ -62,11 +62,6 @@ export default function EventFacts({ item, date }) {
       facts={[
         ["document-text-outline", item.memo || lesson?.memo],
         ["repeat", scheduleLines(data, item, lesson, date, text).join("\n")],
-        [
-          "swap-horizontal",
-          event.movedFromDate &&
-            t("event.move.from", { date: formatDate(event.movedFromDate, language) }),
-        ],
         ["person-outline", usualDrivers(data, item, date, language).join(" / ")],
         ["location-outline", [academy?.name, academy?.address].filter(Boolean).join(" · ")],
         [
