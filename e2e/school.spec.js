@@ -46,7 +46,7 @@ test("the form names what is missing and keeps what was typed", async ({ mom, fa
   await button(mom, /별빛샘플중학교/).click();
   await expect(button(mom, "Grade 4")).toHaveCount(0);
   await button(mom, "Save").click();
-  await expect(mom.getByText("Fill this in.")).toHaveCount(2);
+  await expect(mom.getByRole("alert")).toHaveText(["Choose one.", "Fill this in."]);
   await button(mom, "Grade 1").click();
   await textbox(mom, "Class").fill(" 4반 ");
   await button(mom, "Save").click();

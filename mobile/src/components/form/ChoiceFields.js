@@ -26,7 +26,10 @@ export const ChoiceField = memo(function ChoiceField({
   onChosen,
   scroll,
 }) {
+  const { t } = useText();
   const { field, fieldState } = useController({ control, name });
+  const error =
+    fieldState.error?.message === "required" ? { message: t("form.choose") } : fieldState.error;
   const chosen = multiple ? (field.value ?? []) : [field.value ?? null];
   const handlePress = (value) => {
     const next = multiple ? toggled(chosen, value) : value;
@@ -34,7 +37,7 @@ export const ChoiceField = memo(function ChoiceField({
     onChosen?.(next);
   };
   return (
-    <Field label={label} hint={hint} error={fieldState.error}>
+    <Field label={label} hint={hint} error={error}>
       <View role="group" aria-label={label}>
         <Chips scroll={scroll}>
           {options.map(({ value, ...chip }) => (

@@ -1,19 +1,25 @@
-import { memo } from "react";
+import { memo, useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, TextInput, View } from "react-native";
 import { colors, radius, space } from "@/theme";
 import Field from "./Field";
 
 /** A text box outside any form, such as a search box. */
-export function Input({ label, invalid, accessory, ...props }) {
+export function Input({ label, invalid, accessory, onBlur, ...props }) {
+  const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, invalid && styles.invalid]}>
+    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={colors.textMuted}
         maxFontSizeMultiplier={1.6}
         style={styles.input}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur?.();
+        }}
         {...props}
       />
       {accessory}
@@ -65,14 +71,22 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  invalid: { borderColor: colors.alert },
+  // The ring goes round the whole box, its button included.
+  focused: {
+    borderColor: colors.primary,
+    outlineColor: colors.primary,
+    outlineStyle: "solid",
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.alert, outlineColor: colors.alert },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: 46,
     paddingHorizontal: space.md,
     borderRadius: radius.control,
-    outlineColor: colors.primary,
+    outlineStyle: "solid",
+    outlineWidth: 0,
     fontSize: 16,
     color: colors.text,
   },

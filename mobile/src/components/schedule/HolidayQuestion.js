@@ -1,6 +1,7 @@
 import { answerHoliday, formatDate, holidayName, holidayQuestion } from "@family-planner/core";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { datesText } from "@/components/adults/adultText";
 import { Banner, Button, ButtonPair, Chip, Sheet, Text } from "@/components/ui";
 import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
@@ -30,7 +31,16 @@ function AnswerSheet({ title, academies, onClose }) {
     [...new Set(classes.map(({ date }) => formatDate(date, language)))].join(", ");
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <ButtonPair
+          quiet={{ ...answering(true), variant: "secondary" }}
+          main={{ ...answering(false), variant: "primary" }}
+        />
+      }
+    >
       {academies.length > 1 ? (
         <Button variant="secondary" title={t("classes.holiday.allClosed")} onPress={closeAll} />
       ) : null}
@@ -51,10 +61,6 @@ function AnswerSheet({ title, academies, onClose }) {
         </View>
       ))}
       <Text variant="caption">{t("classes.holiday.unanswered")}</Text>
-      <ButtonPair
-        quiet={{ ...answering(true), variant: "secondary" }}
-        main={{ ...answering(false), variant: "primary" }}
-      />
     </Sheet>
   );
 }
@@ -81,7 +87,7 @@ export default function HolidayQuestion({ today }) {
         icon="flag"
         title={title}
         message={t("classes.holiday.touches", {
-          date: formatDate(date, language),
+          date: datesText({ from: date, to: question.dates.at(-1) }, language),
           first: question.academies[0].academy.name,
           others: question.academies.length - 1,
           context: question.academies.length > 1 ? "several" : undefined,

@@ -7,8 +7,8 @@ import IconButton from "./IconButton";
 import { ignoreSecondTap, TapShield } from "./TapShield";
 import Text from "./Text";
 
-/** A bottom sheet, shown for as long as it is rendered. */
-export default function Sheet({ title, onClose, children }) {
+/** A bottom sheet, shown for as long as it is rendered. `footer` stays in view below a long list. */
+export default function Sheet({ title, onClose, footer, children }) {
   const { t } = useText();
   const insets = useSafeAreaInsets();
   useLayoutEffect(() => {
@@ -29,6 +29,7 @@ export default function Sheet({ title, onClose, children }) {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
       <TapShield />
@@ -50,5 +51,6 @@ const styles = StyleSheet.create({
   },
   head: { flexDirection: "row", alignItems: "center", padding: space.md, paddingLeft: space.lg },
   title: { flex: 1 },
+  footer: { borderTopWidth: 1, borderColor: colors.border, padding: space.md },
   content: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

@@ -1,6 +1,7 @@
 export default {
   en: {
     readAs: "= {{time}}",
+    choose: "Choose one.",
     dateExample: "e.g. 0722",
     useTime: "Use {{time}}",
     doubt: {
@@ -11,6 +12,7 @@ export default {
   },
   ko: {
     readAs: "= {{time}}",
+    choose: "골라 주세요.",
     dateExample: "예: 0722",
     useTime: "{{time}} 입력",
     doubt: {

@@ -16,6 +16,7 @@ import {
   useCheckedForm,
   useLeaveGuard,
 } from "@/components/form";
+import { academyOptions } from "@/components/schedule/academyOptions";
 import { Button, Card, GoneScreen, Screen, Text } from "@/components/ui";
 import { useFamilyData } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
@@ -66,9 +67,7 @@ function BreakForm({ pause }) {
     event && { value: ONE_EVENT, title: t("breaks.only", { title: event.title }) },
     { value: EVERYTHING, title: t("breaks.everything") },
     pupils.length > 0 && { value: SCHOOL, title: t("common.kind.school") },
-    ...data.academies
-      .filter(({ id, leftOn }) => id === what || !(leftOn && leftOn <= today))
-      .map(({ id, name }) => ({ value: id, title: name })),
+    ...academyOptions(data.academies, pause.academyId, today),
   ].filter(Boolean);
   const people = [
     { value: null, title: t("common.all") },
@@ -111,6 +110,7 @@ function BreakForm({ pause }) {
         <DateField control={control} name="from" label={t("breaks.from")} />
         <DateField control={control} name="to" label={t("breaks.to")} />
         <ChoiceField
+          scroll
           control={control}
           name="what"
           label={t("breaks.what")}

@@ -1,6 +1,7 @@
 import { findRecord } from "@family-planner/core";
 import { useWatch } from "react-hook-form";
 import { ChoiceField, TextField } from "@/components/form";
+import { academyOptions } from "@/components/schedule/academyOptions";
 import { useRecords } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
@@ -22,11 +23,7 @@ export default function AcademyFields({
     const name = findRecord(academies, academyId)?.name ?? "";
     setValue("title", name, { shouldDirty: true, shouldValidate: Boolean(name) });
   };
-  // The chips slide, so the event's own academy comes first.
-  const isOwn = ({ id }) => id === formState.defaultValues.academyId;
-  const options = [...academies.filter(isOwn), ...academies.filter((other) => !isOwn(other))]
-    .filter(({ id, leftOn }) => id === chosenId || !(leftOn && leftOn <= today))
-    .map(({ id, name }) => ({ value: id, title: name }));
+  const options = academyOptions(academies, formState.defaultValues.academyId, today);
 
   return (
     <>

@@ -18,9 +18,9 @@ function WhatCard({ form, isNew, lesson }) {
   const { t } = useText();
   const { control, setValue } = form;
   const children = useRecords("children");
-  const [kind, childIds, academyId] = useWatch({
+  const [kind, childIds, academyName] = useWatch({
     control,
-    name: ["kind", "childId", "academyId"],
+    name: ["kind", "childId", "academyName"],
   });
   const keepOnlyLast = (ids) =>
     isNew || setValue("childId", ids.length ? ids.slice(-1) : childIds, { shouldDirty: true });
@@ -55,9 +55,7 @@ function WhatCard({ form, isNew, lesson }) {
         control={control}
         name="title"
         label={t("event.title")}
-        placeholder={t(
-          kind === "academy" && !academyId ? "event.titleAsAcademy" : `event.example.${kind}`,
-        )}
+        placeholder={(kind === "academy" && academyName.trim()) || t(`event.example.${kind}`)}
       />
     </Card>
   );
