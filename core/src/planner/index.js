@@ -1,3 +1,4 @@
+export * from "./alikeDays.js";
 export * from "./crowding.js";
 export { canBeAccepted } from "./accepted.js";
 export * from "./availability.js";

@@ -1,13 +1,18 @@
-import { datesToCheck, koreanDate, PLANNER_COLLECTIONS } from "#core";
+import { datesToCheck, firstAlikeDates, koreanDate, PLANNER_COLLECTIONS, plannerFor } from "#core";
 import { breathe } from "../../utils/breathe.js";
 import { notifyDoneRides } from "../doneRides.js";
-import { plannerFrom } from "../school/outline.js";
+import { withOutline } from "../school/outline.js";
 import { settleMakeups } from "../sync/makeups.js";
 import { settleOrphans } from "../sync/orphans.js";
 import { notifyLostEdits } from "./lostEdits.js";
 import { withdrawOutdatedReminders } from "./outdatedReminders.js";
 import { announceProblems, collectProblems } from "./problemNotices.js";
-import { announceRideChanges, noteRideChanges, updateUnseenRides } from "./rideNotices.js";
+import {
+  announceRideChanges,
+  noteRideChanges,
+  rideChangesOn,
+  updateUnseenRides,
+} from "./rideNotices.js";
 
 /** The dates to check, and those that only the records' earlier versions named. */
 function datesOf(draft, today) {
@@ -22,18 +27,25 @@ function datesOf(draft, today) {
 /** Plans a day at a time and keeps none, so that the largest family holds neither thread nor memory. */
 async function writeScheduleNotices(draft) {
   const today = koreanDate(draft.now);
-  const plan = (data) => plannerFrom({ data, now: draft.now }, today, { keptDays: 1 });
+  const versions = [draft.data, draft.before].map((data) => withOutline(data, today));
+  const plan = (data) => plannerFor(data, draft.now, { keptDays: 1 });
   await breathe();
-  const after = plan(draft.data);
+  const after = plan(versions[0]);
   await breathe();
-  const before = draft.author && plan(draft.before);
+  const before = draft.author && plan(versions[1]);
+  await breathe();
+  const dates = datesOf(draft, today);
   await breathe();
   const problems = collectProblems(draft, after, before);
-  const rideChanges = new Map();
-  for (const date of datesOf(draft, today)) {
-    await breathe();
-    problems.note(date);
-    if (before) noteRideChanges(rideChanges, draft, [before, after], date);
+  const [changesByDate, rideChanges] = [new Map(), new Map()];
+  for (const [place, alike] of firstAlikeDates(dates, versions).entries()) {
+    if (!changesByDate.has(alike)) {
+      await breathe();
+      problems.note(alike);
+      await breathe();
+      changesByDate.set(alike, before ? rideChangesOn([before, after], alike) : []);
+    }
+    noteRideChanges(rideChanges, draft, changesByDate.get(alike), dates[place]);
   }
   await announceRideChanges(draft, rideChanges);
   await announceProblems(draft, problems.found, { plus: after.plus });

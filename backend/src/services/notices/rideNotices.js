@@ -20,20 +20,15 @@ const drivenRides = (planner, date) =>
       .map((item) => [item.eventId, item]),
   );
 
-/** Adds the rides that differ on a date between two planners to `found`, by member and change. */
-export function noteRideChanges(found, draft, [before, after], date) {
-  function note(change, ride) {
-    const driver = draft.get("members", ride.driverMemberId);
-    const isRoutine =
-      change === "moved" && driver?.role === "parent" && date > koreanDate(draft.now);
-    if (!driver || isRoutine) return;
-    if (!found.has(driver.id)) found.set(driver.id, { given: [], taken: [], moved: [] });
-    const { eventId, childId, tripId, start, title } = ride;
-    found
-      .get(driver.id)
-      [change].push({ eventId, childId, car: tripId ?? eventId, start, title, date });
-  }
-  const [oldRides, newRides] = [before, after].map((planner) => drivenRides(planner, date));
+/** Each `[change, ride]` between two planners on a date. */
+export function rideChangesOn(planners, date) {
+  const changes = [];
+  const note = (change, { driverMemberId, eventId, childId, tripId, start, title }) =>
+    changes.push([
+      change,
+      { driverMemberId, eventId, childId, car: tripId ?? eventId, start, title },
+    ]);
+  const [oldRides, newRides] = planners.map((planner) => drivenRides(planner, date));
   for (const [eventId, ride] of newRides) {
     const old = oldRides.get(eventId);
     if (old?.driverMemberId !== ride.driverMemberId) note("given", ride);
@@ -41,6 +36,19 @@ export function noteRideChanges(found, draft, [before, after], date) {
   }
   for (const [eventId, ride] of oldRides) {
     if (newRides.get(eventId)?.driverMemberId !== ride.driverMemberId) note("taken", ride);
+  }
+  return changes;
+}
+
+/** Adds those of a date's changes that are worth telling to `found`, by member and change. */
+export function noteRideChanges(found, draft, changes, date) {
+  for (const [change, ride] of changes) {
+    const driver = draft.get("members", ride.driverMemberId);
+    const isRoutine =
+      change === "moved" && driver?.role === "parent" && date > koreanDate(draft.now);
+    if (!driver || isRoutine) continue;
+    if (!found.has(driver.id)) found.set(driver.id, { given: [], taken: [], moved: [] });
+    found.get(driver.id)[change].push({ ...ride, date });
   }
 }
 

@@ -39,8 +39,7 @@ export function updateOutline(draft) {
 // An outline outlasts many edits, each of which plans from it twice.
 const unpacked = new WeakMap();
 
-/** These children's school days from a date on, giving the planner the stored ones' hours. */
-export function outlinedSchoolDays(data, childIds, from) {
+function outlinedSchoolDays(data, from) {
   const outline = findRecord(data[INTERNAL], OUTLINE_ID);
   if (!outline) return [];
   if (unpacked.get(outline)?.from !== from) {
@@ -52,15 +51,14 @@ export function outlinedSchoolDays(data, childIds, from) {
     );
     unpacked.set(outline, { from, days });
   }
-  return unpacked.get(outline).days.filter(({ childId }) => childIds.includes(childId));
+  return unpacked.get(outline).days;
 }
 
-/** A planner of the whole family for the dates from `from` on. */
-export function plannerFrom({ data, now }, from, options) {
-  const childIds = data.children.filter((child) => child.schoolCode).map(({ id }) => id);
-  return plannerFor(
-    { ...data, schoolDays: outlinedSchoolDays(data, childIds, from) },
-    now,
-    options,
-  );
-}
+/** The family's data, with as much of its school days as planning from `from` on needs. */
+export const withOutline = (data, from) => ({
+  ...data,
+  schoolDays: outlinedSchoolDays(data, from),
+});
+
+export const plannerFrom = ({ data, now }, from, options) =>
+  plannerFor(withOutline(data, from), now, options);
