@@ -9,15 +9,8 @@ const AT_KEY = "family_id = ? AND collection = ? AND day = ? AND id = ?";
 
 const keyOf = ({ collection, day = NO_DAY, id }) => [collection, day, id];
 
-/** The write with its rows as text, which passes between threads far quicker than objects do. */
-export async function packed(change) {
-  const rows = [];
-  for (const row of change.rows) {
-    rows.push([...keyOf(row), row.rev, JSON.stringify(row)]);
-    await breathe();
-  }
-  return { ...change, rows };
-}
+/** Rows as their columns, which pass between threads far quicker than objects do. */
+export const packed = (rows) => rows.map((row) => [...keyOf(row), row.rev, JSON.stringify(row)]);
 
 export function familyMethods({ get, list, run, write }) {
   const revOf = (familyId) => get("SELECT rev FROM families WHERE id = ?", familyId)?.rev ?? 0;
@@ -125,7 +118,7 @@ export function familyMethods({ get, list, run, write }) {
       ),
 
     commitPacked,
-    commit: (change) => packed(change).then(commitPacked),
+    commit: (change) => commitPacked({ ...change, rows: packed(change.rows) }),
 
     eraseFamily: (familyId, baseRev) =>
       write(() => {

@@ -4,8 +4,8 @@ import { Piscina } from "piscina";
 import { requireDatabase } from "./dataFolder.js";
 import { packed } from "./sqliteFamilies.js";
 
+const ROWS_A_MESSAGE = 500;
 const WRITES = [
-  "commitPacked",
   "eraseFamily",
   "createUser",
   "setPasswordHash",
@@ -33,12 +33,23 @@ export function withWriterThread(store, { dataDir }) {
     recordTiming: false,
   });
   const inThread = (method) => [method, (...args) => thread.run({ method, args })];
-  const writes = Object.fromEntries(WRITES.map(inThread));
+  let commits = 0;
+
+  // Copying all of a large commit at once would hold this thread, so its rows go ahead in parts.
+  async function commit({ rows, ...change }) {
+    const id = (commits += 1);
+    for (let from = 0; ; from += ROWS_A_MESSAGE) {
+      const isLast = from + ROWS_A_MESSAGE >= rows.length;
+      const args = [id, packed(rows.slice(from, from + ROWS_A_MESSAGE)), isLast && change];
+      const outcome = await thread.run({ method: "commitPart", args });
+      if (isLast) return outcome;
+    }
+  }
 
   return {
     ...store,
-    ...writes,
-    commit: (change) => packed(change).then(writes.commitPacked),
+    ...Object.fromEntries(WRITES.map(inThread)),
+    commit,
     async check() {
       // Writes to a file that was deleted still succeed, and are gone at the next start.
       requireDatabase(dataDir);

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import { koreanDate, noticeText } from "#core";
+import { combined, koreanDate, noticeText } from "#core";
 import { isLive, isLoaded, keyOf, refreshData } from "./state.js";
 
 /** One transaction's working copy of a family. The state that it starts from stays untouched. */
@@ -120,7 +120,16 @@ export class Draft {
     const key = keyOf(collection, id);
     if (this.isPast(key) && !this.#pastIds.has(id)) throw new Error("Call loadPast first.");
     this.rev += 1;
-    const stored = { ...key, rev: this.rev, record, writes, weight, deletedAt };
+    const stored = {
+      collection,
+      id,
+      day: key.day,
+      rev: this.rev,
+      record,
+      writes,
+      weight,
+      deletedAt,
+    };
     this.#changed.set(`${collection}/${id}`, stored);
     this.#touched.add(collection);
     // Adding to a collection does not need it loaded.
@@ -130,7 +139,7 @@ export class Draft {
   /** The server's own write: merges `fields` into the live record, or makes it. */
   put(collection, id, fields) {
     const current = this.get(collection, id);
-    const record = { ...current, ...fields, id };
+    const record = combined(current, fields, { id });
     if (isDeepStrictEqual(record, current)) return current;
     const writes = current && this.row(collection, id).writes;
     this.setRow({ collection, id, record, writes });

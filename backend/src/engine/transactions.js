@@ -64,7 +64,7 @@ export function createTransactions({ store, now, jobs, followUp, linksOf, onComm
     const known = isFresh ? cached : emptyState(rev, firstDay);
     const state = await extend(familyId, known, [...ALWAYS_LOADED, ...reads]);
     if (!state.data.family) throw refusal("noFamily");
-    if (keep) states.set(familyId, state);
+    if (keep && state !== cached) states.set(familyId, state);
     return state;
   }
 
@@ -78,7 +78,7 @@ export function createTransactions({ store, now, jobs, followUp, linksOf, onComm
     return store.commit({
       familyId,
       baseRev,
-      head: { ...wakes, rev: draft.rev, size: sizeOf(draft, ALWAYS_LOADED) },
+      head: { rev: draft.rev, size: sizeOf(draft, ALWAYS_LOADED), ...wakes },
       rows: draft.changedRows,
       dropped: draft.dropped,
       receipts: draft.receipts,

@@ -37,6 +37,6 @@ export async function planWakes(draft, jobs, woken) {
   for (const job of jobs) times[job.name] = await wakeOf(draft, job, woken);
   const isSame = jobs.every((job) => times[job.name] === plannedFor(draft, job));
   const plannedAt = isSame ? standingPlan(draft).plannedAt : draft.now;
-  draft.put(INTERNAL, WAKES_ID, { ...times, plannedAt });
+  if (!isSame) draft.put(INTERNAL, WAKES_ID, { plannedAt, ...times });
   return { wakeAt: Math.min(...Object.values(times)), plannedAt };
 }

@@ -2,6 +2,7 @@
 import { DAY_MS, findRecord, koreanDate, nextNoticeAt, noticesDue } from "#core";
 import { INTERNAL, ROSTER } from "../engine/state.js";
 import { plannerFrom } from "../services/school/outline.js";
+import { breathe } from "../utils/breathe.js";
 
 // Notice ids are derived, and this note lists the recent ones that are written. It is saved in the
 // same transaction, so a restart or a second process writes none again.
@@ -30,11 +31,15 @@ export default {
     if (due.length + early.length === 0) return;
     if (early.length > 0) await draft.load(["notifications"]);
     for (const { id } of early) draft.remove("notifications", id);
+    await breathe();
     const planner = plannerFrom(
       draft,
       due.map(({ date }) => date).sort()[0] ?? koreanDate(draft.now),
     );
-    for (const { params, ...notice } of due) draft.notify({ ...notice, params: params(planner) });
+    for (const { params, ...notice } of due) {
+      await breathe();
+      draft.notify({ ...notice, params: params(planner) });
+    }
     const written = [...writtenOf(draft), ...due.map(({ id, at }) => ({ id, at }))];
     draft.put(INTERNAL, WRITTEN_ID, {
       written: written.filter(({ at }) => draft.now - REMEMBERED_MS < at && at <= draft.now),

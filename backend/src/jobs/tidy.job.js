@@ -79,7 +79,10 @@ async function purgeDeleted(draft) {
   const emptied = tombstones.filter((row) => row.writes && isExpired(row) && !surplus.has(row));
   forget(draft, surplus);
   await breathe();
-  for (const { collection, id } of emptied) draft.remove(collection, id);
+  for (const { collection, id } of emptied) {
+    draft.remove(collection, id);
+    await breathe();
+  }
   await dropPastOf(draft, [...surplus, ...emptied]);
 }
 

@@ -1,3 +1,4 @@
+import { combined } from "../records/patches.js";
 import { isPlusActive } from "../records/records.js";
 import { setAcceptedAside } from "./accepted.js";
 import { busySpansOn } from "./busy.js";
@@ -51,4 +52,4 @@ export function createPlanner(records, { keptDays = Infinity } = {}) {
 }
 
 export const plannerFor = (data, nowMs, options) =>
-  createPlanner({ ...data, plus: isPlusActive(data.family, nowMs) }, options);
+  createPlanner(combined(data, { plus: isPlusActive(data.family, nowMs) }), options);

@@ -61,7 +61,7 @@ function listProblems(day, date) {
     const known = byKey.get(described.key);
     if (known && !(known.type === "travel" && type === "driver")) continue;
     const eventIds = described.items.map(({ eventId }) => eventId);
-    byKey.set(described.key, { ...described, date, type, eventIds, minutes, estimated });
+    byKey.set(described.key, { date, type, eventIds, minutes, estimated, ...described });
   }
   return [...byKey.values()].sort((a, b) => rankOf(a) - rankOf(b) || a.startMinute - b.startMinute);
 }

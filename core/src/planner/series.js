@@ -1,5 +1,5 @@
 // A series is its first event and later segments. On a date, the latest one begun stands for it.
-import { isSparse, overlaid } from "../records/patches.js";
+import { combined, isSparse, overlaid } from "../records/patches.js";
 import { addDays, mondayOf, weekdayOf, weeksBetween } from "../time/dates.js";
 
 // What a whole segment holds even when it leaves it out.
@@ -52,7 +52,7 @@ export const driverOn = (event, weekday) =>
   event.driversByWeekday?.[weekday] ?? event.driverMemberId ?? null;
 
 export function inheriting(previous, segment, first) {
-  const event = overlaid(previous, isSparse(segment) ? segment : { ...WHOLE_SEGMENT, ...segment });
+  const event = overlaid(previous, isSparse(segment) ? segment : combined(WHOLE_SEGMENT, segment));
   if (segment.date) event.weekdays = null;
   else if (segment.weekdays?.length) event.date = null;
   if (event.everyWeeks > 1) event.rhythmFrom ??= firstClassOf(first);

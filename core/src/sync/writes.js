@@ -2,7 +2,7 @@
 // `{ rev, at, deviceId, memberId, keys, before?, older? }`. `keys` are the fields that the write
 // still holds, and `before` what they were until then; the write that made the record has none.
 // `older` lists, by key and newest first, the writes that it replaced.
-import { byKey, heldValues, INHERIT, isSparse, keysOf } from "../records/patches.js";
+import { byKey, combined, heldValues, INHERIT, isSparse, keysOf } from "../records/patches.js";
 
 // A phone that has missed more writes to one field is taken to have seen the oldest that is kept.
 const MOST_OLDER_WRITES = 8;
@@ -16,17 +16,14 @@ const only = (values, keys) =>
   Object.fromEntries(Object.entries(values).filter(([key]) => keys.includes(key)));
 
 export function withoutKeys(writes, names) {
-  return writes.flatMap(({ before, older, ...write }) => {
-    const keys = write.keys.flatMap(keysOf).filter((key) => !names.includes(key));
+  return writes.flatMap((write) => {
+    const held = write.keys.flatMap(keysOf);
+    const keys = held.filter((key) => !names.includes(key));
     if (keys.length === 0) return [];
-    return [
-      {
-        ...write,
-        keys,
-        ...(before && { before: only(byKey(before), keys) }),
-        ...(older && { older: only(older, keys) }),
-      },
-    ];
+    if (keys.length === held.length && held.length === write.keys.length) return write;
+    const { before, older } = write;
+    const rest = combined(write, { keys }, before && { before: only(byKey(before), keys) });
+    return older ? combined(rest, { older: only(older, keys) }) : rest;
   });
 }
 

@@ -48,7 +48,7 @@ export function noteRideChanges(found, draft, changes, date) {
       change === "moved" && driver?.role === "parent" && date > koreanDate(draft.now);
     if (!driver || isRoutine) continue;
     if (!found.has(driver.id)) found.set(driver.id, { given: [], taken: [], moved: [] });
-    found.get(driver.id)[change].push({ ...ride, date });
+    found.get(driver.id)[change].push({ date, ...ride });
   }
 }
 
@@ -102,19 +102,26 @@ function paramsOf(draft, ridesByChange) {
 /** Takes back the unread notices of which no ride still to come is as they say. */
 async function withdrawOutdated(draft, memberIds) {
   const today = koreanDate(draft.now);
-  const planner = plannerFrom(draft, today);
+  await breathe();
+  const planner = plannerFrom(draft, today, { keptDays: MOST_RIDES });
+
+  async function anyHolds(rides, memberId, change) {
+    for (const [eventId, day] of rides) {
+      await breathe();
+      const ride = planner.item(eventId, day);
+      const drives = ride?.status === "on" && ride.driverMemberId === memberId;
+      if (drives === (change !== "taken")) return true;
+    }
+    return false;
+  }
+
   await draft.load(["notifications"]);
   for (const { id, type, read, memberId, date, params } of draft.data.notifications) {
     if (type !== "ride" || read || !memberIds.includes(memberId)) continue;
     const rides = params.rides ?? params.eventIds.map((eventId) => [eventId, date]);
     const coming = rides.filter(([, day]) => day >= today);
-    const holds = ([eventId, day]) => {
-      const ride = planner.item(eventId, day);
-      const drives = ride?.status === "on" && ride.driverMemberId === memberId;
-      return drives === (params.change !== "taken");
-    };
-    if (coming.length > 0 && !coming.some(holds)) withdrawNotice(draft, id);
-    await breathe();
+    if (coming.length > 0 && !(await anyHolds(coming, memberId, params.change)))
+      withdrawNotice(draft, id);
   }
 }
 

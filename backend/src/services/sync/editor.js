@@ -2,6 +2,7 @@
 // validate, merge, store.
 import {
   COLLECTIONS,
+  combined,
   DAY_MS,
   field,
   isSameDevice,
@@ -75,7 +76,7 @@ function applyChange(draft, member, change, applied) {
   const stored = isBare ? undefined : row;
   if (!stored && fields.deleted) return [];
 
-  const merged = mergeChange(collection, stored, { ...change, fields, rev: draft.rev + 1 });
+  const merged = mergeChange(collection, stored, { rev: draft.rev + 1, ...change, fields });
   const editedAt = Math.max(change.at, draft.now - LONGEST_BACKDATING_MS);
   const checked = checkMerged(collection, id, merged.record);
   const record = stamped(collection, stored?.record, checked, editedAt);
@@ -110,7 +111,7 @@ export async function editAs(
   const author = { memberId, deviceId, rev: draft.rev };
   draft.author = member;
   const apply = (change) => {
-    losses.push(...applyChange(draft, member, { ...change, memberId, deviceId }, applied));
+    losses.push(...applyChange(draft, member, combined(change, { memberId, deviceId }), applied));
   };
   const result = await work(apply);
   author.seenRev = Math.min(seenRev, ...applied.map((change) => change.seenRev ?? Infinity));

@@ -31,7 +31,7 @@ export async function push({ families, now }, { familyId, memberId, call, positi
       const { baseRev, seenRev, editedAt, ...change } = parseInput(changeSchema, input);
       const at = correctedTime({ editedAt: editedAt ?? sentAt, sentAt }, receivedAt);
       const seen = sharesHistory ? { baseRev: baseRev ?? 0, seenRev } : { baseRev: 0 };
-      apply({ ...change, ...seen, at });
+      apply({ at, ...change, ...seen });
       return { ok: true };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;

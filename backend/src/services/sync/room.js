@@ -1,5 +1,6 @@
 // What a family may keep. Its state must fit in memory, while its past days only take disk.
 import {
+  combined,
   crowdingAddedBy,
   crowdingOf,
   FAMILY_COLLECTIONS,
@@ -135,7 +136,7 @@ export function fitted(draft, member, row) {
   }
 
   const weight = Math.ceil(JSON.stringify(row).length / ORDINARY_ROW);
-  const weighed = weight === 1 ? row : { ...row, weight };
+  const weighed = weight === 1 ? row : combined(row, { weight });
   if (isLive(row) && !isLive(old) && (collection in COUNTED || row.record.seriesId)) {
     checkCount(draft, row);
   }

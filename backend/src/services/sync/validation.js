@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  combined,
   derivedId,
   field,
   INHERIT,
@@ -40,7 +41,7 @@ export function cleanFields(collection, fields) {
 
 /** The merged record, whole and with its defaults. */
 export function checkMerged(collection, id, merged) {
-  const record = { ...merged, ...parseInput(schemaOf(collection, merged), merged), id };
+  const record = combined(merged, parseInput(schemaOf(collection, merged), merged), { id });
   const derived = derivedId(collection, record);
   const isReserved = collection === "events" && (id.includes("@") || schoolChildId(id) !== null);
   if (derived ? derived !== id : isReserved) throw refusal("wrongId", "id");
