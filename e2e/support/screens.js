@@ -40,6 +40,7 @@ export const SCREENS = [
   ["members", "/more", button(/^Members/)],
   ["plan", "/more", button(/^Family plan/)],
   ["settings", "/more", button(/^Settings/)],
+  ["closed-phone", "/settings", button(/^Alerts with the app closed/)],
   ["account", "/more", button(/^Account/)],
   ["licences", "/more", button(/^Licences/)],
 ].map(([file, from, tap]) => ({ file, from, tap }));

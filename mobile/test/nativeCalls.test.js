@@ -1,6 +1,7 @@
 // What the app hands to the system: the calendar file, a photo, and Android's alarm question.
 import { renderApp } from "./support/renderApp";
 
+import Constants from "expo-constants";
 import { File } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
@@ -9,11 +10,13 @@ import { screen, waitFor } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
 import { Linking, Platform } from "react-native";
 
+import { expo as appConfig } from "../app.json";
 import api from "@/services/api";
 import { pickPhoto } from "@/services/scan.service";
 import { press } from "./support/forms";
 
 jest.mock("@/services/serverAddress", () => ({ SERVER_ADDRESS: "http://127.0.0.1" }));
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
   ...jest.requireActual("expo-image-picker"),
@@ -94,3 +97,28 @@ test.each([
   });
   expect((await pickPhoto()).resizedTo).toBe(resizedTo);
 });
+
+onAndroid(
+  "Android 14 is asked once for exact alarms, and Settings keeps the way there",
+  async () => {
+    Constants.expoConfig = appConfig;
+    const version = jest.spyOn(Platform, "Version", "get").mockReturnValue(33);
+    await renderApp("/");
+    expect(screen.queryByText("Briefings on the minute")).toBeNull();
+
+    version.mockReturnValue(34);
+    await renderApp("/");
+    await press("Allow");
+    await waitFor(() =>
+      expect(startActivityAsync).toHaveBeenCalledWith(
+        "android.settings.REQUEST_SCHEDULE_EXACT_ALARM",
+        { data: "package:app.familyplanner.mobile" },
+      ),
+    );
+    expect(screen.queryByText("Briefings on the minute")).toBeNull();
+
+    await renderApp("/settings");
+    await press(/^Briefings on the minute/);
+    await waitFor(() => expect(startActivityAsync).toHaveBeenCalledTimes(2));
+  },
+);

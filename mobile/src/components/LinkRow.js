@@ -15,6 +15,7 @@ const LINKS = {
   scan: { href: "/scan", icon: "scan" },
   export: { href: "/export", icon: "download" },
   arrivals: { href: "/arrivals", icon: "location" },
+  closedPhone: { href: "/closed-phone", icon: "phone-portrait" },
   members: { href: "/members", icon: "people" },
   plan: { href: "/plan", icon: "star" },
   settings: { href: "/settings", icon: "settings" },

@@ -8,6 +8,7 @@ export { default as calendar } from "./calendar";
 export { default as calendarExport } from "./calendarExport";
 export { default as child } from "./child";
 export { default as classes } from "./classes";
+export { default as closedPhone } from "./closedPhone";
 export { default as common } from "./common";
 export { default as event } from "./event";
 export { default as exams } from "./exams";

@@ -3,6 +3,7 @@ import { LANGUAGES, recordSchemas } from "@family-planner/core";
 import ArrivalToggle from "@/components/arrivals/ArrivalToggle";
 import LeaveReminderSetting from "@/components/arrivals/LeaveReminderSetting";
 import NotificationsOffBanner from "@/components/arrivals/NotificationsOffBanner";
+import { ExactAlarmRow } from "@/components/ExactAlarms";
 import { SwitchRow, TimeField, useCheckedForm, useLeaveGuard } from "@/components/form";
 import LinkRow from "@/components/LinkRow";
 import {
@@ -110,6 +111,8 @@ export default function SettingsScreen() {
           </Section>
         </>
       ) : null}
+      <LinkRow to="closedPhone" subtitle={t(`closedPhone.${settings.ntfy ? "on" : "off"}`)} />
+      <ExactAlarmRow />
       <LanguageChoice />
       <AfterFirstPaint>
         <Section title={t("more.family")}>
