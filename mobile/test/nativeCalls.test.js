@@ -1,7 +1,6 @@
 // What the app hands to the system: the calendar file, a photo, and Android's alarm question.
 import { renderApp } from "./support/renderApp";
 
-import Constants from "expo-constants";
 import { File } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
@@ -10,13 +9,17 @@ import { screen, waitFor } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
 import { Linking, Platform } from "react-native";
 
-import { expo as appConfig } from "../app.json";
 import api from "@/services/api";
 import { pickPhoto } from "@/services/scan.service";
 import { press } from "./support/forms";
 
 jest.mock("@/services/serverAddress", () => ({ SERVER_ADDRESS: "http://127.0.0.1" }));
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
+jest.mock("expo-constants", () => {
+  const actual = jest.requireActual("expo-constants");
+  const expoConfig = require("../app.json").expo;
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
   ...jest.requireActual("expo-image-picker"),
@@ -101,10 +104,10 @@ test.each([
 onAndroid(
   "Android 14 is asked once for exact alarms, and Settings keeps the way there",
   async () => {
-    Constants.expoConfig = appConfig;
     const version = jest.spyOn(Platform, "Version", "get").mockReturnValue(33);
     await renderApp("/");
     expect(screen.queryByText("Briefings on the minute")).toBeNull();
+    screen.unmount();
 
     version.mockReturnValue(34);
     await renderApp("/");
@@ -117,6 +120,7 @@ onAndroid(
     );
     expect(screen.queryByText("Briefings on the minute")).toBeNull();
 
+    screen.unmount();
     await renderApp("/settings");
     await press(/^Briefings on the minute/);
     await waitFor(() => expect(startActivityAsync).toHaveBeenCalledTimes(2));

@@ -2,7 +2,7 @@ export default {
   en: {
     on: "At once, through ntfy",
     off: "They come 15 minutes late or more",
-    why: "With this app closed, alerts come 15 minutes late at best. On Android, the free ntfy app can bring them at once.",
+    why: "With this app closed, alerts come 15 minutes late at best, and in a browser not until you open it. On Android, the free ntfy app can bring them at once.",
     iphone: "A closed iPhone still hears late",
     iphoneWhy: "Often not until you open the app. This app does not use Apple's push service.",
     switch: "Also send to ntfy",
@@ -27,7 +27,7 @@ export default {
   ko: {
     on: "ntfy로 바로 받는 중",
     off: "15분 넘게 늦을 수 있어요",
-    why: "이 앱이 꺼져 있으면 알림이 15분 넘게 늦을 수 있어요. 안드로이드에서는 무료 앱 ntfy로 바로 받을 수 있어요.",
+    why: "이 앱이 꺼져 있으면 알림이 15분 넘게 늦고, 브라우저에서는 다시 열어야 보여요. 안드로이드에서는 무료 앱 ntfy로 바로 받을 수 있어요.",
     iphone: "아이폰은 앱이 꺼져 있으면 여전히 늦어요",
     iphoneWhy: "앱을 열어야 보일 때도 많아요. 이 앱은 애플 푸시 서비스를 쓰지 않아요.",
     switch: "ntfy로도 받기",

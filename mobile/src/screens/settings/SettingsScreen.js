@@ -65,6 +65,24 @@ function NoticeTimes() {
   );
 }
 
+function Sharing() {
+  const { t } = useText();
+  const { member, settings, plus } = useMe();
+  return (
+    <Section title={t("settings.sharing")}>
+      <Card>
+        <SwitchRow
+          label={t("settings.mask")}
+          hint={t("settings.maskHint")}
+          value={settings.maskNames}
+          onChange={(maskNames) => saveSettings(member, { maskNames })}
+        />
+      </Card>
+      <LinkRow to="export" subtitle={plus ? undefined : t("plan.needed")} />
+    </Section>
+  );
+}
+
 function LanguageChoice() {
   const { t } = useText();
   const { language: chosen } = useSession();
@@ -86,7 +104,7 @@ function LanguageChoice() {
 
 export default function SettingsScreen() {
   const { t } = useText();
-  const { member, settings, isParent, plus } = useMe();
+  const { settings, isParent } = useMe();
   return (
     <Screen back title={t("more.links.settings")}>
       <NotificationsOffBanner />
@@ -98,21 +116,13 @@ export default function SettingsScreen() {
             <ArrivalToggle />
             <LinkRow to="arrivals" title={t("settings.arrivalStatus")} />
           </Section>
-          <Section title={t("settings.sharing")}>
-            <Card>
-              <SwitchRow
-                label={t("settings.mask")}
-                hint={t("settings.maskHint")}
-                value={settings.maskNames}
-                onChange={(maskNames) => saveSettings(member, { maskNames })}
-              />
-            </Card>
-            <LinkRow to="export" subtitle={plus ? undefined : t("plan.needed")} />
-          </Section>
         </>
       ) : null}
-      <LinkRow to="closedPhone" subtitle={t(`closedPhone.${settings.ntfy ? "on" : "off"}`)} />
-      <ExactAlarmRow />
+      <Section title={t("settings.delivery")}>
+        <LinkRow to="closedPhone" subtitle={t(`closedPhone.${settings.ntfy ? "on" : "off"}`)} />
+        <ExactAlarmRow />
+      </Section>
+      {isParent ? <Sharing /> : null}
       <LanguageChoice />
       <AfterFirstPaint>
         <Section title={t("more.family")}>
