@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures.js";
+import { child, ride } from "./support/today.js";
 
 /** Notices for Friday 12 March, a minute apart. */
 async function sendNotices({ context, now }, family, count) {
@@ -123,6 +124,23 @@ test("an overlap does not pop up over its own banner, and is not unread once fix
   await dad.getByRole("button", { name: /^Inbox/ }).click();
   await expect(dad.getByTestId("notice")).toContainText("No longer applies");
   await expect(dad.getByText("0 unread").last()).toBeVisible();
+});
+
+test("a pop-up goes with its cause, and none comes over the inbox", async ({ family, dad }) => {
+  await dad.getByRole("tab", { name: "More" }).click();
+  // So that it cannot go by its own timer.
+  await dad.clock.pauseAt(await dad.evaluate(() => Date.now() + 10_000));
+  await family.mom.api.save([child("ann", "Ann"), ride("home", "ann", "15:00-15:30", family.dad)]);
+  await expect(dad.getByTestId("news")).toContainText("엄마 gave you a ride");
+  await family.mom.api.patch("/events/home", { driverMemberId: family.mom.member.id });
+  await expect(dad.getByTestId("news")).toContainText("엄마 took a ride off your list");
+  await dad.clock.resume();
+
+  await dad.getByRole("button", { name: /^Inbox/ }).click();
+  await family.dad.api.patch("/events/home", { driverMemberId: null });
+  await expect(dad.getByTestId("notice").first()).toContainText("Nobody is driving");
+  await dad.clock.runFor(1000);
+  expect(await dad.getByTestId("news").count()).toBe(0);
 });
 
 test("a tap on a lost edit opens its record", async ({ backend, sample, mom }) => {

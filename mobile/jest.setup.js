@@ -43,6 +43,7 @@ jest.mock("expo-notifications", () => {
     getAllScheduledNotificationsAsync: jest.fn(async () => []),
     cancelScheduledNotificationAsync: jest.fn(async () => {}),
     cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+    getPresentedNotificationsAsync: jest.fn(async () => []),
     dismissAllNotificationsAsync: jest.fn(async () => {}),
     addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
     getLastNotificationResponse: jest.fn(() => null),

@@ -61,6 +61,18 @@ test.each([
   expect(stateOf(mom).unsent).toEqual([]);
 });
 
+test("an undone arrival leaves the other parent's lock screen", async () => {
+  const { world, mom, piano, addRide, until } = await begin();
+  const ride = await addRide("Drop-off", "14:00", "14:15");
+  const { notifications } = await world.phoneOf(world.dad, HOME);
+  const inTray = () => [...notifications.tray].some((id) => id.startsWith("arrival"));
+  await mom.does((app) => app.arriveByHand({ academyId: piano.id, eventId: ride.id }));
+  await until(inTray);
+  await mom.does((app) => app.undoArrival(stateOf(mom).lastSent));
+  await until(() => !inTray());
+  expect(notifications.shown.filter(({ id }) => id.startsWith("arrival"))).toHaveLength(1);
+});
+
 test("time to leave shows with the app closed, and follows a change of driver", async () => {
   const { world, api, mom, addRide, setTime } = await begin();
   await addRide("Drop-off", "14:55", "15:10");

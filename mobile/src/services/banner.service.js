@@ -1,12 +1,13 @@
-// Gives each new notice in the inbox its one banner.
+// Gives each new notice in the inbox its one banner, until it is read or withdrawn.
 import { findRecord, MINUTE_MS, noticeText } from "@family-planner/core";
 
 import { i18n } from "@/i18n";
 import { selectFamilyData, store } from "@/store";
 import { createMemberValue } from "./background/memberValue";
 import { linkOf } from "./notices/inApp";
+import { loadShown, shownAt } from "./notices/shownNotices";
 import { isProblemShown } from "./notices/shownProblems";
-import { askToNotify, showOnce } from "./notification.service";
+import { askToNotify, showOnce, takeDown } from "./notification.service";
 import { onSignOut } from "./session.service";
 import { isOnScreen, isReady, onWakeUp, runChores } from "./wakeup.service";
 
@@ -57,6 +58,14 @@ async function showProblems() {
   await passed.update({ ids: ids.filter((id) => findRecord(inbox, id)) });
 }
 
+/** An arrival that was undone must not stay on a lock screen. A withdrawn notice counts as read. */
+async function takeDownRead() {
+  await loadShown();
+  const { notifications } = selectFamilyData(store.getState());
+  const ids = notifications.filter(({ id, read }) => read && shownAt(id)).map(({ id }) => id);
+  if (ids.length > 0) await takeDown(ids);
+}
+
 /** Asks once, when the family has a schedule to be told about. Later it is up to Settings. */
 async function askWhenUseful() {
   await permission.load();
@@ -69,5 +78,6 @@ async function askWhenUseful() {
 
 onWakeUp(showNews);
 onWakeUp(showProblems);
+onWakeUp(takeDownRead);
 onSignOut(passed.clear);
 onWakeUp(askWhenUseful);

@@ -2,6 +2,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
+import { dropToasts } from "@/components/ui";
 import { i18n } from "@/i18n";
 import { openLink, showInApp } from "./notices/inApp";
 import { clearShown, loadShown, markShown, shownAt, unmarkShown } from "./notices/shownNotices";
@@ -68,11 +69,22 @@ export async function scheduledIds() {
   return ids.filter((id) => !(shownAt(id) <= Date.now()));
 }
 
+async function presentedIds() {
+  const presented = await Notifications.getPresentedNotificationsAsync();
+  return presented.map(({ request }) => request.identifier);
+}
+
+/** Takes these notices off the screen and out of the system's tray. */
+export async function takeDown(ids) {
+  dropToasts(ids);
+  const inTray = (await presentedIds()).filter((id) => ids.includes(id));
+  await Promise.all(inTray.map((id) => Notifications.dismissNotificationAsync(id)));
+}
+
 /** The server writes its copy at the very minute that the alarm is set for, so either may win. */
 async function cancelInTime(id) {
   await Notifications.cancelScheduledNotificationAsync(id);
-  const presented = await Notifications.getPresentedNotificationsAsync();
-  return !presented.some(({ request }) => request.identifier === id);
+  return !(await presentedIds()).includes(id);
 }
 
 /** Shows `{ id, title, body, link, relayed }` now, once. Hidden and refused, it waits. */

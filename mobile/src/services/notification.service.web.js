@@ -4,6 +4,7 @@ import { clearShown, loadShown, markShown, shownAt } from "./notices/shownNotice
 import { onSignOut } from "./session.service";
 import { isOnScreen, isReady } from "./wakeup.service";
 
+export { dropToasts as takeDown } from "@/components/ui";
 export { send } from "./notices/inApp";
 
 // A longer delay overflows, and the timer fires at once.

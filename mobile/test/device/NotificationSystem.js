@@ -14,6 +14,8 @@ export default class NotificationSystem {
   pending = new Map();
   /** Every banner so far: `{ id, title, body, data, at }`. */
   shown = [];
+  /** The ids of those that are still on the lock screen. */
+  tray = new Set();
 
   #phone;
   #channels = new Set();
@@ -30,6 +32,7 @@ export default class NotificationSystem {
     const isInFront = this.#phone.appState === "active";
     if (isInFront && !(await this.#handler?.handleNotification())?.shouldShowBanner) return;
     this.shown.push({ id: identifier, ...content, at });
+    this.tray.add(identifier);
   }
 
   fireDue(isLastMoment = false) {
@@ -89,10 +92,11 @@ export default class NotificationSystem {
         this.pending.delete(id);
       }),
       getPresentedNotificationsAsync: bridge(() =>
-        this.shown.map(({ id }) => ({ request: { identifier: id } })),
+        [...this.tray].map((identifier) => ({ request: { identifier } })),
       ),
       cancelAllScheduledNotificationsAsync: bridge(() => this.pending.clear()),
-      dismissAllNotificationsAsync: bridge(() => {}),
+      dismissNotificationAsync: bridge((id) => void this.tray.delete(id)),
+      dismissAllNotificationsAsync: bridge(() => this.tray.clear()),
       getLastNotificationResponse: () => this.#lastTap,
       clearLastNotificationResponse: () => {
         this.#lastTap = null;

@@ -33,6 +33,10 @@ export const dismissToast = () => setToasts({ reply: null });
 export const queueToast = (message, options) =>
   setToasts({ news: [...toasts.news, { message, ...options }] });
 
+/** Drops the news that was queued with one of these `id`s, showing or not. */
+export const dropToasts = (ids) =>
+  setToasts({ news: toasts.news.filter(({ id }) => !ids.includes(id)) });
+
 const dismissNews = () => setToasts({ news: toasts.news.slice(1) });
 
 function Toast({ toast, testID, onDismiss }) {

@@ -19,4 +19,4 @@ export { default as Touchable } from "./Touchable";
 export { default as Chip, Chips } from "./Chip";
 export { default as IconButton, IconTile } from "./IconButton";
 export { ignoreSecondTap, TapShield } from "./TapShield";
-export { dismissToast, queueToast, showToast, ToastHost } from "./Toast";
+export { dismissToast, dropToasts, queueToast, showToast, ToastHost } from "./Toast";

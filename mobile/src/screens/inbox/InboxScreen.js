@@ -5,6 +5,7 @@ import { Button, EmptyState, Screen } from "@/components/ui";
 import { useInbox } from "@/hooks/useInbox";
 import { useToday } from "@/hooks/useNow";
 import useRequest from "@/hooks/useRequest";
+import useShownProblems from "@/hooks/useShownProblems";
 import { useText } from "@/i18n";
 import { saveChanges } from "@/services/edits.service";
 import { linkOf, openLink } from "@/services/notices/inApp";
@@ -29,6 +30,7 @@ export default function InboxScreen() {
   const notices = useInbox();
   const refresh = useRequest();
   const unread = notices.filter((notice) => !notice.read);
+  useShownProblems(unread.flatMap(({ params }) => params?.key ?? []));
 
   return (
     <Screen

@@ -46,8 +46,8 @@ export function openLink({ type, date, pair, rideId, route }) {
   return router.canDismiss() ? router.dismissTo(tab) : router.navigate(tab);
 }
 
-export const showInApp = ({ body, link }) =>
-  queueToast(body, { action: i18n.t("notices.view"), onPress: () => openLink(link) });
+export const showInApp = ({ id, body, link }) =>
+  queueToast(body, { id, action: i18n.t("notices.view"), onPress: () => openLink(link) });
 
 /** Has the backend put `{ id, type }` in a member's inbox, worded as a test from this member. */
 export const send = (memberId, notification) =>
