@@ -122,3 +122,14 @@ test("a guardian reads busy times, and can change none", async () => {
 test.each(["/busy/trip", "/sort-out"])("a guardian cannot open %s", async (url) => {
   expect((await open(url, [TRIP], { as: "grandma" })).getPathname()).toBe("/");
 });
+
+test("a day that is too large says so, and the later days come next", async () => {
+  const crowd = Array.from({ length: 61 }, (_, index) =>
+    weekly(`car${index}`, "ann", "18:00-18:20", { kind: "ride", weekdays: [3] }),
+  );
+  await open(`/sort-out?from=${TODAY}&to=2027-03-12`, [...RIDES, ...crowd, TRIP]);
+  expect(screen.getByText(/^Too much to work out: over 60 cars/)).toBeOnTheScreen();
+  expect(screen.queryByTestId("sort-out-verdict")).toBeNull();
+  await press("Next days");
+  expect(screen.getByText("Rides that nobody can take: 2")).toBeOnTheScreen();
+});

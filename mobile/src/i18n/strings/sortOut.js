@@ -18,7 +18,7 @@ export default {
     apply: "Apply changes ({{rides}})",
     applied: "Rides changed: {{rides}}",
     noRides: "No rides are left on these dates",
-    cut: "The first {{days}} days. The rest come next.",
+    cut: "These dates first. The later ones come next.",
     nextDays: "Next days",
     tooLarge:
       "Too much to work out: over {{cars}} cars, or too many rides at once. Choose this day's drivers on each ride.",
@@ -42,7 +42,7 @@ export default {
     apply: "{{rides}}개 바꾸기",
     applied: "라이드 {{rides}}개를 바꿨어요",
     noRides: "남은 라이드가 없어요",
-    cut: "처음 {{days}}일이에요. 나머지는 이어서 보여 드려요.",
+    cut: "여기까지 먼저 정해요. 나머지는 이어서 보여 드려요.",
     nextDays: "다음 날짜 보기",
     tooLarge:
       "라이드가 {{cars}}개를 넘거나, 한꺼번에 너무 많이 몰려 있어요. 이날은 라이드마다 직접 골라 주세요.",

@@ -1,10 +1,4 @@
-import {
-  activeMembers,
-  addDays,
-  formatDate,
-  problemsOn,
-  SORT_OUT_DAYS,
-} from "@family-planner/core";
+import { activeMembers, addDays, formatDate, problemsOn } from "@family-planner/core";
 import { router, useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 import { datesText, riderNames } from "@/components/adults/adultText";
@@ -105,7 +99,7 @@ export default function SortOutScreen() {
         />
       }
     >
-      {proposal.isCut ? <Banner title={t("sortOut.cut", { days: SORT_OUT_DAYS })} /> : null}
+      {proposal.isCut ? <Banner title={t("sortOut.cut")} /> : null}
       {days.length === 0 ? (
         <EmptyState icon="car-outline" title={t("sortOut.noRides")} />
       ) : (

@@ -1,4 +1,4 @@
-import { addDays, datesBetween, isDate, SORT_OUT_DAYS, sortOutDay } from "@family-planner/core";
+import { addDays, isDate, SORT_OUT_DAYS, sortOutDay } from "@family-planner/core";
 import { useMemo, useState } from "react";
 import { useFamilyData, usePlanner } from "@/hooks/useFamily";
 import { useNow } from "@/hooks/useNow";
@@ -6,8 +6,17 @@ import { useNow } from "@/hooks/useNow";
 function rangeOf(params, today) {
   const from = isDate(params.from) && params.from > today ? params.from : today;
   const wanted = isDate(params.to) && params.to > from ? params.to : from;
-  const latest = addDays(from, SORT_OUT_DAYS - 1);
-  return { from, to: wanted < latest ? wanted : latest, isCut: wanted > latest };
+  return { from, wanted };
+}
+
+/** Ends at a day that is too large: a month of those would each be searched to the limit. */
+function firstDays(from, wanted, sortOut) {
+  const days = [];
+  for (let date = from; date <= wanted; date = addDays(date, 1)) {
+    days.push(sortOut(date));
+    if (days.at(-1).tooLarge || days.length === SORT_OUT_DAYS) break;
+  }
+  return days;
 }
 
 /** The proposal for the linked dates. It follows the family's data, the clock and the choices. */
@@ -17,15 +26,15 @@ export default function useSortOut(params) {
   const { now, today } = useNow();
   const [helperIds, setHelperIds] = useState([]);
   const [choices, setChoices] = useState({});
-  const { from, to, isCut } = rangeOf(params, today);
+  const { from, wanted } = rangeOf(params, today);
 
   const days = useMemo(
     () =>
-      datesBetween(from, to).map((date) => ({
+      firstDays(from, wanted, (date) => ({
         takerId: choices[date]?.takerId,
         ...sortOutDay(data, planner, date, { now, helperIds, ...choices[date] }),
       })),
-    [data, planner, from, to, now, helperIds, choices],
+    [data, planner, from, wanted, now, helperIds, choices],
   );
 
   const toggleHelper = (id) =>
@@ -39,5 +48,6 @@ export default function useSortOut(params) {
   };
   const handOver = (date, takerId) => setChoices({ ...choices, [date]: { takerId } });
 
-  return { from, to, isCut, days, helperIds, toggleHelper, pin, handOver };
+  const to = days.at(-1).date;
+  return { from, to, isCut: to < wanted, days, helperIds, toggleHelper, pin, handOver };
 }
