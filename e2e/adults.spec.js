@@ -1,6 +1,6 @@
 // Two parents and a guardian. The fixtures' clock starts on Wed 10 March.
 import { expect, test } from "./support/fixtures.js";
-import { button, child, ride, shown, TODAY, weekly } from "./support/today.js";
+import { button, child, choose, ride, shown, textbox, TODAY, weekly } from "./support/today.js";
 
 test.use({ plus: true });
 
@@ -151,4 +151,34 @@ test("That's fine silences a club inside care for both parents, until it is take
   await expect(shown(dad, "accepted-problem")).toContainText("Overlaps care, and that's fine");
   await button(dad, "Warn me again").click();
   await expect(banner(mom)).toContainText("Ann has two things at 16:00–16:50");
+});
+
+test("the form and the calendar warn of each way that a child is left", async ({ family, mom }) => {
+  await family.mom.api.save([child("ann", "Ann", { needsPickup: true })]);
+  await family.dad.api.post("/busyTimes", { memberId: family.dad.member.id, weekdays: [3] });
+  const warning = shown(mom, "draft-overlap");
+  await button(mom, "Add event").click();
+  await choose(mom, "Kind", "Other");
+  await textbox(mom, "Title").fill("Kindergarten");
+  await textbox(mom, "Start").fill("15:00");
+  await textbox(mom, "End").fill("16:00");
+  await expect(warning).toContainText("Nobody fetches Ann at 16:00");
+
+  await choose(mom, "Kind", "Ride");
+  await choose(mom, "Driver", "Nobody");
+  await expect(warning).toContainText("Nobody is driving Ann at 15:00");
+  await choose(mom, "Driver", /^아빠/);
+  await expect(warning).toContainText("아빠 is busy during the 15:00 ride");
+  await button(mom, "Save").click();
+
+  await expect(banner(mom)).toContainText("아빠 is busy during the 15:00 ride");
+  await family.dad.api.save([
+    weekly("art", "ann", "17:00-18:00"),
+    ride("late", "ann", "20:00-20:20"),
+  ]);
+  await expect(banner(mom)).toContainText("2 more");
+  await mom.getByRole("tab", { name: "Calendar" }).click();
+  await expect(button(mom, /^Wednesday 17 March/)).toHaveAccessibleName(
+    /Busy then, Needs a pickup, Needs a driver$/,
+  );
 });

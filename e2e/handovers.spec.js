@@ -123,3 +123,16 @@ test("a pasted link pins the place, and an unlikely pin is asked about", async (
   await button(mom, "Use this location").click();
   await expect(mom.getByRole("button", { name: /Pinned.*37\.4946, 127\.0633/ })).toBeVisible();
 });
+
+test("a notice shows its class although Today was filtered to a sibling", async ({
+  sample,
+  dad,
+  setTime,
+}) => {
+  await setTime(at("17:58"));
+  await button(dad, "김민준").click();
+  await expect(dad.getByTestId("item-art")).toBeHidden();
+  await sample.mom.api.post("/arrivals", { id: "a", academyId: "art", arrivedAt: at("17:58") });
+  await toast(dad).filter({ hasText: "김서연" }).getByRole("button", { name: "View" }).click();
+  await expect(dad.getByTestId("day-list")).toContainText(/미술.*엄마 arrived 17:58/);
+});

@@ -134,6 +134,8 @@ test("a pop-up goes with its cause, and none comes over the inbox", async ({ fam
   await expect(dad.getByTestId("news")).toContainText("엄마 gave you a ride");
   await family.mom.api.patch("/events/home", { driverMemberId: family.mom.member.id });
   await expect(dad.getByTestId("news")).toContainText("엄마 took a ride off your list");
+  await family.dad.api.post("/notifications/read-all");
+  await expect(dad.getByTestId("news")).toHaveCount(0);
   await dad.clock.resume();
 
   await dad.getByRole("button", { name: /^Inbox/ }).click();

@@ -61,7 +61,7 @@ function standIns(phone, { bridge, definedTasks, appStateListeners }) {
       registerTaskAsync: bridge((name) => phone.tasks.set(name, { periodic: true })),
       unregisterTaskAsync: bridge((name) => phone.tasks.delete(name)),
     },
-    "../../src/components/ui": { showToast: toast, queueToast: toast },
+    "../../src/components/ui": { showToast: toast, queueToast: toast, dropToasts() {} },
     "../../src/services/serverAddress": { SERVER_ADDRESS: phone.url },
   };
 }
