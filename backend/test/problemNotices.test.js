@@ -45,6 +45,17 @@ test("each kind of uncovered ride is announced once, and withdrawn when it is fi
   );
 });
 
+test("a trip entered in the afternoon names no ride of that morning", async (t) => {
+  const { mom, dad, addRide } = await setUp(t);
+  const { id: eventId } = await addRide(dad, "08:00", "08:20", { weekdays: [3, 4] });
+  await dad.post("/busyTimes", { memberId: dad.member.id, from: "2027-03-10", to: "2027-03-11" });
+  assert.deepEqual(await unread(mom, "uncovered"), ["busy 2027-03-11"]);
+  await mom.post("/exceptions", { eventId, date: "2027-03-11", driverMemberId: mom.member.id });
+  assert.deepEqual(await unread(mom, "uncovered"), []);
+  await addRide(null, "07:00", "07:20", { weekdays: [3] });
+  assert.deepEqual(await unread(mom, "uncovered"), ["noDriver 2027-03-17"]);
+});
+
 test("a notice follows its problem's next date, and is news again only if that is sooner", async (t) => {
   const { mom, dad, addRide } = await setUp(t);
   const { id: eventId } = await addRide(mom, "15:00", "15:30", { driverMemberId: null });

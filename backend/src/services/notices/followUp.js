@@ -38,7 +38,9 @@ async function writeScheduleNotices(draft) {
   await breathe();
   const problems = collectProblems(draft, after, before);
   const [changesByDate, rideChanges] = [new Map(), new Map()];
-  for (const [place, alike] of firstAlikeDates(dates, versions).entries()) {
+  // Today is partly over, so it stands for no later date.
+  const alikeDates = [today, ...firstAlikeDates(dates.slice(1), versions)];
+  for (const [place, alike] of alikeDates.entries()) {
     if (!changesByDate.has(alike)) {
       await breathe();
       problems.note(alike);

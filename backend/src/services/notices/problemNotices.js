@@ -3,9 +3,11 @@
 import {
   activeMembers,
   datesToCheck,
+  instantOf,
   isUncovered,
   koreanDate,
   LIMITS,
+  MINUTE_MS,
   problemParams,
   problemsOn,
 } from "#core";
@@ -25,6 +27,10 @@ const typeOf = (problem) => (isUncovered(problem) ? "uncovered" : "overlap");
 
 const concerns = (member, problem) => member.role === "parent" || problem.memberId === member.id;
 
+/** Nobody can be sent for what is over, so no fix could ever withdraw its notice. */
+const isTooLate = (problem, now) =>
+  isUncovered(problem) && instantOf(problem.date) + problem.endMinute * MINUTE_MS <= now;
+
 /**
  * `note(date)` adds a day's problems to `found`, which holds each one's first date by its key. Of very
  * many it takes the soonest, those already announced, and those that the plan `before` did not have.
@@ -41,6 +47,7 @@ export function collectProblems(draft, planner, before) {
       before && !(oldKeys ??= new Set(problemsOn(before, date).map((old) => old.key))).has(key);
     for (const problem of problemsOn(planner, date)) {
       if (problem.type === "child" || found.has(problem.key)) continue;
+      if (isTooLate(problem, draft.now)) continue;
       const tally = tallies[typeOf(problem)];
       if (tally.all >= (problem.key in announced ? MOST_FOLLOWED : MOST_SOONEST)) {
         if (tally.caused >= MOST_CAUSED || !isCaused(problem)) continue;
