@@ -1,6 +1,8 @@
 import { DUPLICATE_KEY, NO_DAY } from "./mongoModels.js";
 
 const PAGE_SIZE = 500;
+// Left to itself, MongoDB may search by day, and so read a whole collection for each row.
+const BY_KEY = { familyId: 1, kind: 1, key: 1 };
 
 export function familyMethods(connection, { Family, Record, Receipt }) {
   async function* pagesOf(filter, options) {
@@ -54,9 +56,12 @@ export function familyMethods(connection, { Family, Record, Receipt }) {
         filter: filterFor(row),
         update: { $set: { day: row.day ?? NO_DAY, rev: row.rev, body: JSON.stringify(row) } },
         upsert: true,
+        hint: BY_KEY,
       },
     }));
-    await writeInPages(dropped, session, (key) => ({ deleteOne: { filter: filterFor(key) } }));
+    await writeInPages(dropped, session, (key) => ({
+      deleteOne: { filter: filterFor(key), hint: BY_KEY },
+    }));
     await Receipt.insertMany(
       receipts.map(({ id, at, result }) => ({
         familyId,
