@@ -11,6 +11,8 @@ import { occurrencesIn, plannedOccurrences } from "./support/calendarOccurrences
 process.env.TZ = "America/Los_Angeles";
 
 const TODAY = "2027-03-10";
+const textOf = (...given) => calendarFile(...given).then(String);
+
 const NOW = instantOf(TODAY, "14:00");
 const CHILD = { id: "kid", name: "서연", grade: 2, schoolCode: "1", schoolName: "무지개초" };
 const LESSON = { childId: "kid", kind: "academy", start: "16:00", end: "17:00" };
@@ -31,7 +33,7 @@ const eventsIn = (file) =>
 
 async function assertMatchesPlanner(data, from = "2027-02-01", to = "2028-03-10") {
   assert.deepEqual(
-    occurrencesIn(await calendarFile(data, NOW, "ko"), from, to),
+    occurrencesIn(await textOf(data, NOW, "ko"), from, to),
     plannedOccurrences(data, plannerFor(data, NOW), from, to),
   );
 }
@@ -117,7 +119,7 @@ test("for any family, the file expands to the planner's items that are on, for a
       await assertMatchesPlanner(data);
       // Past the days that are listed one by one, the rules alone must be right.
       await assertMatchesPlanner(data, "2029-02-15", "2029-05-01");
-      const uids = eventsIn(await calendarFile(data, NOW, "ko")).map(({ uid }) => uid);
+      const uids = eventsIn(await textOf(data, NOW, "ko")).map(({ uid }) => uid);
       assert.equal(new Set(uids).size, uids.length);
     }),
     { seed: 2027, numRuns: 40 },
@@ -126,7 +128,7 @@ test("for any family, the file expands to the planner's items that are on, for a
 
 test("a weekly class is one repeating entry, with its cancelled day left out", async () => {
   const exceptions = [{ eventId: "piano", date: "2027-03-15", cancelled: true }];
-  const file = await calendarFile(familyWith({ events: [PIANO], exceptions }), NOW, "ko");
+  const file = await textOf(familyWith({ events: [PIANO], exceptions }), NOW, "ko");
   assert.equal(eventsIn(file).length, 1);
   assert.match(file, /DTSTART;TZID=Asia\/Seoul:20270303T160000\r\n/);
   assert.match(
@@ -162,7 +164,7 @@ test("titles and places survive commas, semicolons, line breaks, emoji and long 
   ];
   const data = familyWith({ events, academies });
   await assertMatchesPlanner(data);
-  const file = await calendarFile(data, NOW, "ko");
+  const file = await textOf(data, NOW, "ko");
   assert.equal(eventsIn(file)[0].location, "한빛; 학원\n대치동 1, 2층");
   assert.ok(
     file.split("\r\n").every((line) => Buffer.byteLength(line) <= 75 && line.isWellFormed()),
@@ -171,7 +173,7 @@ test("titles and places survive commas, semicolons, line breaks, emoji and long 
 
 test("UIDs stay the same after an edit and in a later export", async () => {
   const uidsOf = async (event, now) =>
-    eventsIn(await calendarFile(familyWith({ events: [event] }), now, "en")).map(({ uid }) => uid);
+    eventsIn(await textOf(familyWith({ events: [event] }), now, "en")).map(({ uid }) => uid);
   const edited = { ...PIANO, title: "Piano", start: "16:30", weekdays: [2, 4] };
   assert.deepEqual(await uidsOf(edited, instantOf("2027-09-01")), await uidsOf(PIANO, NOW));
 });
@@ -181,7 +183,7 @@ test("a fortnightly class is one rule, and a holiday is left out where the acade
     { ...PIANO, weekdays: [0, 3], everyWeeks: 2, academyId: "a", startsOn: "2027-04-19" },
   ];
   const academies = [{ id: "a", name: "Keys", closedOnHolidays: true }];
-  const file = await calendarFile(familyWith({ events, academies }), NOW, "ko");
+  const file = await textOf(familyWith({ events, academies }), NOW, "ko");
   assert.equal(eventsIn(file).length, 1);
   assert.match(
     file,
@@ -191,12 +193,12 @@ test("a fortnightly class is one rule, and a holiday is left out where the acade
 
 test("a make-up is labelled as one", async () => {
   const events = [{ ...LESSON, id: "m", kind: "makeup", title: "피아노", date: TODAY }];
-  const [{ summary }] = eventsIn(await calendarFile(familyWith({ events }), NOW, "ko"));
+  const [{ summary }] = eventsIn(await textOf(familyWith({ events }), NOW, "ko"));
   assert.equal(summary, "서연 · 피아노 (보강)");
 });
 
 test("a file with no events still has a component, as RFC 5545 requires", async () => {
-  const calendar = new ICAL.Component(ICAL.parse(await calendarFile(familyWith({}), NOW, "ko")));
+  const calendar = new ICAL.Component(ICAL.parse(await textOf(familyWith({}), NOW, "ko")));
   assert.deepEqual(
     calendar.getAllSubcomponents().map(({ name }) => name),
     ["vtimezone"],
@@ -205,7 +207,7 @@ test("a file with no events still has a component, as RFC 5545 requires", async 
 
 test("a title cannot start a line of its own", async () => {
   const events = [{ ...PIANO, title: "a\rEND:VEVENT\r\nb\u0000c" }];
-  const file = await calendarFile(familyWith({ events }), NOW, "ko");
+  const file = await textOf(familyWith({ events }), NOW, "ko");
   assert.equal(eventsIn(file)[0].summary, "서연 · a\nEND:VEVENT\nb c");
   assert.doesNotMatch(file, /\r(?!\n)/);
 });

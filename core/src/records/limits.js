@@ -22,5 +22,6 @@ export const LIMITS = {
   photoPixels: 40_000_000,
   exportedOccurrences: 500_000,
   exportedExceptions: 30_000,
+  exportedBytes: 30_000_000,
   scansPerYear: 50,
 };

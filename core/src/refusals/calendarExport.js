@@ -1,13 +1,12 @@
 import { LIMITS } from "../records/limits.js";
 
 const most = LIMITS.exportedOccurrences.toLocaleString("en-US");
-const mostDays = LIMITS.exportedExceptions.toLocaleString("en-US");
 
 export default {
   tooManyDaysToExport: {
     status: 422,
-    en: `The schedule has over ${mostDays} changes to single days, too many for one file.`,
-    ko: `하루만 바꾼 일정이 ${mostDays}건을 넘어 파일 하나에 담을 수 없어요.`,
+    en: "The schedule has too many changes to single days for one file.",
+    ko: "하루만 바꾼 일정이 너무 많아 파일 하나에 담을 수 없어요.",
   },
   tooMuchToExport: {
     status: 422,

@@ -1,6 +1,7 @@
 // Entries are written as jCal (RFC 7265), which ical.js turns into escaped and folded text.
 import ICAL from "ical.js";
-import { findRecord, instantOf, periodTimes } from "#core";
+import { findRecord, instantOf, periodTimes, LIMITS } from "#core";
+import { refusal } from "../../utils/ApiError.js";
 import { breathe } from "../../utils/breathe.js";
 import { calendarEntries } from "./entries.js";
 
@@ -88,20 +89,25 @@ function eventOf({ id, date, item, repeat }, data, nowMs, words) {
   return ["vevent", properties.filter(Boolean), []];
 }
 
-/** A family's schedule as an iCalendar file. The zone makes it a valid one even with no events. */
+/** A family's schedule as an iCalendar file's bytes. The zone makes it valid even with no events. */
 export async function calendarFile(data, nowMs, language) {
   const name = plain(data.family.name).replace(/\s+/g, " ");
-  const lines = [
+  const head = [
     "BEGIN:VCALENDAR",
     "VERSION:2.0",
     `PRODID:-//Family Planner//Family Planner//${language.toUpperCase()}`,
     ICAL.stringify.property(["x-wr-calname", {}, "unknown", name], ICAL.design.icalendar),
     ...ZONE_DEFINITION,
   ];
+  const linesOf = (lines) => Buffer.from(`${lines}\r\n`);
+  const parts = [linesOf(head.join("\r\n"))];
+  let bytes = 0;
   for (const entry of await calendarEntries(data, nowMs)) {
     const event = eventOf(entry, data, nowMs, WORDS[language]);
-    lines.push(ICAL.stringify.component(event, ICAL.design.icalendar));
+    parts.push(linesOf(ICAL.stringify.component(event, ICAL.design.icalendar)));
+    bytes += parts.at(-1).length;
+    if (bytes > LIMITS.exportedBytes) throw refusal("tooManyDaysToExport");
     await breathe();
   }
-  return [...lines, "END:VCALENDAR", ""].join("\r\n");
+  return Buffer.concat([...parts, linesOf("END:VCALENDAR")]);
 }
