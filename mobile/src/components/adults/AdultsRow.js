@@ -1,5 +1,6 @@
 import { activeMembers, needsSortingOut } from "@family-planner/core";
 import { router } from "expo-router";
+import { memo } from "react";
 import { Button, Row } from "@/components/ui";
 import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
 import useProblems from "@/hooks/useProblems";
@@ -21,7 +22,7 @@ function inStretches(spans) {
 }
 
 /** Who cannot drive on the shown day, with the ways to busy times and to "Sort it out". */
-export default function AdultsRow({ date }) {
+export default memo(function AdultsRow({ date }) {
   const { t } = useText();
   const { isParent, plus } = useMe();
   const spans = usePlanner().busy(date);
@@ -53,4 +54,4 @@ export default function AdultsRow({ date }) {
       ) : null}
     </>
   );
-}
+});

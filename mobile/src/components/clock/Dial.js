@@ -14,7 +14,16 @@ const FONT = Platform.select({
   web: "-apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif",
 });
 
-function Label({ text, x, y, rotation = 0, squeeze = 1, fontSize, color, weight = "700" }) {
+const Label = memo(function Label({
+  text,
+  x,
+  y,
+  rotation = 0,
+  squeeze = 1,
+  fontSize,
+  color,
+  weight = "700",
+}) {
   return (
     <Text
       transform={`translate(${x} ${y}) rotate(${rotation}) scale(${squeeze} 1)`}
@@ -28,7 +37,7 @@ function Label({ text, x, y, rotation = 0, squeeze = 1, fontSize, color, weight 
       {text}
     </Text>
   );
-}
+});
 
 const keyOf = ({ item, problem, from }) => item?.eventId ?? problem?.key ?? from;
 

@@ -1,5 +1,5 @@
 import { formatDuration, formatSpan, toMinutes } from "@family-planner/core";
-import { memo, useDeferredValue, useMemo, useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ItemRow } from "@/components/day";
 import { AfterFirstPaint, Card, Icon, Text } from "@/components/ui";
@@ -9,9 +9,6 @@ import { useText } from "@/i18n";
 import { colors, space, TOUCH_SIZE } from "@/theme";
 import addEventIn from "./addEventIn";
 import FoldHeading from "./FoldHeading";
-
-// No more rows than this show under the clock until the screen is scrolled.
-const TOP_ROWS = 3;
 
 function GapRow({ gap, childId, date }) {
   const { t, language } = useText();
@@ -30,16 +27,6 @@ function GapRow({ gap, childId, date }) {
   );
 }
 
-const Rows = memo(function Rows({ rows, date, childId }) {
-  return rows.map((row) =>
-    row.eventId ? (
-      <ItemRow key={row.eventId} item={row} date={date} />
-    ) : (
-      <GapRow key={row.start} gap={row} childId={childId} date={date} />
-    ),
-  );
-});
-
 function rowsOf(day, childId) {
   const items = day.items.filter((item) => !childId || item.childId === childId);
   return [...items, ...(day.gaps[childId] ?? [])].sort(
@@ -47,47 +34,51 @@ function rowsOf(day, childId) {
   );
 }
 
-/** The clock's day in words, today from now on. One child's list also has the free time. */
-export default memo(function DayList({ date, childId }) {
+const Rows = memo(function Rows({ date, childId }) {
   const { t } = useText();
-  const day = usePlanner().day(date);
+  const all = rowsOf(usePlanner().day(date), childId);
   const minute = useMinuteOn(date);
   const [choice, setChoice] = useState(null);
-  const { top, rest, pastCount, unfolded } = useMemo(() => {
-    const all = rowsOf(day, childId);
-    const left = all.filter(({ end }) => minute === null || minute < toMinutes(end));
-    // With nothing left to come, a fold would hide the whole day.
-    const unfolded = choice ?? !left.some(({ eventId }) => eventId);
-    const rows = unfolded ? all : left;
-    return {
-      top: rows.slice(0, TOP_ROWS),
-      rest: { rows: rows.slice(TOP_ROWS), date, childId },
-      pastCount: all.length - left.length,
-      unfolded,
-    };
-  }, [day, date, childId, minute, choice]);
-  const belowTheFold = useDeferredValue(rest);
+  if (all.length === 0) return <Text style={styles.nothing}>{t("today.nothing")}</Text>;
 
+  const left = all.filter(({ end }) => minute === null || minute < toMinutes(end));
+  const pastCount = all.length - left.length;
+  // With nothing left to come, a fold would hide the whole day.
+  const unfolded = choice ?? !left.some(({ eventId }) => eventId);
+  return (
+    <>
+      <FoldHeading
+        title={t(pastCount && !unfolded ? "today.list.fromNow" : "today.list.title")}
+        fold={pastCount > 0 && t("today.list.past", { number: pastCount })}
+        open={unfolded}
+        style={styles.heading}
+        onToggle={() => setChoice(!unfolded)}
+      />
+      {(unfolded ? all : left).map((row) =>
+        row.eventId ? (
+          <ItemRow key={row.eventId} item={row} date={date} />
+        ) : (
+          <GapRow key={row.start} gap={row} childId={childId} date={date} />
+        ),
+      )}
+    </>
+  );
+});
+
+/**
+ * The clock's day in words, today from now on. One child's list also has the free time. It mostly
+ * lies below the fold, so the clock never waits for it.
+ */
+export default function DayList({ date, childId }) {
+  const shown = { date: useDeferredValue(date), childId: useDeferredValue(childId) };
   return (
     <View testID="day-list" style={styles.list}>
-      {top.length + pastCount === 0 ? (
-        <Text style={styles.nothing}>{t("today.nothing")}</Text>
-      ) : (
-        <FoldHeading
-          title={t(pastCount && !unfolded ? "today.list.fromNow" : "today.list.title")}
-          fold={pastCount > 0 && t("today.list.past", { number: pastCount })}
-          open={unfolded}
-          style={styles.heading}
-          onToggle={() => setChoice(!unfolded)}
-        />
-      )}
-      <Rows rows={top} date={date} childId={childId} />
       <AfterFirstPaint>
-        <Rows {...belowTheFold} />
+        <Rows {...shown} />
       </AfterFirstPaint>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   list: { gap: space.sm },

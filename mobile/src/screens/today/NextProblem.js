@@ -1,5 +1,5 @@
 import { upcomingProblems } from "@family-planner/core";
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { ProblemBanner } from "@/components/day";
 import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import { useNow } from "@/hooks/useNow";
@@ -9,7 +9,7 @@ import useShownProblems from "@/hooks/useShownProblems";
  * The worst of the shown day's `problems`, else the next one coming, with a count of all the others.
  * A guardian can fix none, and is warned only about their own rides.
  */
-export default function NextProblem({ date, problems }) {
+export default memo(function NextProblem({ date, problems }) {
   const data = useFamilyData();
   const planner = usePlanner();
   const { isParent, member } = useMe();
@@ -25,4 +25,4 @@ export default function NextProblem({ date, problems }) {
   useShownProblems(keys);
   if (all.length === 0) return null;
   return <ProblemBanner problem={all[0]} shownDate={date} moreCount={keys.length - 1} />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import PickupQuestion from "@/components/adults/PickupQuestion";
 import AlertsStoppedBanner from "@/components/arrivals/AlertsStoppedBanner";
 import { LeaveReminderQuestion } from "@/components/arrivals/LeaveReminderSetting";
@@ -7,6 +8,18 @@ import { useMe } from "@/hooks/useFamily";
 import CachedSchoolData from "./CachedSchoolData";
 import NewSchoolYearBanner from "./NewSchoolYearBanner";
 import SchoolQuestion from "./SchoolQuestion";
+
+/** The same whichever day and child the clock shows. */
+const FamilyQuestions = memo(function FamilyQuestions({ today }) {
+  return (
+    <>
+      <HolidayQuestion today={today} />
+      <PickupQuestion />
+      <LeaveReminderQuestion today={today} />
+      <ExactAlarmQuestion />
+    </>
+  );
+});
 
 /** What the app needs to hear or say. It goes under My rides, so that it never pushes them down. */
 export default function Questions({ items, date, today }) {
@@ -19,10 +32,7 @@ export default function Questions({ items, date, today }) {
       {unknown.map((item) => (
         <SchoolQuestion key={item.eventId} item={item} date={date} />
       ))}
-      <HolidayQuestion today={today} />
-      <PickupQuestion />
-      <LeaveReminderQuestion today={today} />
-      <ExactAlarmQuestion />
+      <FamilyQuestions today={today} />
       <CachedSchoolData items={items} date={date} today={today} />
     </>
   );
