@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { View } from "react-native";
-import { AfterFirstPaint, IconButton } from "@/components/ui";
+import { IconButton } from "@/components/ui";
 
 const ICONS = { date: "calendar-outline", time: "time-outline" };
 // The browser opens its picker beside the input, so that stays in place, unseen.
@@ -13,19 +13,17 @@ export default function PickerButton({ mode, value, label, fill, onChange }) {
   return (
     <View>
       <IconButton icon={ICONS[mode]} label={label} fill={fill} onPress={handleOpen} />
-      <AfterFirstPaint>
-        <input
-          ref={input}
-          type={mode}
-          value={value}
-          min={mode === "date" ? "2000-01-01" : undefined}
-          max={mode === "date" ? "2099-12-31" : undefined}
-          tabIndex={-1}
-          aria-hidden
-          style={UNSEEN}
-          onChange={handleChange}
-        />
-      </AfterFirstPaint>
+      <input
+        ref={input}
+        type={mode}
+        value={value}
+        min={mode === "date" ? "2000-01-01" : undefined}
+        max={mode === "date" ? "2099-12-31" : undefined}
+        tabIndex={-1}
+        aria-hidden
+        style={UNSEEN}
+        onChange={handleChange}
+      />
     </View>
   );
 }

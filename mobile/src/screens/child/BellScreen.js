@@ -11,16 +11,7 @@ import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import * as z from "zod";
 import { FieldPair, TextField, TimeField, useCheckedForm, useLeaveGuard } from "@/components/form";
-import {
-  Banner,
-  AfterFirstPaint,
-  Button,
-  Card,
-  GoneScreen,
-  Screen,
-  Section,
-  Text,
-} from "@/components/ui";
+import { Banner, Button, Card, GoneScreen, Screen, Section, Text } from "@/components/ui";
 import { useRecord } from "@/hooks/useFamily";
 import { useText } from "@/i18n";
 import { saveWithUndo } from "@/services/edits.service";
@@ -120,18 +111,14 @@ function BellForm({ child }) {
           {numberField("lunchAfter")}
           {numberField("lunchMinutes")}
         </FieldPair>
-        <AfterFirstPaint>
-          <PeriodPreview control={control} child={child} />
-        </AfterFirstPaint>
+        <PeriodPreview control={control} child={child} />
       </Section>
-      <AfterFirstPaint>
-        <Section title={t("child.bell.dismissal")}>
-          <Text variant="caption">{t("child.bell.dismissalHint")}</Text>
-          <FieldPair>{[dismissalField(1), dismissalField(2)]}</FieldPair>
-          <FieldPair>{[dismissalField(3), dismissalField(4)]}</FieldPair>
-          <FieldPair>{[dismissalField(5), null]}</FieldPair>
-        </Section>
-      </AfterFirstPaint>
+      <Section title={t("child.bell.dismissal")}>
+        <Text variant="caption">{t("child.bell.dismissalHint")}</Text>
+        <FieldPair>{[dismissalField(1), dismissalField(2)]}</FieldPair>
+        <FieldPair>{[dismissalField(3), dismissalField(4)]}</FieldPair>
+        <FieldPair>{[dismissalField(5), null]}</FieldPair>
+      </Section>
       {child.bell ? (
         <Button
           variant="plain"

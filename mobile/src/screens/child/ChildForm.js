@@ -10,7 +10,7 @@ import {
   useCheckedForm,
   useLeaveGuard,
 } from "@/components/form";
-import { AfterFirstPaint, Banner, Button, IconButton, Row, Screen } from "@/components/ui";
+import { Banner, Button, IconButton, Row, Screen } from "@/components/ui";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
 import { fieldsToSave, losesHours, needsPickupOf, schoolFields, topGrade } from "./childEdits";
@@ -125,7 +125,7 @@ export default function ChildForm({ title, child, initialValues, onSave, renderE
         onChange={(needs) => setValue("needsPickup", needs, { shouldDirty: true })}
       />
       <ColorField control={control} name="color" label={t("child.form.color")} />
-      <AfterFirstPaint>{renderExtras?.(leave)}</AfterFirstPaint>
+      {renderExtras?.(leave)}
     </Screen>
   );
 }

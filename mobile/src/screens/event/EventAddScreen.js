@@ -3,7 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { itemTitle } from "@/components/day";
 import { useCheckedForm, useLeaveGuard } from "@/components/form";
-import { AfterFirstPaint, Button, dismissToast, Screen } from "@/components/ui";
+import { Button, dismissToast, Screen } from "@/components/ui";
 import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useNow";
 import { useText } from "@/i18n";
@@ -53,13 +53,11 @@ function NewEventForm({ initialValues, link, from, onAddAnother }) {
     >
       <EventFields isNew form={form} lesson={lesson} from={from} />
       {link ? null : (
-        <AfterFirstPaint>
-          <Button
-            variant="secondary"
-            title={t("common.saveAndAdd")}
-            onPress={saveThen(onAddAnother)}
-          />
-        </AfterFirstPaint>
+        <Button
+          variant="secondary"
+          title={t("common.saveAndAdd")}
+          onPress={saveThen(onAddAnother)}
+        />
       )}
     </Screen>
   );

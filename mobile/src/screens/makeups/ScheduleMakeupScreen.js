@@ -9,15 +9,7 @@ import {
 } from "@family-planner/core";
 import { router, useLocalSearchParams } from "expo-router";
 import { useCheckedForm, useLeaveGuard } from "@/components/form";
-import {
-  AfterFirstPaint,
-  CappedList,
-  GoneScreen,
-  Row,
-  Screen,
-  Section,
-  Text,
-} from "@/components/ui";
+import { CappedList, GoneScreen, Row, Screen, Section, Text } from "@/components/ui";
 import { useFamilyData, usePlanner, useRecord } from "@/hooks/useFamily";
 import { useNow } from "@/hooks/useNow";
 import { useText } from "@/i18n";
@@ -62,9 +54,7 @@ function Choices({ absence, lesson }) {
         <CappedList items={slots} initial={6} renderItem={renderSlot} />
       </Section>
       <Section title={t("makeups.typed")}>
-        <AfterFirstPaint>
-          <TypedTimeForm form={form} schema={schema} lesson={lesson} onBook={handleBook} />
-        </AfterFirstPaint>
+        <TypedTimeForm form={form} schema={schema} lesson={lesson} onBook={handleBook} />
       </Section>
     </>
   );

@@ -13,7 +13,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 import { busyTitle, busyWhen } from "@/components/adults/adultText";
 import { ItemRow, ProblemBanner } from "@/components/day";
-import { AfterFirstPaint, Banner, EmptyState, goBack, Screen, Section } from "@/components/ui";
+import { Banner, EmptyState, goBack, Screen, Section } from "@/components/ui";
 import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import { useNow } from "@/hooks/useNow";
 import useShownProblems from "@/hooks/useShownProblems";
@@ -110,7 +110,7 @@ export default function OverlapScreen() {
       <Section title={t("overlap.whoIsWhere")}>
         <WhoIsWhere problem={problem} />
       </Section>
-      {isParent ? <AfterFirstPaint>{others}</AfterFirstPaint> : others}
+      {others}
     </Screen>
   );
 }

@@ -6,16 +6,7 @@ import NotificationsOffBanner from "@/components/arrivals/NotificationsOffBanner
 import { ExactAlarmRow } from "@/components/ExactAlarms";
 import { SwitchRow, TimeField, useCheckedForm, useLeaveGuard } from "@/components/form";
 import LinkRow from "@/components/LinkRow";
-import {
-  AfterFirstPaint,
-  Button,
-  Card,
-  Chip,
-  Chips,
-  Screen,
-  Section,
-  showToast,
-} from "@/components/ui";
+import { Button, Card, Chip, Chips, Screen, Section, showToast } from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
 import { useSession } from "@/hooks/useSession";
 import { useText } from "@/i18n";
@@ -124,13 +115,11 @@ export default function SettingsScreen() {
       </Section>
       {isParent ? <Sharing /> : null}
       <LanguageChoice />
-      <AfterFirstPaint>
-        <Section title={t("more.family")}>
-          <LinkRow to="members" />
-          {isParent ? <LinkRow to="plan" subtitle={t("settings.planHint")} /> : null}
-          <LinkRow to="account" />
-        </Section>
-      </AfterFirstPaint>
+      <Section title={t("more.family")}>
+        <LinkRow to="members" />
+        {isParent ? <LinkRow to="plan" subtitle={t("settings.planHint")} /> : null}
+        <LinkRow to="account" />
+      </Section>
     </Screen>
   );
 }

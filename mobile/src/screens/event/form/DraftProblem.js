@@ -32,10 +32,9 @@ export default function DraftProblem({ control, changesFor, eventId, from }) {
   const { t, language } = useText();
   const data = useFamilyData();
   const { plus } = useMe();
-  const values = useDeferredValue(useWatch({ control }), null);
+  const values = useDeferredValue(useWatch({ control }));
 
   const problem = useMemo(() => {
-    if (!values) return null;
     const title =
       values.title.trim() || values.academyName.trim() || t(`common.kind.${values.kind}`);
     const { data: checked } = eventFormSchema.safeParse({ ...values, title });
