@@ -7,6 +7,9 @@ const CONNECTION_OPTIONS = {
   readPreference: "primary",
   // While MongoDB is away, a request fails soon and the phone tries again.
   serverSelectionTimeoutMS: 3000,
+  // One that goes silent is noticed after these two together, which by default is 40 seconds.
+  heartbeatFrequencyMS: 2000,
+  connectTimeoutMS: 6000,
   bufferCommands: false,
 };
 
