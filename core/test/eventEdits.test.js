@@ -10,7 +10,7 @@ import {
   endSeries,
   restoreDay,
 } from "../src/index.js";
-import { after, exception, family, lesson, linesOn, ride } from "./support/families.js";
+import { after, editOf, exception, family, lesson, linesOn, ride } from "./support/families.js";
 
 const [FIRST, SECOND, THIRD, FOURTH] = ["2027-03-01", "2027-03-08", "2027-03-15", "2027-03-22"];
 const LATER = { start: "16:30", end: "17:30" };
@@ -160,4 +160,18 @@ test("a sibling who joins a ride does not lose it when the other child's class i
     "annRide 17:00-17:20 cancelled",
     "benRide 17:00-17:20 on",
   ]);
+});
+
+test("a split series that becomes a one-off is held once", () => {
+  const split = family({
+    events: [piano, { id: `piano@${THIRD}`, seriesId: "piano", startsOn: THIRD, ...LATER }],
+  });
+  const once = after(
+    split,
+    editOf(split, "piano", SECOND, "all", { date: SECOND, weekdays: null }),
+  );
+  assert.deepEqual(
+    [SECOND, THIRD].map((date) => linesOn(once, date)),
+    [["piano 16:00-17:00 on"], []],
+  );
 });

@@ -12,9 +12,10 @@ import {
   setTimes,
   takesTime,
 } from "./item.js";
+import { hasBegunBy, hasEndedBefore, isReplacedBy } from "./recordIndex.js";
 import { completeRide, followClass, goesWith, separateCars, takeFromClass } from "./rides.js";
 import { schoolHours } from "./schoolHours.js";
-import { isOnWeek, seriesIdOf } from "./series.js";
+import { isOnWeek } from "./series.js";
 
 export { breakCovers, takesTime };
 
@@ -65,8 +66,8 @@ function schoolItem(child, day) {
   return item;
 }
 
-function eventItem({ event, from, to }) {
-  const item = createItem(seriesIdOf(event), event, from, to);
+function eventItem({ event, eventId, startMinute, endMinute }) {
+  const item = createItem(eventId, event, startMinute, endMinute);
   item.event = event;
   return item;
 }
@@ -148,11 +149,14 @@ export function itemsOn(index, day) {
     if (school) add(school);
   }
   for (const pattern of index.weekly[weekday]) {
-    const runs = date <= pattern.lastDate && date < pattern.replacedOn && pattern.firstDate <= date;
+    const runs =
+      !hasEndedBefore(pattern, date) && !isReplacedBy(pattern, date) && hasBegunBy(pattern, date);
     if (runs && isOnWeek(pattern.event, date)) add(ownItem(pattern, items, day, index));
   }
   for (const pattern of index.once.get(date) ?? NOTHING) {
-    if (date < pattern.replacedOn) add(ownItem(pattern, items, day, index));
+    // Each segment of a series that became a one-off has its date.
+    const isPlanned = forEvent(items, pattern.eventId);
+    if (!isPlanned && !isReplacedBy(pattern, date)) add(ownItem(pattern, items, day, index));
   }
   separateCars(items);
   return items;

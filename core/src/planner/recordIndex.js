@@ -1,11 +1,9 @@
 // Sorts a family's records once, so that planning a day reads only that day's.
 import { activeMembers } from "../records/records.js";
 import { toMinutes } from "../time/dates.js";
-import { groupSeries, resolveSeries, timesOn } from "./series.js";
+import { groupSeries, resolveSeries, seriesIdOf, timesOn } from "./series.js";
 
 export { seriesIdOf } from "./series.js";
-
-const NEVER = "9999";
 
 function append(lists, key, value) {
   const list = lists.get(key);
@@ -22,13 +20,19 @@ function byDate(records) {
 function patternOf(event, times, replacedOn) {
   return {
     event,
-    from: toMinutes(times.start),
-    to: toMinutes(times.end),
-    firstDate: event.startsOn ?? "",
-    lastDate: event.endsOn ?? NEVER,
+    eventId: seriesIdOf(event),
+    startMinute: toMinutes(times.start),
+    endMinute: toMinutes(times.end),
+    firstDate: event.startsOn ?? null,
+    lastDate: event.endsOn ?? null,
     replacedOn,
   };
 }
+
+// Most bounds are open, and comparing dates is the dearest step of planning a day.
+export const isReplacedBy = ({ replacedOn }, date) => replacedOn !== null && replacedOn <= date;
+export const hasBegunBy = ({ firstDate }, date) => firstDate === null || firstDate <= date;
+export const hasEndedBefore = ({ lastDate }, date) => lastDate !== null && lastDate < date;
 
 function indexEvents(events, childIds) {
   const weekly = [[], [], [], [], [], [], []];
@@ -54,7 +58,7 @@ function indexEvents(events, childIds) {
     // Most series were never split.
     const segments =
       records.length === 1 && !records[0].seriesId ? records : resolveSeries(records);
-    segments.forEach((segment, index) => add(segment, segments[index + 1]?.startsOn ?? NEVER));
+    segments.forEach((segment, index) => add(segment, segments[index + 1]?.startsOn ?? null));
   }
   return { weekly, once, ridesByClass, moves };
 }
