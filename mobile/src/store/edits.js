@@ -3,16 +3,19 @@ import {
   checkRecord,
   heldValues,
   isSameValue,
+  isSparse,
   recordSchemas,
   startsAfresh,
   unitsOf,
-  valuesOf,
   withFields,
 } from "@family-planner/core";
 
 import { replay } from "./selectors.js";
 
-const EXCEPTION_KEY_FIELDS = ["eventId", "date", "deleted"];
+const KEY_FIELDS = {
+  exceptions: ["eventId", "date", "deleted"],
+  events: ["seriesId", "startsOn", "deleted"],
+};
 
 /**
  * Only what differs is sent, so that saving a form does not overwrite the other parent's edit to
@@ -25,10 +28,10 @@ function changedKeys(collection, before, after, given) {
 }
 
 function undoOfCreation(collection, fields) {
-  if (collection !== "exceptions") return { deleted: true };
-  // The other parent may have written to the same exception, so it is emptied and not deleted.
-  const names = Object.keys(fields).filter((name) => !EXCEPTION_KEY_FIELDS.includes(name));
-  return valuesOf({}, names);
+  if (collection !== "exceptions" && !isSparse(fields)) return { deleted: true };
+  // The other parent may have written to the same day or segment, so it is emptied and not deleted.
+  const keys = Object.keys(fields).filter((key) => !KEY_FIELDS[collection].includes(key));
+  return heldValues({ seriesId: fields.seriesId }, keys);
 }
 
 /** `{ fields, undo }` for one change, `{ fields, error }` if it is invalid, or null if it is idle. */
