@@ -24,7 +24,7 @@ async function setUp(t) {
   await Promise.all([hers.sync(), his.sync()]);
   const told = async (person) => (await noticesOf(person, "lostEdit")).map(({ body }) => body);
   const data = () => server.context.families.read(id);
-  return { mom, dad, hers, his, child, academy, lesson, told, data };
+  return { server, mom, dad, hers, his, child, academy, lesson, told, data };
 }
 
 const CASES = {
@@ -100,6 +100,32 @@ test("a class that passed to a sibling outlives its first child", async (t) => {
   }
   await hers.sync();
   assert.equal((await data()).events.length, 2);
+});
+
+test("a class handed from a day on to a child who was deleted meanwhile is told", async (t) => {
+  const { mom, dad, hers, his, lesson, told } = await setUp(t);
+  const sibling = await mom.post("/children", { name: "서연" });
+  await his.sync();
+  await hers.save("children", sibling.id, { deleted: true });
+  const segment = { seriesId: lesson.id, startsOn: "2027-04-05", childId: sibling.id };
+  await his.save("events", `${lesson.id}@2027-04-05`, segment);
+  assert.match((await told(dad)).join(), /^피아노 · 4월 5일.*서연 기록을 삭제.*\(아이 서연\)$/);
+});
+
+test("a second change to a day is told when its class was deleted in between", async (t) => {
+  const { dad, hers, his, lesson, server } = await setUp(t);
+  const dayId = `${lesson.id}:2027-03-15`;
+  await his.save("exceptions", dayId, { memo: "악보" });
+  await hers.sync();
+  his.edit("exceptions", dayId, { title: "연주회" });
+  await server.setTime(server.now() + 60_000);
+  await hers.save("events", lesson.id, { deleted: true });
+  await his.sync();
+  const notices = await noticesOf(dad, "lostEdit");
+  assert.deepEqual(
+    notices.map(({ params }) => params.lost),
+    [{ title: "연주회" }],
+  );
 });
 
 test("a lost edit names its field and value, and not what still shows", async (t) => {

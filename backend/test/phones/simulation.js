@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import fc from "fast-check";
 import { FAMILY_COLLECTIONS } from "#core";
-import { signUp } from "../support/index.js";
+import { signUp, START_TIME } from "../support/index.js";
 import { fieldScript } from "./fieldScript.js";
 import { networkError, openPhone, pianoFor } from "./phone.js";
 import { seriesScript } from "./seriesScript.js";
@@ -119,6 +119,7 @@ export async function createSimulation(server) {
   const mom = await signUp(server, "엄마");
   const dad = await signUp(server, "아빠");
   return async function run(seed) {
+    await server.setTime(START_TIME);
     const { family, member } = await mom.post("/families", { name: "민준이네" });
     const joined = await dad.post("/families/join", { inviteCode: family.inviteCode });
     await mom.post("/children", { id: CHILD, name: "민준" });

@@ -37,10 +37,11 @@ export const correctedTime = ({ editedAt, sentAt }, nowMs) =>
 export const lostFields = (values) =>
   nested(Object.fromEntries(Object.entries(values).filter(([, value]) => !isInherit(value))));
 
-// A deletion also takes away every edit that it had not seen.
-const lossesToDeletion = (record, writes, change, hasSeen) =>
+// A deletion also takes away every edit that it had not seen. Only under a derived id can that be
+// the making of the record.
+const lossesToDeletion = (collection, record, writes, change, hasSeen) =>
   writes
-    .filter((write) => write.before && !hasSeen(write) && !write.keys.includes("deleted"))
+    .filter((write) => !hasSeen(write) && (write.before || KINDS[collection].idOf?.(record)))
     .map((write) => ({
       loser: write,
       winner: change,
@@ -67,9 +68,11 @@ function editedKeys(row, fields, hasSeen) {
 }
 
 // What a phone had seen decides which weekdays it changed, and how a series' segments merge.
-function olderWrites(collection, writes, keys) {
+function olderWrites(collection, { record, writes }, keys) {
   const kept = keys.filter((key) => collection === "events" || key.includes(":"));
-  const entries = kept.map((key) => [key, historyOf(writes, key).filter((old) => "was" in old)]);
+  // Until a segment was made, its dates inherited the value.
+  const replacedValue = (old) => "was" in old || isSparse(record);
+  const entries = kept.map((key) => [key, historyOf(writes, key).filter(replacedValue)]);
   const older = Object.fromEntries(entries.filter(([, history]) => history.length > 0));
   return Object.keys(older).length > 0 ? { older } : {};
 }
@@ -116,15 +119,14 @@ export function mergeChange(collection, stored, change) {
   const others = withoutKeys(writes, keys);
   const deletion = lastWriteOf(writes, ["deleted"]);
   if (record.deleted && !current.deleted) {
-    losses.push(...lossesToDeletion(current, others, change, hasSeen));
-  } else if (record.deleted && !isSameDevice(change, deletion)) {
+    losses.push(...lossesToDeletion(collection, current, others, change, hasSeen));
+  } else if (record.deleted) {
     const { deleted, ...content } = change.fields;
-    const isEdit = deleted === undefined || startsAfresh(current, change.fields);
-    if (isEdit) losses.push({ loser: change, winner: deletion, fields: lostFields(content) });
+    if (!deleted) losses.push({ loser: change, winner: deletion, fields: lostFields(content) });
   }
 
   const { rev, at, deviceId, memberId } = change;
-  const history = stored && { before, ...olderWrites(collection, writes, keys) };
+  const history = stored && { before, ...olderWrites(collection, row, keys) };
   const write = { rev, at, deviceId, memberId, keys, ...history };
   const applied = keys.length > 0;
   return { record, writes: applied ? [...others, write] : writes, applied, losses };

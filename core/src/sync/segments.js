@@ -22,9 +22,12 @@ const latest = (writes) => writes.reduce((a, b) => (b.at >= a.at ? b : a));
 function recordSeen(row, knows) {
   const keys = (row.writes ?? []).flatMap((write) => write.keys.flatMap(keysOf));
   const making = lastWriteOf(row.writes ?? [], ["seriesId"]);
-  if (row.record.seriesId && making && !making.before && !knows(making)) return [];
-  const { seriesId, startsOn, ...seen } = valuesSeen(row, keys, knows);
-  return [withFields(row.record, seen)];
+  const { id, seriesId, startsOn } = row.record;
+  // Empty, a segment changes nothing, and the author may have made one of their own on that date.
+  if (seriesId && making && !making.before && !knows(making)) return { id, seriesId, startsOn };
+  const isInId = (key) => seriesId && (key === "seriesId" || key === "startsOn");
+  const changeable = keys.filter((key) => !isInId(key));
+  return withFields(row.record, valuesSeen(row, changeable, knows));
 }
 
 function withChanges(records, changes) {
@@ -43,6 +46,7 @@ function versionOf(records, writesTo) {
       .map(({ id }) => writesTo(id).filter(({ keys }) => unit.some((key) => keys.includes(key))));
   return {
     exists: segments.length > 0,
+    firstDay: segments.find(({ seriesId }) => !seriesId)?.startsOn,
     valuesOn: (date, unit) => valuesOf(flat.get(standingOn(segments, date)), unit),
     // With no write to the unit, a segment was deleted or brought back.
     writeOn: (date, unit) =>
@@ -72,15 +76,25 @@ const lossOf = (id, loser, winner) => ({
   fields: lostFields(loser.values),
 });
 
-/** A segment that begins after a last day that the other side set has no days left. */
-function outlived(record, verdicts) {
+/** The edit that gave the series its first day, if either side made one. */
+function beginningOf(first, seen, sides) {
+  const side = sides.find(({ firstDay }) => firstDay === first.startsOn);
+  if (!side || side.firstDay === seen.firstDay) return null;
+  return { side, startsOn: first.startsOn, write: side.writeOn(first.startsOn, ["startsOn"]) };
+}
+
+/** A segment has no place before a first day, or after a last day, that the other side set. */
+function outlived(record, verdicts, beginning) {
   const ending = verdicts.find(({ unit }) => unit[0] === "endsOn")?.winner;
-  if (!(ending?.values.endsOn < record.startsOn)) return null;
+  const bound =
+    (ending?.values.endsOn < record.startsOn && ending) ||
+    (record.startsOn < beginning?.startsOn && beginning);
+  if (!bound) return null;
   const edits = verdicts.flatMap(({ winner, loser }) => [winner, loser]);
-  const lost = edits.filter((edit) => edit && edit.side !== ending.side);
+  const lost = edits.filter((edit) => edit && edit.side !== bound.side);
   return {
-    carries: [{ id: record.id, fields: { deleted: true }, write: ending.write }],
-    losses: lost.map((edit) => lossOf(record.id, edit, ending)),
+    carries: [{ id: record.id, fields: { deleted: true }, write: bound.write }],
+    losses: lost.map((edit) => lossOf(record.id, edit, bound)),
   };
 }
 
@@ -93,7 +107,7 @@ function outlived(record, verdicts) {
 export function mergeSeries({ before, after, changes, knows }) {
   const unseenIn = (row) => (row?.writes ?? []).filter((write) => !knows(write));
   if (!before.some((row) => unseenIn(row).length > 0)) return null;
-  const seenRecords = before.flatMap((row) => recordSeen(row, knows));
+  const seenRecords = before.map((row) => recordSeen(row, knows));
   const seen = versionOf(seenRecords, () => []);
   const mine = versionOf(withChanges(seenRecords, changes), (id) =>
     changes
@@ -111,6 +125,7 @@ export function mergeSeries({ before, after, changes, knows }) {
   if (merged.length === 0 || ![seen, mine, theirs].every(({ exists }) => exists)) return null;
 
   const first = records.find((record) => seriesIdOf(record) === record.id);
+  const beginning = beginningOf(first, seen, [mine, theirs]);
   const result = { carries: [], losses: [] };
   const told = new Set();
   let previous = first;
@@ -122,7 +137,7 @@ export function mergeSeries({ before, after, changes, knows }) {
     }
     const verdicts = UNITS.map((unit) => verdictOn(record.startsOn, unit, seen, [mine, theirs]));
     const decided = verdicts.filter(Boolean);
-    const ended = outlived(record, decided);
+    const ended = outlived(record, decided, beginning);
     if (ended) {
       result.carries.push(...ended.carries);
       result.losses.push(...ended.losses);

@@ -1,4 +1,5 @@
 import {
+  FIELD_TEXTS,
   isSameDevice,
   isSameValue,
   isWeekdayMap,
@@ -68,35 +69,61 @@ function wasWonBack(row, { loser, fields, stranded }) {
   return !row.record.deleted && Boolean(last) && isSameDevice(last, loser);
 }
 
+// A segment or a day's change is only where an edit is kept. These say which, not what was typed.
+const placingFieldsOf = ({ collection, record }) =>
+  (record.seriesId && ["seriesId", "startsOn", "deleted"]) ||
+  (collection === "exceptions" && ["eventId", "date", "deleted"]);
+
+function noticeOf(draft, { row: { collection, id, record }, loser, winner, owner }, lost) {
+  const other = winner.memberId !== loser.memberId && draft.get("members", winner.memberId);
+  const date = record.date ?? (record.seriesId ? record.startsOn : undefined);
+  return {
+    memberId: loser.memberId,
+    type: "lostEdit",
+    date,
+    quiet: true,
+    params: {
+      collection,
+      id,
+      eventId: collection === "events" ? seriesIdOf(record) : record.eventId,
+      name: nameOf(draft, record),
+      day: (record.eventId || record.seriesId) && !lost.date ? date : undefined,
+      by: other ? other.displayName : null,
+      deleted: Boolean(record.deleted || owner),
+      owner: nameOf(draft, owner),
+      lost,
+      names: namesIn(draft, lost),
+    },
+  };
+}
+
+/** One loss for each phone and record, a series' first event before its segments. */
+function gathered(draft, losses) {
+  const byRecord = new Map();
+  for (const loss of losses) {
+    const { collection, id, loser, fields } = loss;
+    const row = draft.row(collection, id);
+    if (!draft.get("members", loser.memberId) || loser.withOwner || wasWonBack(row, loss)) continue;
+    const key = `${loser.memberId}/${collection}/${id}/${loser.deviceId}`;
+    const lost = together(byRecord.get(key)?.lost, worthTelling(fields, row.record));
+    byRecord.set(key, { ...loss, row, lost });
+  }
+  return [...byRecord.keys()].sort().map((key) => byRecord.get(key));
+}
+
 /** One line for each member and record where an edit of theirs no longer shows. */
 export function notifyLostEdits(draft, losses) {
-  const notices = new Map();
-  for (const loss of losses) {
-    const { collection, id, loser, winner, fields, owner } = loss;
-    const row = draft.row(collection, id);
-    if (!draft.get("members", loser.memberId) || wasWonBack(row, loss)) continue;
-    const key = `${loser.memberId}/${collection}/${id}`;
-    const other = winner.memberId !== loser.memberId && draft.get("members", winner.memberId);
-    const { record } = row;
-    const lost = together(notices.get(key)?.params.lost, worthTelling(fields, record));
-    notices.set(key, {
-      memberId: loser.memberId,
-      type: "lostEdit",
-      date: record.date ?? (record.seriesId ? record.startsOn : undefined),
-      quiet: true,
-      params: {
-        collection,
-        id,
-        eventId: collection === "events" ? seriesIdOf(record) : record.eventId,
-        name: nameOf(draft, record),
-        day: record.eventId && !("date" in lost) ? record.date : undefined,
-        by: other ? other.displayName : null,
-        deleted: Boolean(record.deleted),
-        owner: nameOf(draft, owner),
-        lost,
-        names: namesIn(draft, lost),
-      },
-    });
+  // One edit is written to several segments of a series, and is told once.
+  const told = new Set();
+  for (const loss of gathered(draft, losses)) {
+    const placing = placingFieldsOf(loss.row);
+    const keyOf = (entry) =>
+      JSON.stringify([loss.loser.memberId, seriesIdOf(loss.row.record), entry]);
+    const news = Object.entries(loss.lost).filter(
+      (entry) => !placing || !(placing.includes(entry[0]) || told.has(keyOf(entry))),
+    );
+    if (placing && !news.some(([name]) => name in FIELD_TEXTS)) continue;
+    for (const entry of news) told.add(keyOf(entry));
+    draft.notify(noticeOf(draft, loss, Object.fromEntries(news)));
   }
-  for (const notice of notices.values()) draft.notify(notice);
 }

@@ -52,11 +52,19 @@ function lossesOf(draft, row, owner) {
   }));
 }
 
+/** A class that was handed, from some day on, to a child who is gone. Its earlier days stay. */
+function lostHandover(draft, row) {
+  const child = isLive(row) && row.record.seriesId && draft.row("children", row.record.childId);
+  if (!child || isLive(child)) return [];
+  return lossesOf(draft, row, child).map((loss) => ({ ...loss, stranded: true }));
+}
+
 async function settle(draft, rows) {
   const segments = draft.data.events.filter((event) => event.childId && event.seriesId);
   const losses = [];
   let moved = false;
   for (const row of rows) {
+    losses.push(...lostHandover(draft, row));
     if (!isLive(row) && !deletionOf(row)?.withOwner) continue;
     await breathe();
     const link = ownerOf(row.collection, row.record, segments);

@@ -9,9 +9,10 @@ import {
 } from "#core";
 import { isLive } from "../../engine/state.js";
 
-function carry(draft, { id, fields, write: { at, deviceId, memberId } }) {
+// The edit stays its author's, but their phone has not seen where it was carried.
+function carry(draft, { id, fields, write: { at, memberId } }) {
   const row = draft.row("events", id);
-  const change = { fields, at, deviceId, memberId, baseRev: row.rev, rev: draft.rev + 1 };
+  const change = { fields, at, deviceId: null, memberId, baseRev: row.rev, rev: draft.rev + 1 };
   const { record, writes } = mergeChange("events", row, change);
   if (!checkRecord("events", record).ok) return;
   draft.setRow({ ...row, record, writes, deletedAt: record.deleted ? draft.now : undefined });
@@ -45,8 +46,8 @@ function squareSeries(draft, seriesId, changes, losses) {
 
 function strandedBy(draft, classId, author) {
   const { children, events, exceptions } = draft.data;
-  const rides = events.filter(({ forEventId }) => forEventId === classId);
-  const seriesIds = new Set([classId, ...rides.map(seriesIdOf)]);
+  const belongings = events.filter((event) => (event.forEventId ?? event.movedFromId) === classId);
+  const seriesIds = new Set([classId, ...belongings.map(seriesIdOf)]);
   const after = withContent(draft.tables.events.values()).filter(({ record }) =>
     seriesIds.has(seriesIdOf(record)),
   );
@@ -80,7 +81,10 @@ export function reconcileSeries(draft, author, applied, losses) {
   }
   const classIds = [...changesTo("events"), ...changesTo("exceptions")]
     .map(seriesOf)
-    .map((id) => draft.row("events", id)?.record.forEventId ?? id)
+    .flatMap((id) => {
+      const { forEventId, movedFromId } = draft.row("events", id)?.record ?? {};
+      return forEventId ?? [id, movedFromId];
+    })
     .filter((id) => isLive(draft.row("events", id)));
   return [...standing, ...[...new Set(classIds)].flatMap((id) => strandedBy(draft, id, author))];
 }
