@@ -130,10 +130,11 @@ test("scanned events are saved as corrected", async () => {
   await press("Choose a photo");
   await screen.findByText(/^49 remaining/);
   type("Title", "체육");
+  type("Start", "430");
   await press("Save events (1)");
   await waitFor(() =>
     expect(stored().events).toMatchObject([
-      { ...event, title: "체육", childId: "kid", source: "scan" },
+      { ...event, title: "체육", start: "16:30", childId: "kid", source: "scan" },
     ]),
   );
 });

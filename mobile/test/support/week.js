@@ -46,10 +46,11 @@ export const chips = (group) => within(screen.getByLabelText(group));
 
 export const choose = (group, name) => press(name, chips(group));
 
-export const toggle = (name) =>
+/** By label, as the testing library knows only iOS's switch by role. Android's `value` is `on`. */
+export const toggle = (label) =>
   act(async () => {
-    const box = screen.getByRole("switch", { name });
-    fireEvent(box, "valueChange", !box.props.value);
+    const box = screen.getByLabelText(label);
+    fireEvent(box, "valueChange", !(box.props.value ?? box.props.on));
   });
 
 export async function saveFor(scope) {
