@@ -29,6 +29,7 @@ export const SCREENS = [
   ["academy/[id]", "/academy", button("소리샘 피아노")],
   ["breaks/index", "/more", button(/^Holidays/)],
   ["breaks/add", "/breaks", button("Add a break")],
+  ["breaks/edit", "/breaks", button("제주 여행")],
   ["classes", "/more", button(/^Weekly classes/)],
   ["exam/index", "/more", button(/^Exams/)],
   ["exam/add", "/exam", button("Add an exam")],

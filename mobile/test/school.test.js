@@ -38,7 +38,15 @@ async function press(name) {
 function open(url, { child, day, ...options } = {}) {
   const records = [{ collection: "children", id: "kid", fields: { ...CHILD, ...child } }];
   if (day) {
-    const fields = { childId: "kid", date: "2027-03-10", state: "unknown", periods: [], ...day };
+    const fields = {
+      childId: "kid",
+      date: "2027-03-10",
+      state: "unknown",
+      periods: [],
+      meals: [],
+      calendarItems: [],
+      ...day,
+    };
     records.push({ collection: "schoolDays", id: "kid:2027-03-10", fields });
   }
   return renderApp(url, { sample: false, records, ...options });

@@ -12,6 +12,7 @@ const URLS = {
   "child/[id]": "/child/minjun",
   "child/bell": "/child/bell?childId=minjun",
   "academy/[id]": "/academy/piano",
+  "breaks/edit": "/breaks/edit?id=trip",
   "busy/[id]": "/busy/work",
   "exam/[id]": "/exam/midterm",
 };

@@ -110,6 +110,7 @@ export function sampleChanges({ today, mom, dad, years = 0 }) {
     events: [...events, ...history.segments],
     exceptions: history.exceptions,
     absences: [{ childId: piano.childId, eventId: piano.id, date: missedOn }],
+    breaks: [{ id: "trip", title: "제주 여행", from: addDays(since, -4), to: addDays(since, -1) }],
     busyTimes: [
       {
         id: "work",
