@@ -1,13 +1,14 @@
 // ./released was saved by running commit 8d2b3fb: a family's database, a phone with unsent edits,
-// and the days that its planner gave for the server, for that phone, and once the phone had synced.
-// The family has whole-copy segments, rides that copy their class, and days with clock times.
+// and the days and tuition that it gave for the server, for that phone, and once that had synced.
+// The family has whole-copy segments, rides that copy their class, days with clock times, a shared
+// car, breaks, absences, a make-up, and bills that are paid, skipped and overdue.
 import assert from "node:assert/strict";
 import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 import mongoose from "mongoose";
-import { createPlanner } from "#core";
+import { createPlanner, tuitionOverview } from "#core";
 import { editOf } from "../../core/test/support/families.js";
 import { openPhone } from "./phones/phone.js";
 import { temporaryFolder } from "./support/processes.js";
@@ -41,9 +42,11 @@ async function openReleased(t) {
   };
 }
 
-function assertDays(phone, days) {
+function assertAsReleased(phone, stage) {
+  const { total, paid, arrears } = tuitionOverview(phone.data(), "2027-03-10");
+  assert.deepEqual({ total, paid, arrears }, saved.tuition[stage]);
   const planner = createPlanner(phone.data());
-  for (const [date, lines] of Object.entries(days)) {
+  for (const [date, lines] of Object.entries(saved.days[stage])) {
     const { items, overlaps } = planner.day(date);
     const planned = [
       ...items.map((i) =>
@@ -66,13 +69,13 @@ function assertDays(phone, days) {
 
 test("what the first release stored gives the same days, before and after its outbox is sent", async (t) => {
   const { mom, dad } = await openReleased(t);
-  assertDays(dad, saved.days.stored);
-  assertDays(mom, saved.days.offline);
+  assertAsReleased(dad, "stored");
+  assertAsReleased(mom, "offline");
 
   mom.online = true;
   assert.ok((await mom.sync()) && (await dad.sync()));
   assert.deepEqual(mom.state().outbox, { pending: [], refused: [] });
-  for (const phone of [mom, dad]) assertDays(phone, saved.days.synced);
+  for (const phone of [mom, dad]) assertAsReleased(phone, "synced");
 });
 
 test("its copied rides and segments follow a new edit", async (t) => {
