@@ -1,11 +1,32 @@
-import { absenceStatus, canRead, koreanDate, makeupFor, overdueFeesOf } from "#core";
+import {
+  absenceStatus,
+  canRead,
+  isSparse,
+  koreanDate,
+  makeupFor,
+  overdueFeesOf,
+  resolvedEvents,
+} from "#core";
 import { presenterFor } from "../services/family/present.js";
 import { createRecord, updateRecord } from "../services/records.service.js";
 import { refusal } from "../utils/ApiError.js";
 import { reply, replyInPages } from "../utils/reply.js";
 
+/** Gives `(id) =>` that event with what it inherits. Most replies hold no segment, and never ask. */
+function wholeEventFinder({ events }) {
+  let wholes;
+  return (id) => {
+    wholes ??= new Map(resolvedEvents(events).map((event) => [event.id, event]));
+    return wholes.get(id);
+  };
+}
+
 /** Fields that a reply works out from other records, and how to `read` those. */
 const DERIVED = {
+  events: {
+    read: async (families, familyId) => wholeEventFinder(await families.read(familyId, [])),
+    fieldsOf: (event, findWhole) => isSparse(event) && findWhole(event.id),
+  },
   absences: {
     read: (families, familyId) => families.readMakeups(familyId),
     fieldsOf: (absence, data, today) => ({

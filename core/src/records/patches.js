@@ -73,11 +73,23 @@ export function overlaid(record, fields) {
 export const startsAfresh = (record, fields) =>
   Boolean(record?.deleted && fields.seriesId) && fields.deleted === false;
 
+/** A map of which a segment holds all seven weekdays is stored as it was given: as one field. */
+function withWholeMaps(values) {
+  const record = {};
+  for (const [key, value] of Object.entries(values)) {
+    const [name, weekday] = key.split(":");
+    if (weekday && weekdayKeys(name).every((other) => other in values)) {
+      record[name] = withWeekday(record[name], weekday, value);
+    } else record[key] = value;
+  }
+  return record;
+}
+
 export function withFields(stored, fields) {
   const record = startsAfresh(stored, fields) ? {} : (stored ?? {});
   if (!isSparse(combined(record, fields))) {
     return overlaid(isSparse(record) ? overlaid({}, record) : record, fields);
   }
   const entries = Object.entries(combined(byKey(record), byKey(fields)));
-  return Object.fromEntries(entries.filter(([, value]) => !isInherit(value)));
+  return withWholeMaps(Object.fromEntries(entries.filter(([, value]) => !isInherit(value))));
 }
