@@ -175,3 +175,13 @@ test("a split series that becomes a one-off is held once", () => {
     [["piano 16:00-17:00 on"], []],
   );
 });
+
+test("a new end on a weekday with its own times leaves the other weekdays' classes", () => {
+  const timesByWeekday = { 1: { start: "14:00", end: "15:00" } };
+  const data = family({ events: [{ ...piano, weekdays: [1, 3], timesByWeekday }] });
+  const longer = after(data, editOf(data, "piano", SECOND, "from", { end: "15:30" }));
+  assert.deepEqual(
+    [THIRD, "2027-03-17"].flatMap((date) => linesOn(longer, date)),
+    ["piano 14:00-15:30 on", "piano 16:00-17:00 on"],
+  );
+});

@@ -67,9 +67,12 @@ function timeChanges({ data, item, date, scope, fields }) {
   }
   if (isEmpty(given)) return { usual: {}, byWeekday: {} };
   const change = changedPart(item, given);
-  if (scope === "weekday") return { usual: {}, byWeekday: { [weekday]: change } };
+  const agree = allAgree(event, days, usualTimes);
+  // The other weekdays' classes are at other hours, which were not on show.
+  const showedOwnTimes = !agree && !event.anchor && event.timesByWeekday?.[weekday];
+  if (scope === "weekday" || showedOwnTimes) return { usual: {}, byWeekday: { [weekday]: change } };
   // A weekday's own times would hide the change where the form showed it.
-  const shownDays = allAgree(event, days, usualTimes) ? days : [weekday];
+  const shownDays = agree ? days : [weekday];
   return { usual: change, byWeekday: {}, shownDays };
 }
 
