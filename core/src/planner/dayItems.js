@@ -80,17 +80,18 @@ function startAtDismissal(item, school) {
   else if (item.status === "on") cancel(item, "dismissal");
 }
 
+const closesOnHoliday = (item, items, index) =>
+  item.kind === "school"
+    ? schoolOf(item, items)?.status !== "on"
+    : index.closedOnHolidays.has(item.academyId);
+
 /** An event that stands on its own. `items` holds the day's school items. */
 function ownItem(pattern, items, day, index) {
   const item = eventItem(pattern);
   const { event } = pattern;
   const exception = forEvent(day.exceptions, item.eventId);
   if (!event.date) {
-    const closes = () =>
-      item.kind === "school"
-        ? schoolOf(item, items)?.status !== "on"
-        : index.closedOnHolidays.has(item.academyId);
-    if (day.holiday && closes()) cancel(item, "holiday");
+    if (day.holiday && closesOnHoliday(item, items, index)) cancel(item, "holiday");
     else applyBreaks(item, day.breaks);
   }
   applyDay(item, exception, day);
@@ -138,8 +139,9 @@ export function itemsOn(index, day) {
   const items = [];
   const add = (item) => {
     insertInOrder(items, item);
-    if (item.kind === "ride") return;
-    for (const pattern of index.ridesByClass.get(item.eventId) ?? NOTHING) {
+    const rides = item.kind !== "ride" && index.ridesByClass.get(item.eventId);
+    if (!rides) return;
+    for (const pattern of rides) {
       if (goesWith(item, pattern, date, weekday)) add(classRide(pattern, item, day, index));
     }
   };

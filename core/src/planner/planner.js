@@ -11,8 +11,21 @@ import { uncoveredFinder } from "./uncovered.js";
 const live = (records = []) => records.filter(({ deleted }) => !deleted);
 
 /**
+ * @typedef {object} Day
+ * @property {import("./item.js").Item[]} items In order of start, those that are off included.
+ * @property {string | null} holiday The public holiday's Korean name.
+ * @property {object[]} breaks Those that include the date, whomever they pause.
+ * @property {Record<string, { start: string, end: string }[]>} gaps Free time, by child.
+ * @property {{ type: "child" | "driver" | "travel", eventIds: string[], minutes: number }[]} overlaps
+ * @property {{ type: "noDriver" | "busy" | "noPickup", eventIds: string[] }[]} uncovered
+ * @property {object[]} accepted What a parent said is fine, which the two lists above leave out.
+ */
+
+/**
  * Plans any date from a family's records. Days are remembered, so treat them as read-only, and
  * make a new planner when the records change. `keptDays` bounds how many it remembers.
+ *
+ * @param {import("../records/kinds/index.js").FamilyData & { plus?: boolean }} records
  */
 export function createPlanner(records, { keptDays = Infinity } = {}) {
   const index = indexRecords(records);
@@ -24,6 +37,7 @@ export function createPlanner(records, { keptDays = Infinity } = {}) {
 
   const busy = (date) => busySpansOn(busyTimes, date);
 
+  /** @returns {Day} */
   function day(date) {
     let planned = days.get(date);
     if (!planned) {

@@ -60,12 +60,16 @@ function indexEvents(events, childIds) {
       records.length === 1 && !records[0].seriesId ? records : resolveSeries(records);
     segments.forEach((segment, index) => add(segment, segments[index + 1]?.startsOn ?? null));
   }
+  // A day's items are then made nearly in order.
+  for (const patterns of weekly) patterns.sort((a, b) => a.startMinute - b.startMinute);
   return { weekly, once, ridesByClass, moves };
 }
 
 export function indexRecords(records) {
   const children = (records.children ?? []).filter((child) => !child.deleted);
-  const closing = (records.academies ?? []).filter((academy) => academy.closedOnHolidays);
+  const closing = (records.academies ?? []).filter(
+    ({ closedOnHolidays, deleted }) => closedOnHolidays && !deleted,
+  );
   return {
     children,
     driverIds: new Set(activeMembers(records.members ?? [], records.plus).map(({ id }) => id)),
