@@ -22,18 +22,20 @@ function landmarksOf(versions) {
   return marks;
 }
 
-const schoolTexts = new WeakMap();
+const schoolKinds = new WeakMap();
 
-/** What decides the school hours of each date. */
+/** A number for each date, equal where all that decides the school hours is. */
 function schoolByDate(days = []) {
-  if (schoolTexts.has(days)) return schoolTexts.get(days);
-  const texts = new Map();
-  schoolTexts.set(days, texts);
-  for (const { date, childId, state, periods, meals } of days) {
-    const last = periods?.reduce((most, { period }) => Math.max(most, period), 0);
-    texts.set(date, `${texts.get(date) ?? ""} ${childId} ${state} ${last} ${meals?.length > 0}`);
+  if (!schoolKinds.has(days)) {
+    const texts = new Map();
+    for (const { date, childId, state, periods, meals } of days) {
+      const last = periods?.reduce((most, { period }) => Math.max(most, period), 0);
+      texts.set(date, `${texts.get(date) ?? ""} ${childId} ${state} ${last} ${meals?.length > 0}`);
+    }
+    const kinds = [...new Set(texts.values())];
+    schoolKinds.set(days, new Map([...texts].map(([date, text]) => [date, kinds.indexOf(text)])));
   }
-  return texts;
+  return schoolKinds.get(days);
 }
 
 /** For each of the sorted `dates`, the first of them that every version of the records plans alike. */
@@ -47,7 +49,7 @@ export function firstAlikeDates(dates, versions) {
     while (toBegin.at(-1) <= date) toBegin.pop();
     while (toEnd.at(-1) < date) toEnd.pop();
     const week = hasRhythm && weeksBetween(mondayOf(dates[0]), mondayOf(date)) % RHYTHM_WEEKS;
-    const school = schools.map((texts) => texts.get(date));
+    const school = schools.map((kinds) => kinds.get(date));
     const look = `${weekdayOf(date)} ${week} ${toBegin.length + toEnd.length} ${school}`;
     if (!firstByLook.has(look)) firstByLook.set(look, date);
     return firstByLook.get(look);
