@@ -102,12 +102,14 @@ function outlived(record, verdicts, beginning) {
  * Squares one member's `changes` (`{ id, fields, at, deviceId, memberId }`) to a series with the
  * writes that they did not `know`. `before` and `after` are the series' rows around those changes,
  * deleted ones too. Gives null if there is nothing to square, else the `carries`
- * (`{ id, fields, write }`) that the later segments need, and their `losses`.
+ * (`{ id, fields, write }`) that the later segments need, and their `losses`. `pause` is awaited
+ * between steps.
  */
-export function mergeSeries({ before, after, changes, knows }) {
+export async function mergeSeries({ before, after, changes, knows, pause }) {
   const unseenIn = (row) => (row?.writes ?? []).filter((write) => !knows(write));
   if (!before.some((row) => unseenIn(row).length > 0)) return null;
   const seenRecords = before.map((row) => recordSeen(row, knows));
+  await pause();
   const seen = versionOf(seenRecords, () => []);
   const mine = versionOf(withChanges(seenRecords, changes), (id) =>
     changes
@@ -130,6 +132,7 @@ export function mergeSeries({ before, after, changes, knows }) {
   const told = new Set();
   let previous = first;
   for (const { id } of merged) {
+    await pause();
     let record = records.find((candidate) => candidate.id === id);
     if (record === first) {
       previous = first;

@@ -11,9 +11,9 @@ const WHEN = ["date", "weekdays", "everyWeeks", "rhythmFrom", "startsOn", "endsO
 const MOOT = [...WHEN, "cancelled", "doneAt", "eventId", "seriesId", "deleted"];
 const LONGEST_RHYTHM_DAYS = 28;
 
-function scheduleOf(children, rows, today) {
+function scheduleOf(rows, { children, today, pause }) {
   const events = rows.map(({ record }) => record).filter(({ deleted }) => !deleted);
-  const planner = createPlanner({ children, events });
+  const planner = createPlanner({ children, events }, { keptDays: 4 * LONGEST_RHYTHM_DAYS });
   const starts = resolvedEvents(events).map(({ date, startsOn }) => date ?? startsOn ?? today);
   const isHeld = (eventId, date) => {
     const item = planner.item(eventId, date);
@@ -21,7 +21,7 @@ function scheduleOf(children, rows, today) {
   };
 
   /** Whether the event is held on the record's date, or on one to which its `key` applies. */
-  return function holds(record, key) {
+  return async function holds(record, key) {
     if (record.eventId) return isHeld(record.eventId, record.date);
     const weekday = key.split(":")[1];
     const isReplacedBy = (date) =>
@@ -33,20 +33,26 @@ function scheduleOf(children, rows, today) {
           key in later &&
           !isSameValue(later[key], byKey(record)[key]),
       );
-    return [...starts, today]
-      .filter((start) => !(start < record.startsOn))
-      .flatMap((start) => datesBetween(start, addDays(start, LONGEST_RHYTHM_DAYS - 1)))
-      .filter((date) => !weekday || weekdayOf(date) === Number(weekday))
-      .some((date) => isHeld(seriesIdOf(record), date) && !isReplacedBy(date));
+    const tried = new Set();
+    for (const start of new Set([...starts, today])) {
+      if (start < record.startsOn) continue;
+      for (const date of datesBetween(start, addDays(start, LONGEST_RHYTHM_DAYS - 1))) {
+        if (tried.has(date) || (weekday && weekdayOf(date) !== Number(weekday))) continue;
+        tried.add(date);
+        await pause();
+        if (isHeld(seriesIdOf(record), date) && !isReplacedBy(date)) return true;
+      }
+    }
+    return false;
   };
 }
 
 /**
  * The losses among the rows of one class: `before` and `after` are those of its series and rides
  * around one member's edits, and `days` its exceptions. `isNew(write)` picks out those edits, and
- * `knows(write)` what their author had seen.
+ * `knows(write)` what their author had seen. `pause` is awaited between steps.
  */
-export function strandedEdits({ children, before, after, days, isNew, knows, today }) {
+export async function strandedEdits({ children, before, after, days, isNew, knows, today, pause }) {
   const movesDays = ({ keys, before: replaced }, { seriesId, movedFromId }) =>
     (replaced || seriesId || movedFromId) &&
     keys.some((key) => WHEN.includes(key) && !(seriesId && key === "startsOn"));
@@ -56,21 +62,23 @@ export function strandedEdits({ children, before, after, days, isNew, knows, tod
   const [myMove, theirMove] = [moveAmong(after, isNew), moveAmong(before, isUnseen)];
   if (!myMove && !theirMove) return [];
 
-  const [held, holds] = [before, after].map((rows) => scheduleOf(children, rows, today));
-  return [...after, ...days]
-    .filter(({ record }) => !record.deleted)
-    .flatMap(({ collection, id, record, writes }) =>
-      writes.flatMap((write) => {
-        const winner = isNew(write) ? theirMove : isUnseen(write) && myMove;
-        if (!winner) return [];
-        const values = heldValues(record, write.keys);
-        const lost = Object.entries(values).filter(([key, value]) => {
-          if (value === null || MOOT.includes(key) || holds(record, key)) return false;
-          return isNew(write) || held(record, key);
-        });
-        const fields = lostFields(Object.fromEntries(lost));
-        const isLoss = Object.keys(fields).length > 0;
-        return isLoss ? [{ collection, id, loser: write, winner, fields, stranded: true }] : [];
-      }),
-    );
+  const [held, holds] = [before, after].map((rows) => scheduleOf(rows, { children, today, pause }));
+  const losses = [];
+  for (const { collection, id, record, writes } of [...after, ...days]) {
+    for (const write of record.deleted ? [] : writes) {
+      const winner = isNew(write) ? theirMove : isUnseen(write) && myMove;
+      if (!winner) continue;
+      const lost = {};
+      for (const [key, value] of Object.entries(heldValues(record, write.keys))) {
+        if (value === null || MOOT.includes(key) || (await holds(record, key))) continue;
+        if (isNew(write) || (await held(record, key))) lost[key] = value;
+      }
+      const fields = lostFields(lost);
+      if (Object.keys(fields).length > 0) {
+        losses.push({ collection, id, loser: write, winner, fields, stranded: true });
+      }
+      await pause();
+    }
+  }
+  return losses;
 }

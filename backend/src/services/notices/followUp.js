@@ -58,7 +58,7 @@ const mayBeRideNotice = ({ collection, record }) =>
 
 /** Writes the notices that a transaction's changes call for, whoever made them, as part of it. */
 export async function writeFollowUpNotices(draft) {
-  notifyLostEdits(draft, [...(await settleMakeups(draft)), ...(await settleOrphans(draft))]);
+  await notifyLostEdits(draft, [...(await settleMakeups(draft)), ...(await settleOrphans(draft))]);
   if (draft.touches(PLANNER_COLLECTIONS)) await writeScheduleNotices(draft);
   await withdrawOutdatedReminders(draft);
   await notifyDoneRides(draft);

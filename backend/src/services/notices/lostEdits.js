@@ -4,11 +4,13 @@ import {
   isSameValue,
   isWeekdayMap,
   lastWriteOf,
+  LIMITS,
   REFERENCES,
   schoolChildId,
   seriesIdOf,
   weekdayKey,
 } from "#core";
+import { breathe } from "../../utils/breathe.js";
 
 const recordOf = (draft, collection, id) => (id ? draft.row(collection, id)?.record : undefined);
 
@@ -98,9 +100,10 @@ function noticeOf(draft, { row: { collection, id, record }, loser, winner, owner
 }
 
 /** One loss for each phone and record, a series' first event before its segments. */
-function gathered(draft, losses) {
+async function gathered(draft, losses) {
   const byRecord = new Map();
   for (const loss of losses) {
+    await breathe();
     const { collection, id, loser, fields } = loss;
     const row = draft.row(collection, id);
     if (!draft.get("members", loser.memberId) || loser.withOwner || wasWonBack(row, loss)) continue;
@@ -111,11 +114,15 @@ function gathered(draft, losses) {
   return [...byRecord.keys()].sort().map((key) => byRecord.get(key));
 }
 
-/** One line for each member and record where an edit of theirs no longer shows. */
-export function notifyLostEdits(draft, losses) {
+/** One line for each member and record where an edit of theirs no longer shows, up to an inboxful. */
+export async function notifyLostEdits(draft, losses) {
   // One edit is written to several segments of a series, and is told once.
   const told = new Set();
-  for (const loss of gathered(draft, losses)) {
+  const lines = new Map();
+  for (const loss of await gathered(draft, losses)) {
+    const written = lines.get(loss.loser.memberId) ?? 0;
+    if (written === LIMITS.notices) continue;
+    await breathe();
     const placing = placingFieldsOf(loss.row);
     const keyOf = (entry) =>
       JSON.stringify([loss.loser.memberId, seriesIdOf(loss.row.record), entry]);
@@ -124,6 +131,7 @@ export function notifyLostEdits(draft, losses) {
     );
     if (placing && !news.some(([name]) => name in FIELD_TEXTS)) continue;
     for (const entry of news) told.add(keyOf(entry));
+    lines.set(loss.loser.memberId, written + 1);
     draft.notify(noticeOf(draft, loss, Object.fromEntries(news)));
   }
 }

@@ -116,6 +116,6 @@ export async function editAs(
   const result = await work(apply);
   author.seenRev = Math.min(seenRev, ...applied.map((change) => change.seenRev ?? Infinity));
   draft.knows = (write) => write.rev <= author.seenRev || isSameDevice(write, author);
-  notifyLostEdits(draft, reconcileSeries(draft, author, applied, losses));
+  await notifyLostEdits(draft, await reconcileSeries(draft, author, applied, losses));
   return result;
 }

@@ -8,6 +8,7 @@ import {
   strandedEdits,
 } from "#core";
 import { isLive } from "../../engine/state.js";
+import { breathe } from "../../utils/breathe.js";
 
 // The edit stays its author's, but their phone has not seen where it was carried.
 function carry(draft, { id, fields, write: { at, memberId } }) {
@@ -25,11 +26,12 @@ const rowsBefore = (draft, rows) =>
   withContent(rows.map(({ id }) => draft.rowBefore("events", id)));
 
 /** Where a series has edits that the author had not seen, its segments' losses are decided anew. */
-function squareSeries(draft, seriesId, changes, losses) {
+async function squareSeries(draft, seriesId, changes, losses) {
   const after = withContent(draft.tables.events.values()).filter(
     ({ record }) => seriesIdOf(record) === seriesId,
   );
-  const merged = mergeSeries({
+  const merged = await mergeSeries({
+    pause: breathe,
     before: rowsBefore(draft, after),
     after,
     changes,
@@ -37,7 +39,10 @@ function squareSeries(draft, seriesId, changes, losses) {
   });
   if (!merged) return losses;
   const segmentIds = after.filter((row) => isLive(row) && row.id !== seriesId).map(({ id }) => id);
-  for (const edit of merged.carries) carry(draft, edit);
+  for (const edit of merged.carries) {
+    carry(draft, edit);
+    await breathe();
+  }
   return [
     ...losses.filter(({ collection, id }) => collection !== "events" || !segmentIds.includes(id)),
     ...merged.losses.map((loss) => ({ ...loss, collection: "events" })),
@@ -53,6 +58,7 @@ function strandedBy(draft, classId, author) {
   );
   const days = exceptions.filter(({ eventId }) => seriesIds.has(eventId));
   return strandedEdits({
+    pause: breathe,
     children,
     before: rowsBefore(draft, after),
     after,
@@ -67,7 +73,7 @@ function strandedBy(draft, classId, author) {
  * Squares the `applied` changes to repeating events with what their `author` had not yet seen, and
  * gives `losses` as they stand afterwards. `author.rev` is the family's revision before them.
  */
-export function reconcileSeries(draft, author, applied, losses) {
+export async function reconcileSeries(draft, author, applied, losses) {
   if (author.seenRev >= author.rev) return losses;
   const seriesOf = ({ collection, id }) => {
     const record = draft.row(collection, id)?.record ?? { id };
@@ -77,7 +83,8 @@ export function reconcileSeries(draft, author, applied, losses) {
   let standing = losses;
   for (const seriesId of new Set(changesTo("events").map(seriesOf))) {
     const changes = changesTo("events").filter((change) => seriesOf(change) === seriesId);
-    standing = squareSeries(draft, seriesId, changes, standing);
+    standing = await squareSeries(draft, seriesId, changes, standing);
+    await breathe();
   }
   const classIds = [...changesTo("events"), ...changesTo("exceptions")]
     .map(seriesOf)
@@ -86,5 +93,9 @@ export function reconcileSeries(draft, author, applied, losses) {
       return forEventId ?? [id, movedFromId];
     })
     .filter((id) => isLive(draft.row("events", id)));
-  return [...standing, ...[...new Set(classIds)].flatMap((id) => strandedBy(draft, id, author))];
+  for (const id of new Set(classIds)) {
+    standing = standing.concat(await strandedBy(draft, id, author));
+    await breathe();
+  }
+  return standing;
 }
