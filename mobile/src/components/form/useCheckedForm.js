@@ -1,6 +1,6 @@
 import { changedFields, isSameValue } from "@family-planner/core";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useRef } from "react";
+import { useEffect, useMemo, useRef } from "react";
 import { useForm } from "react-hook-form";
 import { ignoreSecondTap } from "@/components/ui";
 
@@ -17,6 +17,7 @@ export function changedSince(schema, stored, checked) {
  * each render: fields that the person has not touched follow it. `handleSubmit(save)` ignores a
  * second tap and calls `save(values, changed)`, where `changed` holds only what they changed.
  * The form renders its owner again right after mounting, which is why the fields are memoised.
+ * Give a memoised group of them `stable`, the part of the form that seldom changes.
  */
 export default function useCheckedForm(schema, stored) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: stored });
@@ -39,5 +40,12 @@ export default function useCheckedForm(schema, stored) {
     await submit().finally(() => (submitting.current = false));
   };
 
-  return { ...form, handleSubmit };
+  const { control, getValues, setValue } = form;
+  const { defaultValues, isSubmitted } = form.formState;
+  const stable = useMemo(
+    () => ({ control, getValues, setValue, formState: { defaultValues, isSubmitted } }),
+    [control, getValues, setValue, defaultValues, isSubmitted],
+  );
+
+  return { ...form, handleSubmit, stable };
 }

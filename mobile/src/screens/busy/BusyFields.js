@@ -58,7 +58,7 @@ export function AwayFields({ form, date }) {
       <Text variant="caption">
         {t("busy.tapDays", { month: formatDate(date, language, "month") })}
       </Text>
-      <DayRange form={form} near={date} />
+      <DayRange form={form.stable} near={date} />
       <DateField control={control} name="from" label={t("busy.from")} />
       <DateField control={control} name="to" label={t("busy.to")} hint={t("busy.oneDay")} />
       <Hours control={control} />

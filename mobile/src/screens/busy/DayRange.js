@@ -6,6 +6,7 @@ import {
   weekdayName,
   weekOf,
 } from "@family-planner/core";
+import { memo } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { Text, Touchable } from "@/components/ui";
@@ -16,7 +17,7 @@ import { colors, radius, TOUCH_SIZE } from "@/theme";
 const WEEKS = 4;
 
 /** The coming weeks: one tap sets the form's `from`, and the next its `to`. */
-export default function DayRange({ form, near }) {
+export default memo(function DayRange({ form, near }) {
   const { language } = useText();
   const today = useToday();
   const [from, to] = useWatch({ control: form.control, name: ["from", "to"] });
@@ -63,7 +64,7 @@ export default function DayRange({ form, near }) {
       {datesBetween(sunday, addDays(sunday, WEEKS * 7 - 1)).map(renderDay)}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 2 },

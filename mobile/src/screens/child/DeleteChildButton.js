@@ -37,7 +37,7 @@ export default function DeleteChildButton({ child: { id, name }, leave }) {
   const data = useFamilyData();
   const today = useToday();
   const [asking, setAsking] = useState(false);
-  const academies = academiesOnlyAttendedBy(data, id, today);
+  const ownAcademies = () => academiesOnlyAttendedBy(data, id, today);
   const question = {
     title: t("child.remove.title", { name }),
     message: t("child.remove.message"),
@@ -53,7 +53,7 @@ export default function DeleteChildButton({ child: { id, name }, leave }) {
     );
   };
   const handlePress = async () => {
-    if (academies.length > 0) setAsking(true);
+    if (ownAcademies().length > 0) setAsking(true);
     else if (await confirm(question)) handleDelete([]);
   };
 
@@ -63,7 +63,7 @@ export default function DeleteChildButton({ child: { id, name }, leave }) {
       {asking ? (
         <AcademiesSheet
           question={question}
-          academies={academies}
+          academies={ownAcademies()}
           onDelete={handleDelete}
           onClose={() => setAsking(false)}
         />

@@ -51,7 +51,7 @@ function NewEventForm({ initialValues, link, from, onAddAnother }) {
         </>
       }
     >
-      <EventFields isNew form={form} lesson={lesson} from={from} />
+      <EventFields isNew form={form.stable} lesson={lesson} from={from} />
       {link ? null : (
         <Button
           variant="secondary"

@@ -91,7 +91,7 @@ function EditEventForm({ item, date }) {
       }
     >
       <EventFields
-        form={form}
+        form={form.stable}
         lesson={lesson}
         from={date}
         hasFirstDay={segmentsOf(data, item.eventId).length === 1}

@@ -1,5 +1,5 @@
 import { activeMembers, formatDate, SEARCH_LIMITS } from "@family-planner/core";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { memberName, riderNames } from "@/components/adults/adultText";
 import { Banner, Button, Card, Sheet, Text, Touchable } from "@/components/ui";
@@ -45,7 +45,7 @@ function LinkText({ title, ...props }) {
 }
 
 /** A day's changes and the rides that nobody can take. The rest unfold on a tap. */
-export default function SortOutDay({ day, startsOpen, onPin, onHandOver }) {
+export default memo(function SortOutDay({ day, startsOpen, onPin, onHandOver }) {
   const { t, language } = useText();
   const data = useFamilyData();
   const { plus } = useMe();
@@ -113,7 +113,7 @@ export default function SortOutDay({ day, startsOpen, onPin, onHandOver }) {
       ) : null}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: space.xs },

@@ -1,5 +1,5 @@
 import { addDays, isDate, SORT_OUT_DAYS, sortOutDay } from "@family-planner/core";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useFamilyData, usePlanner } from "@/hooks/useFamily";
 import { useNow } from "@/hooks/useNow";
 
@@ -42,11 +42,16 @@ export default function useSortOut(params) {
       helperIds.includes(id) ? helperIds.filter((one) => one !== id) : [...helperIds, id],
     );
   /** With no member, the line is left to the search again. */
-  const pin = (date, line, memberId) => {
-    const pins = { ...choices[date]?.pins, [line.rides[0].eventId]: memberId };
-    setChoices({ ...choices, [date]: { ...choices[date], pins } });
-  };
-  const handOver = (date, takerId) => setChoices({ ...choices, [date]: { takerId } });
+  const pin = useCallback((date, line, memberId) => {
+    setChoices((all) => {
+      const pins = { ...all[date]?.pins, [line.rides[0].eventId]: memberId };
+      return { ...all, [date]: { ...all[date], pins } };
+    });
+  }, []);
+  const handOver = useCallback(
+    (date, takerId) => setChoices((all) => ({ ...all, [date]: { takerId } })),
+    [],
+  );
 
   const to = days.at(-1).date;
   return { from, to, isCut: to < wanted, days, helperIds, toggleHelper, pin, handOver };
