@@ -27,7 +27,7 @@ jest.mock("expo-intent-launcher", () => ({
 
 jest.mock("expo-image-manipulator", () => ({ ImageManipulator: {}, SaveFormat: { JPEG: "jpeg" } }));
 
-jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+jest.mock("expo-crypto", () => ({ getRandomValues: require("node:crypto").randomFillSync }));
 
 jest.mock("expo-notifications", () => {
   const granted = { status: "granted", granted: true, canAskAgain: true };

@@ -1,5 +1,5 @@
 // The app's own data layer as a phone in Node: real store, real axios, storage in memory.
-import { randomUUID } from "node:crypto";
+import { getRandomValues } from "node:crypto";
 import { AxiosError, create, getAdapter } from "axios";
 import { createClient } from "../../../mobile/src/store/client.js";
 import { selectFamilyData, selectStage } from "../../../mobile/src/store/selectors.js";
@@ -87,7 +87,7 @@ export async function openPhone(
         },
         clearTimeout: (timer) => phone.timers.delete(timer),
       },
-      randomUUID,
+      getRandomValues,
     });
     return client;
   }

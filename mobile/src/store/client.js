@@ -20,7 +20,7 @@ const bearer = (token) => `Bearer ${token}`;
  * @param transport an axios instance whose base is the server's /api
  * @param clock `{ now, setTimeout, clearTimeout }`
  */
-export function createClient({ storage, transport, clock, randomUUID }) {
+export function createClient({ storage, transport, clock, getRandomValues }) {
   const store = configureStore({
     reducer: { session, copy, outbox, status },
     // These development checks walk every record on every action.
@@ -28,7 +28,7 @@ export function createClient({ storage, transport, clock, randomUUID }) {
   });
   const { dispatch, getState } = store;
   const { now } = clock;
-  const newId = createIdMaker({ now, randomUUID });
+  const newId = createIdMaker({ now, getRandomValues });
   const persistence = createPersistence({ store, storage, newId });
   const loop = createSyncLoop({ attempt, clock });
   const signOutListeners = new Set();

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { randomUUID } from "expo-crypto";
+import { getRandomValues } from "expo-crypto";
 
 import api from "@/services/api";
 import { createClient } from "./client.js";
@@ -12,7 +12,7 @@ export const client = createClient({
     setTimeout: (callback, ms) => setTimeout(callback, ms),
     clearTimeout: (timer) => clearTimeout(timer),
   },
-  randomUUID,
+  getRandomValues,
 });
 
 export const { store } = client;
