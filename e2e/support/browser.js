@@ -4,9 +4,12 @@ export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 640 };
 export const LOCALES = { ko: "ko-KR", en: "en-US" };
 
+/** This computer under a name that browsers do not trust, as on a home network. */
+export const HOME_HOST = "planner.test";
+
 export const launchOptions = {
   executablePath: findChromium(),
-  args: ["--disable-gpu", "--disable-quic"],
+  args: ["--disable-gpu", "--disable-quic", `--host-resolver-rules=MAP ${HOME_HOST} 127.0.0.1`],
 };
 
 /** A new browser profile, like a phone with the app just installed. */

@@ -1,5 +1,4 @@
 import { formatDate, invitesExpireAt, koreanDate, koreanTime } from "@family-planner/core";
-import { setStringAsync } from "expo-clipboard";
 import { useState } from "react";
 import { Platform, Share, StyleSheet } from "react-native";
 
@@ -8,6 +7,7 @@ import { Button, Sheet, Text } from "@/components/ui";
 import { useMe } from "@/hooks/useFamily";
 import { useNow } from "@/hooks/useNow";
 import { useText } from "@/i18n";
+import { copyText } from "@/services/copyText";
 import { colors, radius, space } from "@/theme";
 
 function Code({ code, family }) {
@@ -17,7 +17,7 @@ function Code({ code, family }) {
   const [copied, setCopied] = useState(false);
   const spaced = `${code.slice(0, 4)} ${code.slice(4)}`;
 
-  const handleCopy = async () => setCopied(await setStringAsync(code));
+  const handleCopy = async () => setCopied(await copyText(code));
   const handleShare = () =>
     Share.share({
       message: t("members.invitation", { family: family.name, code: spaced, until }),

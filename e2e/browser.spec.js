@@ -1,0 +1,32 @@
+import { ACCOUNTS } from "../scripts/sample/accounts.js";
+import { HOME_HOST } from "./support/browser.js";
+import { expect, test } from "./support/fixtures.js";
+import { button, textbox } from "./support/today.js";
+
+test.use({ language: "ko" });
+
+test("over plain HTTP a parent signs up, saves a child and copies the invite code", async ({
+  backend,
+  openPhone,
+}) => {
+  const page = await openPhone(null, { baseURL: backend.url.replace("127.0.0.1", HOME_HOST) });
+  expect(await page.evaluate(() => window.isSecureContext)).toBe(false);
+  await button(page, "처음이에요, 계정 만들기").click();
+  await textbox(page, "이메일").fill(ACCOUNTS.mom.email);
+  await textbox(page, "비밀번호").fill(ACCOUNTS.mom.password);
+  await textbox(page, "가족에게 보일 이름").fill("엄마");
+  await button(page, "가입하기").click();
+  await textbox(page, "가족 이름").fill("서연이네");
+  await button(page, "가족 만들기").click();
+  await textbox(page, "이름").fill("서연");
+  await button(page, "저장").click();
+
+  await button(page, /함께 볼 부모 초대/).click();
+  await button(page, /^부모 초대/).click();
+  await button(page, "코드 복사").click();
+  await expect(button(page, "복사했어요")).toBeVisible();
+  const code = await page.getByTestId("invite-code").innerText();
+  await page.goto("/academy/add");
+  await textbox(page, "학원 이름").press("ControlOrMeta+V");
+  await expect(textbox(page, "학원 이름")).toHaveValue(code.replace(" ", ""));
+});
