@@ -71,8 +71,9 @@ const Rows = memo(function Rows({ date, childId }) {
  */
 export default function DayList({ date, childId }) {
   const shown = { date: useDeferredValue(date), childId: useDeferredValue(childId) };
+  const isBehind = shown.date !== date || shown.childId !== childId;
   return (
-    <View testID="day-list" style={styles.list}>
+    <View testID="day-list" style={[styles.list, isBehind && styles.behind]}>
       <AfterFirstPaint>
         <Rows {...shown} />
       </AfterFirstPaint>
@@ -82,6 +83,8 @@ export default function DayList({ date, childId }) {
 
 const styles = StyleSheet.create({
   list: { gap: space.sm },
+  // A tap would open the day that was shown before.
+  behind: { pointerEvents: "none" },
   heading: { marginBottom: -space.xs, paddingHorizontal: space.xs },
   gap: {
     minHeight: TOUCH_SIZE,
