@@ -99,7 +99,7 @@ export function fullFamily({ today, driverId, shares, spacing }) {
     })),
     ...named("events", "weekly", LIMITS.weeklyEvents, (n) => ({
       ...ride(n, driverId),
-      weekdays: WEEKDAYS,
+      weekdays: [0],
     })),
   ];
   const total = Object.values(shares).reduce((sum, share) => sum + share);
@@ -110,5 +110,7 @@ export function fullFamily({ today, driverId, shares, spacing }) {
     ...times(LIMITS.records / 2, (n) =>
       paymentOf(`academy${n % LIMITS.academies}`, Math.floor(n / LIMITS.academies)),
     ),
+    // Last, since every push after it has far more to plan.
+    ...named("events", "weekly", LIMITS.weeklyEvents, () => ({ weekdays: WEEKDAYS })),
   ];
 }

@@ -63,7 +63,7 @@ function carsOf(rides) {
   }
   return [...byCar.values()].flatMap((car) => {
     const dates = distinct(car.map(({ date }) => date));
-    const isWeekly = distinct(dates.map(weekdayOf)).length < dates.length;
+    const isWeekly = dates.length > 7 || distinct(dates.map(weekdayOf)).length < dates.length;
     return isWeekly ? [car] : dates.map((date) => car.filter((ride) => ride.date === date));
   });
 }
@@ -136,6 +136,7 @@ export async function announceRideChanges(draft, found) {
   if (memberIds.length > 0) await withdrawOutdated(draft, memberIds);
   for (const [memberId, ridesByChange] of found) {
     if (memberId === author.id) continue;
+    await breathe();
     const params = paramsOf(draft, ridesByChange);
     draft.notify({ memberId, type: "ride", params, date: params.date });
   }
