@@ -27,7 +27,7 @@ export default function createOneTimeQuestion(storageKey) {
     if (answered) return null;
     return (
       <Banner {...banner}>
-        <ButtonPair quiet={answering(no)} main={answering(yes)} />
+        <ButtonPair quiet={answering(no)} main={{ ...answering(yes), variant: "primary" }} />
       </Banner>
     );
   }
