@@ -1,7 +1,7 @@
 import { ACCOUNTS } from "../scripts/sample/accounts.js";
 import { HOME_HOST } from "./support/browser.js";
 import { expect, test } from "./support/fixtures.js";
-import { button, textbox } from "./support/today.js";
+import { button, child, textbox } from "./support/today.js";
 
 test.use({ language: "ko" });
 
@@ -29,4 +29,26 @@ test("over plain HTTP a parent signs up, saves a child and copies the invite cod
   await page.goto("/academy/add");
   await textbox(page, "학원 이름").press("ControlOrMeta+V");
   await expect(textbox(page, "학원 이름")).toHaveValue(code.replace(" ", ""));
+});
+
+test("the browser's Back and Reload ask before typing is lost", async ({ family, mom }) => {
+  async function answer(choice, leave) {
+    const asked = mom.waitForEvent("dialog").then((dialog) => dialog[choice]());
+    await Promise.all([asked, mom.evaluate(leave)]);
+  }
+  const goBack = () => window.history.back();
+  const name = textbox(mom, "학원 이름");
+
+  await family.mom.api.save([child("seoyeon", "서연")]);
+  await button(mom, "학원 수업이나 라이드 추가").click();
+  await name.fill("소리샘 피아노");
+  for (const leave of [goBack, goBack, () => window.location.reload()]) {
+    await answer("dismiss", leave);
+    await expect(name).toHaveValue("소리샘 피아노");
+    await expect(mom).toHaveURL(/event\/add/);
+  }
+
+  await answer("accept", goBack);
+  await expect(name).toBeHidden();
+  await expect(mom).toHaveURL("/");
 });

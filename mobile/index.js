@@ -2,4 +2,6 @@
 import "./src/services/arrival.service";
 import "./src/services/banner.service";
 import "./src/services/briefing.service";
+// Must listen to the browser's history before the router does.
+import "./src/components/form/useBrowserExits";
 import "expo-router/entry";

@@ -3,6 +3,7 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 import { confirm, goBack, ignoreSecondTap } from "@/components/ui";
 import { useText } from "@/i18n";
+import useBrowserExits from "./useBrowserExits";
 
 /**
  * Asks before unsaved typing is lost. Returns `leave(navigate = goBack)`, which leaves without
@@ -12,10 +13,15 @@ export default function useLeaveGuard(hasUnsavedInput) {
   const { t } = useText();
   const navigation = useNavigation();
   const finished = useRef(false);
+  const question = t("common.discard", { returnObjects: true });
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const question = t("common.discard", { returnObjects: true });
     if (finished.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+  useBrowserExits(hasUnsavedInput, {
+    question,
+    losesInput: () => !finished.current && navigation.isFocused(),
+    onDiscard: () => (finished.current = true),
   });
 
   return function leave(navigate = goBack) {

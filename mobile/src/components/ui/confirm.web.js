@@ -1,3 +1,6 @@
-export default async function confirm({ title, message }) {
-  return window.confirm(message ? `${title}\n\n${message}` : title);
+export const confirmNow = ({ title, message }) =>
+  window.confirm(message ? `${title}\n\n${message}` : title);
+
+export default async function confirm(question) {
+  return confirmNow(question);
 }
