@@ -180,6 +180,25 @@ test("cancelling, rebooking and restoring leaves one make-up", () => {
   assert.deepEqual(plannerFor(data, NOW).day("2027-03-12").items, []);
 });
 
+test("a make-up goes with its class, however that is deleted", () => {
+  const [usual, moved] = ["2027-03-15", "2027-03-16"];
+  let data = familyWith();
+  const piano = () => itemOf(data, "piano", usual);
+  const planner = () => plannerFor(data, NOW);
+  data = applyChanges(data, core.moveClass(data, planner(), piano(), usual, { date: moved }));
+  const [lesson] = planner().day(moved).items;
+  data = book(applyChanges(data, [core.markAbsent(lesson, moved)]));
+  for (const changes of [
+    core.putBackOn(data, planner(), piano(), usual),
+    core.cancelFrom(data, piano(), usual),
+    core.cancelAll(data, piano()),
+    core.cancelAll(data, lesson),
+  ]) {
+    assert.equal(core.makeupsRemovedBy(data, changes).length, 1);
+    assert.deepEqual(plannerFor(applyChanges(data, changes), NOW).day(THURSDAY.date).items, []);
+  }
+});
+
 test("leaving an academy names the make-ups that go with it", () => {
   const data = book(missPiano());
   const removedFrom = (date) =>

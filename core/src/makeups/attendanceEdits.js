@@ -23,13 +23,23 @@ function withoutRivals(data, { eventId, event }) {
 const forgetAbsence = (data, { eventId }, date) =>
   forgetAbsences(data, eventId, (missed) => missed === date);
 
+/** Adds the deletion of what was booked for the classes that these changes delete. */
+function withTheirMakeups(data, changes) {
+  const isDeleted = (eventId) => changes.some(({ id, fields }) => id === eventId && fields.deleted);
+  const makeups = data.absences
+    .filter(({ eventId }) => isDeleted(eventId))
+    .flatMap(({ id }) => makeupsOf(data, id))
+    .filter(({ id }) => !isDeleted(id));
+  return [...changes, ...removeAll(data, makeups)];
+}
+
 export const attendAfterAll = (data, item, date) => [
   ...forgetAbsence(data, item, date),
   ...withoutRivals(data, item),
 ];
 
 export const putBackOn = (data, planner, item, date) => [
-  ...restoreDay(planner, item, date),
+  ...withTheirMakeups(data, restoreDay(planner, item, date)),
   ...withoutRivals(data, item),
 ];
 
@@ -38,10 +48,13 @@ export const cancelDay = (data, item, date) => [
   ...forgetAbsence(data, item, date),
 ];
 
-export const cancelFrom = (data, { eventId }, date) => [
-  ...endSeries(data, eventId, date),
-  ...forgetAbsences(data, eventId, (missed) => missed >= date),
-];
+export const cancelFrom = (data, { eventId }, date) =>
+  withTheirMakeups(data, [
+    ...endSeries(data, eventId, date),
+    ...forgetAbsences(data, eventId, (missed) => missed >= date),
+  ]);
+
+export const cancelAll = (data, { eventId }) => withTheirMakeups(data, deleteSeries(data, eventId));
 
 /** The make-ups that these changes delete, so that the parent can be told. */
 export const makeupsRemovedBy = (data, changes) =>

@@ -1,8 +1,8 @@
 import {
   attendAfterAll,
+  cancelAll,
   cancelDay,
   cancelFrom,
-  deleteSeries,
   markAbsent,
   putBackOn,
   takesTime,
@@ -88,7 +88,7 @@ export default function DayActions({ item, date }) {
     const changes = {
       day: cancellation,
       from: cancelFrom(data, item, date),
-      all: deleteSeries(data, eventId),
+      all: cancelAll(data, item),
     };
     setSheet(null);
     ignoreSecondTap();
