@@ -83,6 +83,16 @@ test("the length to make up is that day's own", () => {
   assert.equal(lessonOf(applyChanges(missPiano(), [longer])).minutes, 90);
 });
 
+test("suggestions skip a public holiday if the academy closes on those", () => {
+  const childrensDay = "2027-05-05";
+  const offered = (closedOnHolidays) => {
+    const answer = { collection: "academies", id: "keys", fields: { closedOnHolidays } };
+    const data = applyChanges(missPiano(familyWith(), "2027-04-26"), [answer]);
+    return timesOn(slotsOf(data, core.instantOf("2027-04-27", "12:00")), childrensDay);
+  };
+  assert.deepEqual([offered(true), offered(false)], [[], ["14:00–15:00"]]);
+});
+
 test("suggestions skip what has passed today and prefer the afternoon", () => {
   const slots = slotsOf(missPiano(), core.instantOf(TODAY, "17:42"));
   assert.deepEqual(timesOn(slots, TODAY), ["17:50–18:50"]);

@@ -2,6 +2,7 @@
 import * as z from "zod";
 import { breakCovers, takesTime } from "../planner/dayItems.js";
 import * as field from "../records/fields.js";
+import { findRecord } from "../records/records.js";
 import {
   addDays,
   LAST_MINUTE,
@@ -11,6 +12,7 @@ import {
   toClock,
   toMinutes,
 } from "../time/dates.js";
+import { holidayName } from "../time/holidays.js";
 
 const DAYS_OFFERED = 14;
 const DAYS_BEFORE_ABSENCE = 7;
@@ -47,8 +49,10 @@ export function makeupSlots(data, planner, lesson, nowMs) {
   const first = [today, addDays(lesson.date, -DAYS_BEFORE_ABSENCE)].sort().pop();
   // A holiday or a trip looks free, but the class is paused then.
   const pauses = data.breaks.filter((pause) => breakCovers(pause, lesson));
+  const academy = findRecord(data.academies ?? [], lesson.academyId);
   const slots = datesBetween(first, addDays(first, DAYS_OFFERED - 1))
     .filter((date) => !pauses.some(({ from, to }) => from <= date && date <= to))
+    .filter((date) => !(academy?.closedOnHolidays && holidayName(date)))
     .flatMap((date) =>
       freeSpans(planner.day(date), lesson.childId)
         .map(([from, to]) => [date === today ? Math.max(from, notBefore) : from, to])
