@@ -90,6 +90,7 @@ test("two taps give a ride to the other parent every week, who is told", async (
 
   await expect(shown(mom, "item-ride1")).toContainText("Not seen yet");
   await expect(shown(dad, "item-ride1")).toContainText("아빠 drives");
+  await expect(shown(dad, "item-ride1")).not.toContainText("Not seen yet");
   for (const parent of [mom, dad]) await expect(banner(parent)).toHaveCount(0);
 
   await button(dad, /^Inbox/).click();

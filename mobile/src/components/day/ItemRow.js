@@ -2,7 +2,7 @@ import { findRecord, takesTime } from "@family-planner/core";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { Badge, Row, Text } from "@/components/ui";
-import { useFamilyData, usePlanner } from "@/hooks/useFamily";
+import { useFamilyData, useMe, usePlanner } from "@/hooks/useFamily";
 import useProblems from "@/hooks/useProblems";
 import { useText } from "@/i18n";
 import { colors, outlines, space } from "@/theme";
@@ -13,11 +13,12 @@ import { problemsOf, toneOf } from "./problemMarks";
 export default function ItemRow({ item, date, linked = true }) {
   const { t, language } = useText();
   const data = useFamilyData();
+  const me = useMe().member;
   const day = usePlanner().day(date);
   const child = findRecord(data.children, item.childId);
   const active = takesTime(item);
   const problems = problemsOf(item, useProblems(date), day);
-  const badges = itemBadges({ item, day, problems, date, data, t, language });
+  const badges = itemBadges({ item, day, problems, date, data, me, t, language });
   const outline = outlines[toneOf(problems)];
   const subjects = active
     ? item.schoolDay?.periods?.map(({ subject }) => subject).filter(Boolean)

@@ -25,13 +25,14 @@ export function rideText(item, members, t) {
   return name ? `${mode} · ${t("common.item.goesWith", { name })}` : mode;
 }
 
-export function itemBadges({ item, day, problems, date, data, t, language }) {
+export function itemBadges({ item, day, problems, date, data, me, t, language }) {
   const badge = (key, tone, values) => ({ title: t(`common.item.${key}`, values), tone });
   if (item.status === "absent") return [badge("absent", "warning")];
   if (item.movedTo) return [badge("movedTo", "info", { date: formatDate(item.movedTo, language) })];
   if (item.status === "cancelled") return [badge(OFF_TEXTS[item.offBecause] ?? "cancelled")];
 
   const driver = findRecord(data.members, item.driverMemberId);
+  const isUnseen = driver?.id !== me?.id && driver?.unseenRideIds?.includes(item.eventId);
   const movedFrom = item.kind !== "ride" && item.event?.movedFromDate;
   const isShared = item.tripId && tripOf(day, item).length > 1;
   const arrivals = data.arrivals.filter(
@@ -42,7 +43,7 @@ export function itemBadges({ item, day, problems, date, data, t, language }) {
     item.kind === "makeup" && { title: t("common.kind.makeup"), tone: "info" },
     movedFrom && badge("movedFrom", "info", { date: formatDate(movedFrom, language) }),
     item.status === "unknown" && item.schoolDay && badge("unknown", "warning"),
-    driver?.unseenRideIds?.includes(item.eventId) && badge("notSeen", "warning"),
+    isUnseen && badge("notSeen", "warning"),
     isShared && badge(item.mode === "car" ? "sharedCar" : "together", "info"),
     item.doneAt && badge("done", "success"),
     ...arrivals.map(({ memberId, arrivedAt }) =>
