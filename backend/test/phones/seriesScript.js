@@ -46,7 +46,9 @@ function chooseEdit(random, phone, serial) {
   };
   const set = (name, value) => () => {
     const { changes, scope, covers } = save({ [name]: value });
-    return { changes, covers, claim: { eventId, name, value, scope } };
+    // Opened on a weekday with times of its own, any scope changes only that weekday.
+    const isWide = changes.some(({ fields }) => fields[name] === value);
+    return { changes, covers, claim: { eventId, name, value, scope: isWide ? scope : "weekday" } };
   };
   const addRide = () => {
     const times = { start: item.end, end: core.toClock(item.endMinute + 10) };
