@@ -23,8 +23,10 @@ export const busySpansOn = (busyTimes, date) =>
     }));
 
 /** The span that keeps the member from this ride, if any does. */
-export const busySpanDuring = (spans, memberId, { startMinute, endMinute }) =>
-  spans.find(
-    (span) =>
-      span.memberId === memberId && span.startMinute < endMinute && startMinute < span.endMinute,
-  );
+export function busySpanDuring(spans, memberId, { startMinute, endMinute }) {
+  for (const span of spans) {
+    const meets = span.startMinute < endMinute && startMinute < span.endMinute;
+    if (meets && span.memberId === memberId) return span;
+  }
+  return undefined;
+}

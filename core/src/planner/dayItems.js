@@ -12,7 +12,7 @@ import {
   setTimes,
   takesTime,
 } from "./item.js";
-import { hasBegunBy, hasEndedBefore, isReplacedBy } from "./recordIndex.js";
+import { dateRank } from "./recordIndex.js";
 import { completeRide, followClass, goesWith, separateCars, takeFromClass } from "./rides.js";
 import { schoolHours } from "./schoolHours.js";
 import { isOnWeek } from "./series.js";
@@ -24,6 +24,7 @@ const NOTHING = [];
 /** The records that bear on one date. */
 export const factsOn = (index, date) => ({
   date,
+  rank: dateRank(date),
   weekday: weekdayOf(date),
   holiday: holidayName(date),
   breaks: index.breaks.filter((pause) => pause.from <= date && date <= pause.to),
@@ -45,7 +46,7 @@ function applyDay(item, exception, day) {
   if (forEvent(day.absences, item.eventId)) item.status = "absent";
 }
 
-function schoolItem(child, day) {
+export function schoolItem(child, day) {
   const eventId = schoolEventId(child.id);
   const schoolDay = day.schoolDays.find((entry) => entry.childId === child.id) ?? null;
   const state = schoolDay?.state ?? (schoolDay?.periods?.length ? "open" : "unknown");
@@ -135,14 +136,14 @@ function insertInOrder(items, item) {
 
 /** @returns {import("./item.js").Item[]} In order of start. */
 export function itemsOn(index, day) {
-  const { date, weekday } = day;
+  const { date, rank, weekday } = day;
   const items = [];
   const add = (item) => {
     insertInOrder(items, item);
     const rides = item.kind !== "ride" && index.ridesByClass.get(item.eventId);
     if (!rides) return;
     for (const pattern of rides) {
-      if (goesWith(item, pattern, date, weekday)) add(classRide(pattern, item, day, index));
+      if (goesWith(item, pattern, day)) add(classRide(pattern, item, day, index));
     }
   };
 
@@ -151,14 +152,13 @@ export function itemsOn(index, day) {
     if (school) add(school);
   }
   for (const pattern of index.weekly[weekday]) {
-    const runs =
-      !hasEndedBefore(pattern, date) && !isReplacedBy(pattern, date) && hasBegunBy(pattern, date);
+    const runs = pattern.first <= rank && rank < pattern.ended && rank < pattern.replaced;
     if (runs && isOnWeek(pattern.event, date)) add(ownItem(pattern, items, day, index));
   }
   for (const pattern of index.once.get(date) ?? NOTHING) {
     // Each segment of a series that became a one-off has its date.
     const isPlanned = forEvent(items, pattern.eventId);
-    if (!isPlanned && !isReplacedBy(pattern, date)) add(ownItem(pattern, items, day, index));
+    if (!isPlanned && rank < pattern.replaced) add(ownItem(pattern, items, day, index));
   }
   separateCars(items);
   return items;

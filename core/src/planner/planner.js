@@ -7,6 +7,7 @@ import { findGaps } from "./gaps.js";
 import { findOverlaps } from "./overlaps.js";
 import { indexRecords } from "./recordIndex.js";
 import { uncoveredFinder } from "./uncovered.js";
+import { reusingUsualDays } from "./usualDays.js";
 
 const live = (records = []) => records.filter(({ deleted }) => !deleted);
 
@@ -37,18 +38,23 @@ export function createPlanner(records, { keptDays = Infinity } = {}) {
 
   const busy = (date) => busySpansOn(busyTimes, date);
 
+  const plan = reusingUsualDays(index, (facts) => {
+    const items = itemsOn(index, facts);
+    return { items, gaps: findGaps(index.children, items), overlaps: findOverlaps(items, plus) };
+  });
+
   /** @returns {Day} */
   function day(date) {
     let planned = days.get(date);
     if (!planned) {
       const facts = factsOn(index, date);
-      const items = itemsOn(index, facts);
+      const { items, gaps, overlaps } = plan(facts);
       planned = {
         items,
         holiday: facts.holiday,
         breaks: facts.breaks,
-        gaps: findGaps(index.children, items),
-        overlaps: findOverlaps(items, plus),
+        gaps,
+        overlaps,
         uncovered: findUncovered(items, busy(date)),
         accepted: [],
       };

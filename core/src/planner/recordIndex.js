@@ -5,6 +5,18 @@ import { groupSeries, resolveSeries, seriesIdOf, timesOn } from "./series.js";
 
 export { seriesIdOf } from "./series.js";
 
+const NEVER = 99_999_999;
+
+/** 20270310 for "2027-03-10". Quicker than parsing, and enough to put dates in order. */
+export function dateRank(date) {
+  let rank = 0;
+  for (let place = 0; place < date.length; place++) {
+    const digit = date.charCodeAt(place) - 48;
+    if (digit >= 0) rank = rank * 10 + digit;
+  }
+  return rank;
+}
+
 function append(lists, key, value) {
   const list = lists.get(key);
   if (list) list.push(value);
@@ -23,16 +35,25 @@ function patternOf(event, times, replacedOn) {
     eventId: seriesIdOf(event),
     startMinute: toMinutes(times.start),
     endMinute: toMinutes(times.end),
-    firstDate: event.startsOn ?? null,
-    lastDate: event.endsOn ?? null,
-    replacedOn,
+    // It stands from `first` until just before `ended` or `replaced`, each a `dateRank`.
+    first: event.startsOn ? dateRank(event.startsOn) : 0,
+    ended: event.endsOn ? dateRank(event.endsOn) + 1 : NEVER,
+    replaced: replacedOn ? dateRank(replacedOn) : NEVER,
   };
 }
 
-// Most bounds are open, and comparing dates is the dearest step of planning a day.
-export const isReplacedBy = ({ replacedOn }, date) => replacedOn !== null && replacedOn <= date;
-export const hasBegunBy = ({ firstDate }, date) => firstDate === null || firstDate <= date;
-export const hasEndedBefore = ({ lastDate }, date) => lastDate !== null && lastDate < date;
+/** What makes weeks differ: the `turns` at which a pattern begins or ends, and rhythms. */
+function variationsOf(patternLists) {
+  const [turns, skippingWeeks] = [new Set(), new Set()];
+  for (const patterns of patternLists) {
+    for (const { event, first, ended, replaced } of patterns) {
+      turns.add(first).add(Math.min(ended, replaced));
+      if (event.date) turns.add(dateRank(event.date)).add(dateRank(event.date) + 1);
+      if (event.everyWeeks > 1) skippingWeeks.add(event);
+    }
+  }
+  return { turns: [...turns], skippingWeeks: [...skippingWeeks] };
+}
 
 function indexEvents(events, childIds) {
   const weekly = [[], [], [], [], [], [], []];
@@ -58,11 +79,12 @@ function indexEvents(events, childIds) {
     // Most series were never split.
     const segments =
       records.length === 1 && !records[0].seriesId ? records : resolveSeries(records);
-    segments.forEach((segment, index) => add(segment, segments[index + 1]?.startsOn ?? null));
+    segments.forEach((segment, index) => add(segment, segments[index + 1]?.startsOn));
   }
   // A day's items are then made nearly in order.
   for (const patterns of weekly) patterns.sort((a, b) => a.startMinute - b.startMinute);
-  return { weekly, once, ridesByClass, moves };
+  const repeating = [...weekly, ...ridesByClass.values()];
+  return { weekly, once, ridesByClass, moves, ...variationsOf(repeating) };
 }
 
 export function indexRecords(records) {

@@ -2,17 +2,16 @@
 import { NONE } from "../records/kinds/index.js";
 import { toMinutes } from "../time/dates.js";
 import { setTimes } from "./item.js";
-import { hasBegunBy, hasEndedBefore, isReplacedBy } from "./recordIndex.js";
 import { driverOn, isOnWeek } from "./series.js";
 
 /** Whether a class's ride goes on a date on which the class is held. */
-export function goesWith(lesson, pattern, date, weekday) {
+export function goesWith(lesson, pattern, { date, rank, weekday }) {
   const { event } = pattern;
-  if (!hasBegunBy(pattern, date) || isReplacedBy(pattern, date)) return false;
+  if (rank < pattern.first || pattern.replaced <= rank) return false;
   if (lesson.event?.date) return true;
   if (event.date) return event.date === date;
   const onItsDays = !event.weekdays?.length || event.weekdays.includes(weekday);
-  return onItsDays && !hasEndedBefore(pattern, date) && isOnWeek(event, date);
+  return onItsDays && rank < pattern.ended && isOnWeek(event, date);
 }
 
 export const anchorMinuteOf = (lesson, anchor) =>

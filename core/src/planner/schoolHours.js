@@ -37,7 +37,8 @@ export function periodTimes(child, periods) {
   });
 }
 
-function usualLastPeriod(child, level) {
+function usualLastPeriod(child) {
+  const level = schoolLevel(child);
   if (level !== "elementary") return level === "high" ? 7 : 6;
   return child.grade <= 2 ? 5 : 6;
 }
@@ -49,12 +50,12 @@ export function schoolHours(child, weekday, schoolDay) {
   const dismissal = toMinutes(child.dismissalByWeekday?.[weekday]);
   if (dismissal > from) return { from, to: dismissal, estimated: false };
 
-  const level = schoolLevel(child);
   let last = 0;
   for (const { period } of schoolDay?.periods ?? []) last = Math.max(last, period);
-  last ||= usualLastPeriod(child, level);
+  last ||= usualLastPeriod(child);
   const staysForLunch =
-    last === bell.lunchAfter && (level === "elementary" || schoolDay?.meals?.length > 0);
+    last === bell.lunchAfter &&
+    (schoolLevel(child) === "elementary" || schoolDay?.meals?.length > 0);
   const lunch = staysForLunch ? bell.lunchMinutes - RECESS_MINUTES : 0;
   const to = Math.min(periodStart(bell, last) + bell.lessonMinutes + lunch, LAST_MINUTE);
   return { from, to, estimated: !child.bell };
