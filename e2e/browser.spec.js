@@ -52,3 +52,16 @@ test("the browser's Back and Reload ask before typing is lost", async ({ family,
   await expect(name).toBeHidden();
   await expect(mom).toHaveURL("/");
 });
+
+test("icons show however long their font takes", async ({ family, mom }) => {
+  await family.mom.api.save([child("seoyeon", "서연")]);
+  const font = new Promise((resolve) => mom.route("**/*.ttf", resolve));
+  await mom.reload({ waitUntil: "commit" });
+  const add = button(mom, "학원 수업이나 라이드 추가");
+  await expect(add).toBeVisible();
+  const request = await font;
+  await mom.clock.fastForward(60_000);
+  await request.continue();
+  await expect(add).toHaveText(/[\uE000-\uF8FF]/);
+  await expect.poll(() => mom.evaluate(() => document.fonts.check("20px ionicons"))).toBe(true);
+});

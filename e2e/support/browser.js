@@ -37,10 +37,3 @@ export async function openSignedIn(page, token) {
   await page.goto("/");
   await (await synced).finished();
 }
-
-/** The icon font gets 12 seconds to load, which a jump of the clock would use up at once. */
-export const untilIconsShow = (page) =>
-  page.waitForFunction(() => {
-    const app = globalThis.document.getElementById("root");
-    return !app || /\p{Private_Use}/u.test(app.textContent);
-  });

@@ -3,7 +3,7 @@ import { koreanDate } from "#core";
 import { addGuardian, createFamily } from "../../scripts/sample/accounts.js";
 import { seedSample } from "../../scripts/sample/records.js";
 import { START_TIME, startBackend } from "./backend.js";
-import { newPhone, openSignedIn, untilIconsShow } from "./browser.js";
+import { newPhone, openSignedIn } from "./browser.js";
 
 export { expect };
 
@@ -54,7 +54,6 @@ export const test = base.extend({
   /** Moves the backend and every open phone to an instant, firing the timers that fell due. */
   setTime: async ({ browser, backend }, use) => {
     await use(async (instant) => {
-      await Promise.all(browser.contexts().flatMap((phone) => phone.pages().map(untilIconsShow)));
       const jump = new Date(instant) - backend.now();
       backend.setNow(instant);
       await backend.context.scheduler.tick();
