@@ -53,16 +53,11 @@ async function writeScheduleNotices(draft) {
   await announceProblems(draft, problems.found, { plus: after.plus });
 }
 
-const mayBeRideNotice = ({ collection, record }) =>
-  collection === "notifications" && (record.type === "ride" || record.deleted);
-
 /** Writes the notices that a transaction's changes call for, whoever made them, as part of it. */
 export async function writeFollowUpNotices(draft) {
   await notifyLostEdits(draft, [...(await settleMakeups(draft)), ...(await settleOrphans(draft))]);
   if (draft.touches(PLANNER_COLLECTIONS)) await writeScheduleNotices(draft);
   await withdrawOutdatedReminders(draft);
   await notifyDoneRides(draft);
-  if (!draft.changedRows.some(mayBeRideNotice)) return;
-  await draft.load(["notifications"]);
-  updateUnseenRides(draft);
+  await updateUnseenRides(draft);
 }

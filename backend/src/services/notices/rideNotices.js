@@ -142,12 +142,16 @@ export async function announceRideChanges(draft, found) {
   }
 }
 
+const givesRides = ({ type, params }) => type === "ride" && params.change === "given";
+
 /** Others cannot read a member's inbox, so the member's record says which rides are unseen. */
-export function updateUnseenRides(draft) {
+export async function updateUnseenRides(draft) {
+  const bearsOnThem = ({ collection, record }) =>
+    collection === "notifications" && (record.deleted || givesRides(record));
+  if (!draft.changedRows.some(bearsOnThem)) return;
+  await draft.load(["notifications"]);
   const { members, notifications } = draft.data;
-  const unread = notifications.filter(
-    ({ type, read, params }) => type === "ride" && !read && params.change === "given",
-  );
+  const unread = notifications.filter((notice) => !notice.read && givesRides(notice));
   for (const { id } of members) {
     const eventIds = unread.flatMap((notice) =>
       notice.memberId === id ? notice.params.eventIds : [],
