@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { datesText, riderNames } from "@/components/adults/adultText";
 import { Field } from "@/components/form";
 import {
+  AfterFirstPaint,
   Banner,
   Button,
   Chip,
@@ -21,6 +22,7 @@ import SortOutDay from "./SortOutDay";
 import useSortOut from "./useSortOut";
 
 const MOST_NAMED = 4;
+const DAYS_IN_VIEW = 3;
 
 function Helpers({ guardians, helperIds, onToggle }) {
   const { t } = useText();
@@ -85,6 +87,15 @@ export default function SortOutScreen() {
     const changes = changed.flatMap((line) => line.changes);
     if (changes.length > 0) saveWithUndo(changes, t("sortOut.applied", { rides: changed.length }));
   };
+  const cards = days.map((day) => (
+    <SortOutDay
+      key={day.date}
+      day={day}
+      startsOpen={days.length === 1}
+      onPin={proposal.pin}
+      onHandOver={proposal.handOver}
+    />
+  ));
   const idleTitle = t(proposal.isCut ? "sortOut.nextDays" : "common.close");
   return (
     <Screen
@@ -114,15 +125,8 @@ export default function SortOutScreen() {
           <Verdict days={days} />
         </>
       )}
-      {days.map((day) => (
-        <SortOutDay
-          key={day.date}
-          day={day}
-          startsOpen={days.length === 1}
-          onPin={proposal.pin}
-          onHandOver={proposal.handOver}
-        />
-      ))}
+      {cards.slice(0, DAYS_IN_VIEW)}
+      <AfterFirstPaint>{cards.slice(DAYS_IN_VIEW)}</AfterFirstPaint>
     </Screen>
   );
 }
