@@ -48,7 +48,11 @@ function chooseEdit(random, phone, serial) {
     const { changes, scope, covers } = save({ [name]: value });
     // Opened on a weekday with times of its own, any scope changes only that weekday.
     const isWide = changes.some(({ fields }) => fields[name] === value);
-    return { changes, covers, claim: { eventId, name, value, scope: isWide ? scope : "weekday" } };
+    return {
+      changes,
+      covers: (day) => covers(day) && (isWide || core.weekdayOf(day) === core.weekdayOf(date)),
+      claim: { eventId, name, value, scope: isWide ? scope : "weekday" },
+    };
   };
   const addRide = () => {
     const times = { start: item.end, end: core.toClock(item.endMinute + 10) };
@@ -125,7 +129,7 @@ export function seriesScript() {
       const isSameField = claim?.eventId === earlier.eventId && claim.name === earlier.name;
       const overwrites = removes
         ? removes.includes(earlier.eventId)
-        : isSameField && !NARROW.includes(claim.scope);
+        : isSameField && (!NARROW.includes(claim.scope) || claim.scope === earlier.scope);
       if (overwrites && held.includes(`"${earlier.name}":${JSON.stringify(earlier.value)}`)) {
         replaced.push(...earlier.dates.filter((date) => covers?.(date) && !left.includes(date)));
       }
