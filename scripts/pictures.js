@@ -2,7 +2,6 @@
 import path from "node:path";
 import { chromium } from "@playwright/test";
 import sharp from "sharp";
-import { koreanDate } from "#core";
 import { startBackend } from "../e2e/support/backend.js";
 import { launchOptions, newPhone, openSignedIn } from "../e2e/support/browser.js";
 import { button, choose, shown, textbox } from "../e2e/support/today.js";
@@ -73,7 +72,7 @@ async function followGuide(page) {
 async function showDemo(page) {
   const family = await createFamily(backend.url, { plus: true });
   const grandma = await addGuardian(backend.url, family);
-  await seedDemo({ ...family, grandma }, { today: koreanDate(backend.now()) });
+  await seedDemo({ ...family, grandma }, backend.now());
   await family.mom.api.post("/notifications/read-all");
   await openSignedIn(page, family.mom.api.token);
   await shown(page, "overlap-banner").waitFor();
