@@ -10,6 +10,6 @@ export async function startMongod() {
   return MongoMemoryReplSet.create({
     binary: { systemBinary: findMongod() },
     // A killed process's transaction holds its family until it expires: a minute, by default.
-    replSet: { count: 1, args: ["--setParameter", "transactionLifetimeLimitSeconds=10"] },
+    replSet: { count: 1, args: ["--setParameter", "transactionLifetimeLimitSeconds=30"] },
   });
 }
