@@ -1,16 +1,16 @@
-import { setStringAsync } from "expo-clipboard";
 import { Linking } from "react-native";
 
 import RequestProblem from "@/components/RequestProblem";
 import { Button, IconButton, Row, Section, showToast, Text } from "@/components/ui";
 import useRequest from "@/hooks/useRequest";
 import { useText } from "@/i18n";
+import { copyText } from "@/services/copyText";
 import { sendNtfyTest, subscribeLink } from "@/services/ntfy.service";
 
 function CopyRow({ name, value }) {
   const { t } = useText();
   const title = t(`closedPhone.${name}`);
-  const handleCopy = async () => (await setStringAsync(value)) && showToast(t("members.copied"));
+  const handleCopy = async () => (await copyText(value)) && showToast(t("members.copied"));
   const label = t("closedPhone.copy", { name: title });
   return (
     <Row
