@@ -2,9 +2,10 @@
 import { nearestDue, readSignal } from "@family-planner/core";
 
 import { selectPlanner, store } from "@/store";
-import { reconcileFences, saveMySettings } from "./arrivals/fences";
+import { reconcileFences } from "./arrivals/fences";
 import { retryWithBackoff, sendArrivals, withArrival, withUndo } from "./arrivals/outbox";
 import { arrivalState } from "./arrivals/state";
+import { saveMySettings } from "./edits.service";
 import * as geofence from "./geofence.service";
 import { askToNotify } from "./notification.service";
 import { onSignOut } from "./session.service";

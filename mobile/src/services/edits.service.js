@@ -1,6 +1,6 @@
 import { showToast } from "@/components/ui";
 import { i18n } from "@/i18n";
-import { client } from "@/store";
+import { client, selectMe, store } from "@/store";
 
 /** Ids sort in the order they were made. */
 export const newId = () => client.newId();
@@ -10,6 +10,11 @@ export const newId = () => client.newId();
  * fields that differ are sent. Returns the changes that undo them.
  */
 export const saveChanges = (changes) => client.edit(changes);
+
+export function saveMySettings(fields) {
+  const { member } = selectMe(store.getState());
+  saveChanges([{ collection: "settings", id: member.id, fields }]);
+}
 
 export function saveWithUndo(changes, message) {
   const undo = saveChanges(changes);

@@ -6,7 +6,7 @@ import { Button, Card, Chip, Chips, ignoreSecondTap, Section, showToast } from "
 import { useMe, usePlanner } from "@/hooks/useFamily";
 import { useNow } from "@/hooks/useNow";
 import { useText } from "@/i18n";
-import { saveMySettings } from "@/services/arrivals/fences";
+import { saveMySettings } from "@/services/edits.service";
 import { askToNotify } from "@/services/notification.service";
 import { runChores } from "@/services/wakeup.service";
 

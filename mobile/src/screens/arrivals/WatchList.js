@@ -6,7 +6,8 @@ import { useAlertsOn } from "@/hooks/useArrivals";
 import { useMe, usePlanner, useRecords } from "@/hooks/useFamily";
 import { useNow } from "@/hooks/useNow";
 import { useText } from "@/i18n";
-import { fencesFor, saveMySettings } from "@/services/arrivals/fences";
+import { fencesFor } from "@/services/arrivals/fences";
+import { saveMySettings } from "@/services/edits.service";
 import { FENCE_LIMIT } from "@/services/geofence.service";
 import { colors } from "@/theme";
 

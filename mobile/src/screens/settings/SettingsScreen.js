@@ -10,24 +10,21 @@ import { Button, Card, Chip, Chips, Screen, Section, showToast } from "@/compone
 import { useMe } from "@/hooks/useFamily";
 import { useSession } from "@/hooks/useSession";
 import { useText } from "@/i18n";
-import { saveChanges } from "@/services/edits.service";
+import { saveMySettings } from "@/services/edits.service";
 import { chooseLanguage } from "@/services/session.service";
 
 const TIMES_SCHEMA = recordSchemas.settings.pick({ briefingTime: true, radarTime: true });
 
-const saveSettings = (member, fields) =>
-  saveChanges([{ collection: "settings", id: member.id, fields }]);
-
 function NoticeTimes() {
   const { t } = useText();
-  const { member, settings, plus } = useMe();
+  const { settings, plus } = useMe();
   const { briefingTime, radarTime } = settings;
   const form = useCheckedForm(TIMES_SCHEMA, { briefingTime, radarTime });
   const { isDirty } = form.formState;
   useLeaveGuard(isDirty);
 
   const handleSave = form.handleSubmit((times, changed) => {
-    saveSettings(member, changed);
+    saveMySettings(changed);
     form.reset(times);
     showToast(t("common.saved"));
   });
@@ -58,7 +55,7 @@ function NoticeTimes() {
 
 function Sharing() {
   const { t } = useText();
-  const { member, settings, plus } = useMe();
+  const { settings, plus } = useMe();
   return (
     <Section title={t("settings.sharing")}>
       <Card>
@@ -66,7 +63,7 @@ function Sharing() {
           label={t("settings.mask")}
           hint={t("settings.maskHint")}
           value={settings.maskNames}
-          onChange={(maskNames) => saveSettings(member, { maskNames })}
+          onChange={(maskNames) => saveMySettings({ maskNames })}
         />
       </Card>
       <LinkRow to="export" subtitle={plus ? undefined : t("plan.needed")} />

@@ -2,7 +2,7 @@
 import { planFences, watchPlaces } from "@family-planner/core";
 
 import { selectFamilyData, selectMe, selectPlanner, store } from "@/store";
-import { saveChanges } from "../edits.service";
+import { saveMySettings } from "../edits.service";
 import * as geofence from "../geofence.service";
 import { isOnScreen, isReady } from "../wakeup.service";
 import { arrivalState } from "./state";
@@ -19,11 +19,6 @@ export const fencesFor = ({ academies, settings, planner, now }) =>
     now,
     limit: geofence.FENCE_LIMIT,
   });
-
-export function saveMySettings(fields) {
-  const { member } = selectMe(store.getState());
-  saveChanges([{ collection: "settings", id: member.id, fields }]);
-}
 
 function wantsAlerts() {
   const { isParent, settings } = selectMe(store.getState());
