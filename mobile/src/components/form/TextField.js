@@ -28,18 +28,10 @@ export function Input({ label, invalid, accessory, onBlur, ...props }) {
 }
 
 /**
- * `tidy` rewrites the text when the field is left, and `renderAccessory(field)` adds a button
+ * `tidy` rewrites the text when the field is left, and `accessory` is a button
  * inside the box. Other props go to TextInput.
  */
-export default memo(function TextField({
-  control,
-  name,
-  label,
-  hint,
-  tidy,
-  renderAccessory,
-  ...props
-}) {
+export default memo(function TextField({ control, name, label, hint, tidy, ...props }) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const handleBlur = () => {
@@ -55,7 +47,6 @@ export default memo(function TextField({
         value={String(value ?? "")}
         onChangeText={onChange}
         onBlur={handleBlur}
-        accessory={renderAccessory?.({ value, onChange })}
         {...props}
       />
     </Field>

@@ -15,14 +15,14 @@ export default function PasswordField({ isNew, ...props }) {
       autoCorrect={false}
       autoComplete={isNew ? "new-password" : "current-password"}
       hint={isNew ? t("account.signIn.passwordHint") : undefined}
-      renderAccessory={() => (
+      accessory={
         <IconButton
           icon={shown ? "eye-off-outline" : "eye-outline"}
           fill="transparent"
           label={t(shown ? "account.signIn.hide" : "account.signIn.show")}
           onPress={() => setShown(!shown)}
         />
-      )}
+      }
       {...props}
     />
   );
