@@ -40,8 +40,9 @@ function runFor(runs, event, lesson) {
 }
 
 function shapeFor(shapes, item) {
-  if (!shapes.some((known) => looksAlike(known.item, item))) shapes.push({ item, dates: [] });
-  return shapes.find((known) => looksAlike(known.item, item));
+  const known = shapes.find((shape) => looksAlike(shape.item, item));
+  if (!known) shapes.push({ item, dates: [] });
+  return known ?? shapes.at(-1);
 }
 
 const singleEntry = (date, item) => ({ id: `${item.eventId}:${date}`, date, item });
