@@ -1,4 +1,5 @@
 // Both parents edit with no connection. Each edit shows, or its author is told what was lost.
+import { openTab } from "./support/everyday.js";
 import { expect, test } from "./support/fixtures.js";
 import { button, child, shown, textbox, weekly } from "./support/today.js";
 
@@ -48,8 +49,6 @@ async function lossTold(page, text) {
   await expect(notice).toContainText(text);
   return notice;
 }
-
-const openTab = (page, name) => page.getByRole("tab", { name }).click();
 
 test("different fields changed from the same day both hold", async ({ mom, dad }) => {
   await editPiano(mom, "Title", "Violin", /^From this day/);
