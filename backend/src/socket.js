@@ -55,6 +55,10 @@ export function createSockets(httpServer, context) {
     socket.conn.on("heartbeat", () => checkAgain(socket));
   });
 
+  // The adapter's own broadcast tells even this process's phones only once MongoDB has stored it.
+  const tell = (rooms) => io.local.to(rooms).emit("family:changed");
+  io.on("tell", tell);
+
   families.onWritten((familyId, changes, { family, members }) => {
     const rooms = members
       .filter((member) => hasAccess(member, family, now()))
@@ -63,7 +67,9 @@ export function createSockets(httpServer, context) {
       )
       .map((member) => userRoom(member.userId));
     // With no room, socket.io would tell everyone.
-    if (rooms.length > 0) io.to(rooms).emit("family:changed");
+    if (rooms.length === 0) return;
+    tell(rooms);
+    if (store.socketAdapter) io.serverSideEmit("tell", rooms);
   });
 
   return {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 import test from "node:test";
+import { MongoAdapter } from "@socket.io/mongo-adapter";
 import { DAY_MS } from "#core";
 import { createDevice, noticesOf, openSocket, setUpTwoPhones } from "./support/index.js";
 
@@ -19,6 +20,15 @@ test("an edit is announced with no data, and the other phone pulls only that", a
   );
   const idle = { results: [], records: [], cursor, more: false, reset: false };
   assert.deepEqual(await dadPhone.sync(), idle);
+});
+
+test("a phone hears of an edit through its own process while MongoDB's relay hangs", async (t) => {
+  const { server, mom, dad } = await setUpTwoPhones(t);
+  const socket = await openSocket(t, server, dad.token);
+  t.mock.method(MongoAdapter.prototype, "publish", () => new Promise(() => {}));
+  const heard = once(socket, "family:changed", { signal: AbortSignal.timeout(60_000) });
+  await mom.post("/children", { name: "서연" });
+  assert.deepEqual(await heard, []);
 });
 
 test("a change sent again applies once, even at the same moment", async (t) => {
