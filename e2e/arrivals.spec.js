@@ -1,3 +1,4 @@
+import { SMALL_PHONE } from "./support/browser.js";
 import { expect, test } from "./support/fixtures.js";
 
 const at = (time) => `2027-03-10T${time}:15+09:00`;
@@ -185,11 +186,13 @@ test("a permission taken back turns the toggle off, and Today offers the way bac
   await expect(mom.getByText("Location permission is off")).toBeVisible();
   await expect(toggle(mom)).not.toBeChecked();
 
+  await mom.setViewportSize(SMALL_PHONE);
   await mom.goto("/");
   const stopped = mom.getByText("Arrival alerts have stopped");
-  await expect(stopped).toBeVisible();
+  const wayBack = mom.getByRole("button", { name: "Turn on again" });
+  for (const part of [stopped, wayBack]) await expect(part).toBeInViewport({ ratio: 1 });
   await mom.context().grantPermissions(["geolocation"]);
-  await mom.getByRole("button", { name: "Turn on again" }).click();
+  await wayBack.click();
   await expect(stopped).toBeHidden();
   await expectInside(mom, []);
   await moveTo(mom, STOPS.Piano);

@@ -1,6 +1,5 @@
 import { memo } from "react";
 import PickupQuestion from "@/components/adults/PickupQuestion";
-import AlertsStoppedBanner from "@/components/arrivals/AlertsStoppedBanner";
 import { LeaveReminderQuestion } from "@/components/arrivals/LeaveReminderSetting";
 import { ExactAlarmQuestion } from "@/components/ExactAlarms";
 import HolidayQuestion from "@/components/schedule/HolidayQuestion";
@@ -27,7 +26,6 @@ export default function Questions({ items, date, today }) {
   const unknown = items.filter(({ status }) => status === "unknown" && isParent && date >= today);
   return (
     <>
-      <AlertsStoppedBanner />
       <NewSchoolYearBanner />
       {unknown.map((item) => (
         <SchoolQuestion key={item.eventId} item={item} date={date} />

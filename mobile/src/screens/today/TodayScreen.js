@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import AdultsRow from "@/components/adults/AdultsRow";
+import AlertsStoppedBanner from "@/components/arrivals/AlertsStoppedBanner";
 import { ChildChips, dateColor } from "@/components/day";
 import { PickerButton } from "@/components/form";
 import NoChildren from "@/components/NoChildren";
@@ -93,6 +94,7 @@ export default function TodayScreen() {
       }
     >
       <SyncStatus />
+      <AlertsStoppedBanner />
       {children.length === 0 ? (
         <NoChildren />
       ) : (
