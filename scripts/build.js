@@ -10,9 +10,14 @@ const SOURCES = [
   "core/src",
   "scripts/lib/serviceWorker.js",
   ...["app", "assets", "generated", "public", "src"].map((folder) => `mobile/${folder}`),
-  ...["app.json", "app.config.js", "babel.config.js", "index.js", "metro.config.js"].map(
-    (file) => `mobile/${file}`,
-  ),
+  ...[
+    "app.json",
+    "app.config.js",
+    "babel.config.js",
+    "index.js",
+    "metro.config.js",
+    "metro.minifier.js",
+  ].map((file) => `mobile/${file}`),
 ];
 
 const archive = mapArchivePath();
