@@ -9,6 +9,8 @@ const BARE_START_HOUR = /(?<![\d:.])(\d{1,2})(?=\s*[~-]\s*\d{1,2}\s*시(?!간))/
 const DURATION =
   /(?<![\d.])(?:(?<hours>\d(?:\.5)?)\s*시간\s*(?:(?<half>반)|(?<extra>\d\d)\s*분)?|(?<minutes>\d{2,3})\s*(?:분|min))(?:\s*(?:간|동안|수업))?/i;
 const BRACKETED_DURATION = new RegExp(`[([]\\s*${DURATION.source}\\s*[)\\]]`, "i");
+const DOTTED_DATE = /(?<![\d:])(?:1[0-2]|0?[1-9])\.(?:3[01]|[12]\d|0?[1-9])(?!\d)/;
+const DOTTED_DATES = new RegExp(`${DOTTED_DATE.source}\.?\s*[~-]\s*${DOTTED_DATE.source}`, "g");
 const LAST_SEPARATOR = /[/,;](?=[^/,;]*$)/;
 
 const KOREAN_DAYS = [..."일월화수목금토"];
@@ -76,9 +78,15 @@ function spansIn(text) {
   return spans;
 }
 
+/** 3.15~4.20 can be times or dates. It is dates if the line's weekdays have times without it. */
+function withDatesSlashed(text) {
+  const slashed = text.replace(DOTTED_DATES, (dates) => dates.replace(/\.(?=\d)/g, "/"));
+  return spansIn(slashed).length >= (text.match(DAY_LIST)?.length ?? 1) ? slashed : text;
+}
+
 /** Cuts a line such as "피아노 월 4~5시 / 수 5~6시" into parts that hold one span of time each. */
 export function clausesOf(line) {
-  const text = withHoursSpelled(line);
+  const text = withDatesSlashed(withHoursSpelled(line));
   const spans = spansIn(text);
   const lead = findWeekdays(text.slice(0, spans[0]?.from));
   const cuts = spans.slice(1).map(({ from }, index) => {
