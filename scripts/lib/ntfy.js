@@ -1,5 +1,6 @@
 // A real ntfy server on loopback, for tests and the benchmark. It has no upstream to call.
 import { execFileSync, spawn } from "node:child_process";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
 import fs from "node:fs";
 import net from "node:net";
@@ -13,11 +14,18 @@ import { findNtfy } from "./programs.js";
 export const NO_NTFY = !findNtfy() && "there is no ntfy on PATH or in NTFY (.ci/run installs one)";
 
 const POLL_MS = 25;
+// Below those that the system hands out, or another test's server could get it while ntfy is down.
+const PORTS = [20_000, 32_768];
 
 async function freePort() {
-  const probe = net.createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address();
+  const port = randomInt(...PORTS);
+  const probe = net.createServer().listen(port, "127.0.0.1");
+  try {
+    await once(probe, "listening");
+  } catch (error) {
+    if (error.code === "EADDRINUSE") return freePort();
+    throw error;
+  }
   await once(probe.close(), "close");
   return port;
 }
