@@ -10,7 +10,7 @@ const DURATION =
   /(?<![\d.])(?:(?<hours>\d(?:\.5)?)\s*시간\s*(?:(?<half>반)|(?<extra>\d\d)\s*분)?|(?<minutes>\d{2,3})\s*(?:분|min))(?:\s*(?:간|동안|수업))?/i;
 const BRACKETED_DURATION = new RegExp(`[([]\\s*${DURATION.source}\\s*[)\\]]`, "i");
 const DOTTED_DATE = /(?<![\d:])(?:1[0-2]|0?[1-9])\.(?:3[01]|[12]\d|0?[1-9])(?!\d)/;
-const DOTTED_DATES = new RegExp(`${DOTTED_DATE.source}\.?\s*[~-]\s*${DOTTED_DATE.source}`, "g");
+const DOTTED_DATES = new RegExp(`${DOTTED_DATE.source}\\.?\\s*[~-]\\s*${DOTTED_DATE.source}`, "g");
 const LAST_SEPARATOR = /[/,;](?=[^/,;]*$)/;
 
 const KOREAN_DAYS = [..."일월화수목금토"];
